@@ -1,0 +1,32 @@
+const formats = new Map<string, Intl.NumberFormat>();
+
+function formatOf(currency: string): Intl.NumberFormat {
+  const digits = decimalsOf(currency);
+  const format =
+    formats.get(currency) ??
+    new Intl.NumberFormat(undefined, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+  formats.set(currency, format);
+  return format;
+}
+
+// Stripe's minor units, which decide what is charged. Intl's differ (it gives forints none).
+const NO_DECIMALS = 'BIF CLP DJF GNF JPY KMF KRW MGA PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const THREE_DECIMALS = 'BHD JOD KWD OMR TND'.split(' ');
+
+export function decimalsOf(currency: string): number {
+  if (NO_DECIMALS.includes(currency)) return 0;
+  return THREE_DECIMALS.includes(currency) ? 3 : 2;
+}
+
+/** For people: `$17.25`, `¥450`. */
+export const formatMoney = (cents: number, currency: string) =>
+  formatOf(currency).format(cents / 10 ** decimalsOf(currency));
+
+/** For inputs and spreadsheets: `17.25`, `450`. */
+export const plainAmount = (cents: number, currency: string) =>
+  (cents / 10 ** decimalsOf(currency)).toFixed(decimalsOf(currency));

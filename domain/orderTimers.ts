@@ -1,0 +1,55 @@
+import { expectedAt } from './arrival';
+import { isOpenOrder, type Order } from './order';
+import type { Step } from './orderChange';
+import { sum } from './pricing';
+import { HOUR, iso, MINUTE } from './time';
+import { act } from './transitions';
+
+export const FLAGGED_AFTER = 2 * HOUR;
+const ENDED_AFTER = 24 * HOUR;
+
+/** The sum over lines, whatever their quantities. */
+export const prepTotalMin = (order: Pick<Order, 'lines'>) =>
+  sum(order.lines.map((line) => line.prepMin));
+
+/** When cooking must start: arrival − prep total − buffer. With no ETA, or the car here, at once. */
+export function startBy(order: Order, prepBufferMin: number): number {
+  const arrival = expectedAt(order);
+  if (order.arrivedAt || arrival === null) return Date.parse(order.acceptedAt ?? order.createdAt);
+  return arrival - (prepTotalMin(order) + prepBufferMin) * MINUTE;
+}
+
+const awaitsPrompt = (order: Order) => order.stage === 'accepted' && !order.promptedAt;
+
+export const promptIsDue = (order: Order, prepBufferMin: number, now: number) =>
+  awaitsPrompt(order) && startBy(order, prepBufferMin) <= now;
+
+const halfTime = (order: Order) =>
+  Math.round((Date.parse(order.createdAt) + Date.parse(order.expiresAt)) / 2);
+
+/** The moment at which an open order ends by itself. */
+const deadline = (order: Order) =>
+  order.acceptedAt ? Date.parse(order.acceptedAt) + ENDED_AFTER : Date.parse(order.expiresAt);
+
+/** When the clock next has something to do to this order. */
+export function nextDueAt(order: Order, prepBufferMin: number): number | null {
+  if (!isOpenOrder(order)) return null;
+  if (order.stage === 'pending' && !order.remindedAt) return halfTime(order);
+  return Math.min(deadline(order), awaitsPrompt(order) ? startBy(order, prepBufferMin) : Infinity);
+}
+
+/** Ends an order whose deadline has passed. It comes before anything that people ask for. */
+export function overdueStep(order: Order, now: number): Step | null {
+  if (!isOpenOrder(order) || now < deadline(order)) return null;
+  const actor = { type: 'system' } as const;
+  if (order.stage === 'pending') return act(order, 'expire', { actor, now });
+  const action = order.stage === 'ready' ? 'hand-over' : 'cancel';
+  return act(order, action, { actor, now, reason: 'Still open after 24 hours' });
+}
+
+export function reminderStep(order: Order, prepBufferMin: number, now: number): Step | null {
+  if (order.stage === 'pending' && !order.remindedAt && now >= halfTime(order)) {
+    return { type: 'remind', fields: { remindedAt: iso(now) } };
+  }
+  return promptIsDue(order, prepBufferMin, now) ? { type: 'prompt', fields: {} } : null;
+}

@@ -1,0 +1,7 @@
+export interface User {
+  id: string;
+  authSubject: string;
+  displayName: string;
+  email: string;
+  createdAt: string;
+}
