@@ -1,5 +1,17 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  // The worklets plugin must stay last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+module.exports = (api) => {
+  const apiUrl = api.cache.using(() => process.env.API_URL);
+  if (api.env('production') && !apiUrl) {
+    throw new Error('Set API_URL to the address of the server that this build will talk to.');
+  }
+  const buildSettings = ['transform-inline-environment-variables', { include: ['API_URL'] }];
+
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+      ...(api.env('test') ? [] : [buildSettings]),
+      '@babel/plugin-transform-export-namespace-from',
+      // This one must stay last.
+      'react-native-worklets/plugin',
+    ],
+  };
 };

@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#0F1115</color>
+</resources>

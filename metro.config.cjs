@@ -1,0 +1,25 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
+
+const clients = path.join(__dirname, 'standins/clients');
+// Local mode swaps the SDKs that can only reach their own cloud for stand-in clients.
+const aliases = process.env.LOCAL_MODE ? require(path.join(clients, 'aliases.json')) : {};
+
+function resolveRequest(context, name, platform) {
+  const target = Object.hasOwn(aliases, name) ? path.join(clients, aliases[name]) : name;
+  return context.resolveRequest(context, target, platform);
+}
+
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel writes the address into the code, so what was compiled for another one is stale.
+  cacheVersion: `${process.env.API_URL}`,
+  resolver: {
+    resolveRequest,
+    blockList: ['.data', '.tools', 'dist'].map(
+      (folder) => new RegExp(`^${path.join(__dirname, folder).replace(/\W/g, '\\$&')}[\\\\/]`),
+    ),
+  },
+});
+
+module.exports = withSentryConfig(config, { includeWebReplay: false, includeWebFeedback: false });
