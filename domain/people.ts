@@ -1,7 +1,28 @@
+import type { Role } from './roles';
+
 export interface User {
   id: string;
   authSubject: string;
   displayName: string;
   email: string;
   createdAt: string;
+}
+
+export interface Membership {
+  storeId: string;
+  role: Role;
+}
+
+/** Why someone is not in a store that they may have expected to be in. */
+export interface AccessNotice {
+  kind: 'removed' | 'storeClosed' | 'inviteExpired' | 'inviteRevoked' | 'emailUnverified';
+  /** Withheld from someone who has not shown that the invited address is theirs. */
+  storeName: string | null;
+}
+
+export interface Session {
+  user: User;
+  memberships: Membership[];
+  /** Only for someone who is in no store. */
+  notices?: AccessNotice[];
 }

@@ -95,6 +95,8 @@ export function hostedPageRoutes(
     };
   });
 
+  app.get('/favicon.ico', async (_request, reply) => reply.code(204).send());
+
   app.get<{ Querystring: Fields }>('/logout', async (request, reply) => {
     const { client_id: clientId, logout_uri: uri } = request.query;
     if (clientId !== CLIENT_ID) return show(reply, 400, problemPage('invalid_client'));

@@ -1,0 +1,11 @@
+/** How the sign-in pages hand back to the app. On a phone they open in a sheet above it. */
+export const redirect = {
+  signInUrl: 'drivethru://signed-in',
+  signOutUrl: 'drivethru://signed-out',
+  leavesApp: false,
+  /** The screen that a link asked for before sign-in. A phone keeps that link by itself. */
+  askedPath: (): string | null => null,
+  forgetPath() {},
+  /** Whether the app was started by the sign-in page, with a code to exchange. */
+  hasCode: () => false,
+};

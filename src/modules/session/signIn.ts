@@ -1,0 +1,96 @@
+import { failure, loadAppConfig, provideCredentials, toFailure } from '../api';
+import { claimState, saveState, stateOwner, stateRestored, store } from '../state';
+import { selectUser } from './account';
+import { gateChanged, selectGate } from './gate';
+import { cognito, currentIdentity } from './identity';
+import { redirect } from './redirect';
+import { refreshSession } from './refresh';
+import { endSession, leaveCognito } from './signOut';
+
+const UNREACHABLE = failure('signInUnreachable').message;
+
+const gate = () => selectGate(store.getState());
+const change = (to: Parameters<typeof gateChanged>[0]) => void store.dispatch(gateChanged(to));
+const showSignIn = (problem: string | null) => change({ status: 'signedOut', problem });
+
+provideCredentials({
+  async idToken({ refresh }) {
+    const owner = stateOwner();
+    if (!owner) return null;
+    const identity = await currentIdentity(refresh);
+    // In a browser, another tab may have put someone else's tokens there.
+    return identity?.subject === owner ? identity.token : null;
+  },
+  onRefused({ code, message }) {
+    // Between the two halves of signing in again there are no tokens, and the cache must stay.
+    if (gate().status !== 'signedIn') return;
+    void endSession(code ? message : 'Your session has ended. Sign in again.');
+  },
+});
+
+/** Lets in whoever has just come back from the sign-in page. Resolves with false for nobody. */
+async function enter() {
+  const identity = await currentIdentity();
+  if (!identity) return false;
+  const last = stateOwner();
+  // What one person signed in again for is not opened for another.
+  if (last && last !== identity.subject) change({ destination: null });
+  await claimState(identity.subject);
+  await refreshSession();
+  if (selectUser(store.getState())) change({ status: 'signedIn', problem: null, trip: null });
+  return true;
+}
+
+function showProblem(error: unknown) {
+  const { kind, message } = toFailure(error);
+  showSignIn(error instanceof Error || kind === 'offline' ? UNREACHABLE : message);
+}
+
+/** Opens the sign-in page. Its outcome is in the gate. */
+export async function signIn() {
+  try {
+    const auth = await cognito();
+    await auth.probe();
+    const path = redirect.askedPath();
+    change({ trip: 'signIn', problem: null, ...(path && { destination: { path } }) });
+    await saveState();
+    const came = await auth.signIn(selectUser(store.getState())?.email);
+    if (redirect.leavesApp) return;
+    if (!came || !(await enter())) showSignIn(null);
+  } catch (error) {
+    showProblem(error);
+  }
+}
+
+/**
+ * Has the person prove again who they are, then opens the screen at `path`. The cache and the chat
+ * queue are kept, unless someone else signs in. Rejects with a `Failure`, and changes nothing,
+ * when sign-in is out of reach.
+ */
+export async function signInAgain(path: string) {
+  await cognito()
+    .then((auth) => auth.probe())
+    .catch(() => Promise.reject(failure('signInUnreachable')));
+  change({ status: 'busy', trip: 'signOutThenIn', destination: { path } });
+  await saveState();
+  await leaveCognito();
+  await signIn();
+}
+
+/** Decides, at launch, between the cached store and Sign in. It needs no network for that. */
+export async function startSession() {
+  await stateRestored();
+  loadAppConfig().catch(() => {});
+  const { trip } = gate();
+  if (trip === 'signOutThenIn') {
+    await signIn();
+  } else if (trip === 'signIn') {
+    const cameBack = redirect.hasCode();
+    await enter().then((entered) => entered || showSignIn(cameBack ? UNREACHABLE : null), showProblem);
+  } else if (selectUser(store.getState())) {
+    change({ status: 'signedIn' });
+    refreshSession().catch(() => {});
+  } else {
+    showSignIn(null);
+  }
+}

@@ -1,0 +1,7 @@
+/** Rejects when `work` has not settled in time. Amplify's calls have no time-out of their own. */
+export function within<Result>(ms: number, work: Promise<Result>) {
+  return new Promise<Result>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(`No answer within ${ms} ms`)), ms);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

@@ -1,0 +1,19 @@
+export { addSlice } from './addSlice';
+export {
+  claimState,
+  saveState,
+  sessionSignal,
+  stateOwner,
+  stateRestored,
+  wipeState,
+} from './persistence';
+export {
+  addMiddleware,
+  addReducer,
+  signedOut,
+  startListening,
+  store,
+  useAppDispatch,
+  useAppSelector,
+} from './store';
+export type { AppDispatch, AppThunk, RootState } from './store';
