@@ -23,7 +23,7 @@ function entries() {
 }
 
 async function write(held: Map<string, string>) {
-  const step = () =>
+  const step = (): Promise<unknown> =>
     held.size === 0
       ? Keychain.resetGenericPassword({ service: options.service })
       : Keychain.setGenericPassword('tokens', JSON.stringify([...held]), options);
