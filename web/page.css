@@ -41,3 +41,28 @@ input:focus-visible,
 textarea:focus-visible {
   outline: none;
 }
+
+.spoken {
+  position: absolute;
+  top: 0;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+}
+
+/* The browser's own time and date inputs, inside our box. */
+input.when {
+  flex: 1;
+  width: 100%;
+  min-width: 0;
+  min-height: 48px;
+  padding: 0;
+  border: 0;
+  outline: none;
+  background: none;
+  font:
+    1rem 'Inter Variable',
+    system-ui,
+    sans-serif;
+}

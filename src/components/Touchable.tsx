@@ -1,0 +1,32 @@
+import type { ComponentProps } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { touch } from './theme/tokens';
+
+type Props = Omit<ComponentProps<typeof Pressable>, 'style'> & {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** The base of every control: labelled, big enough for a thumb, and it shows its press. */
+export function Touchable({ label, style, disabled, ...props }: Props) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      {...props}
+      style={({ pressed }) => [
+        styles.target,
+        disabled && styles.disabled,
+        style,
+        pressed && styles.pressed,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: touch.min, minWidth: touch.min },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
+});

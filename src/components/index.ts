@@ -1,0 +1,45 @@
+export { Badge } from './Badge';
+export { Banner } from './Banner';
+export { BarChart, type Bar } from './BarChart';
+export { Button, IconButton } from './Button';
+export { Card, Divider, ListCard, Section } from './Card';
+export {
+  DateField,
+  DaysField,
+  SelectField,
+  StepperField,
+  SwitchField,
+  TextField,
+  TimeField,
+} from './fields/Fields';
+export { useFormField } from './fields/useFormField';
+export { confirmDiscard, useLeaveGuard } from './fields/useLeaveGuard';
+export { Fill } from './Fill';
+export { Icon, type IconName } from './Icon';
+export { Chip, ChipGroup, type Option } from './inputs/Chip';
+export { CheckboxRow, RadioRow } from './inputs/ChoiceRow';
+export { DaysInput, weekdays } from './inputs/DaysInput';
+export { FieldError, FieldFrame } from './inputs/FieldFrame';
+export { Segmented } from './inputs/Segmented';
+export { Select } from './inputs/Select';
+export { Stepper, StepperRow } from './inputs/Stepper';
+export { Switch, SwitchRow } from './inputs/Switch';
+export { SearchBox, TextBox, type TextBoxHandle } from './inputs/TextBox';
+export { DateInput, TimeInput } from './inputs/WhenInput';
+export { Column, Row } from './Layout';
+export { ListRow } from './ListRow';
+export { confirm } from './overlays/confirm';
+export { Sheet } from './overlays/Sheet';
+export { toast } from './overlays/toast';
+export { announce } from './platform/system';
+export { ProgressBar } from './ProgressBar';
+export { EdgesTaken, Screen } from './Screen';
+export { EmptyState, ErrorState, Loaded, LoadingState } from './States';
+export { Heading, Text, textStyle } from './Text';
+export type { Tone } from './theme/palettes';
+export { useTheme, type Appearance } from './theme/ThemeProvider';
+export { radius, space, touch } from './theme/tokens';
+export { useBreakpoint } from './theme/useBreakpoint';
+export { useReducedMotion } from './theme/useReducedMotion';
+export { Touchable } from './Touchable';
+export { UiProvider } from './UiProvider';

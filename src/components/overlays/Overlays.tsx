@@ -1,0 +1,29 @@
+import { useEffect, useId } from 'react';
+import { ConfirmDialog } from './confirm';
+import { createSignal } from './createSignal';
+import { ToastView } from './toast';
+
+const layers = createSignal<string[]>([]);
+
+/**
+ * The app and each open sheet hold one of these, and the uppermost shows the toast and the
+ * question: a modal covers all that is outside it, and iOS presents one only from the top one.
+ */
+export function Overlays({ root }: { root?: boolean }) {
+  const id = useId();
+  const open = layers.useValue();
+  useEffect(() => {
+    if (root) return;
+    layers.set([...layers.get(), id]);
+    return () => layers.set(layers.get().filter((layer) => layer !== id));
+  }, [id, root]);
+
+  const uppermost = root ? open.length === 0 : open.at(-1) === id;
+  if (!uppermost) return null;
+  return (
+    <>
+      <ToastView />
+      <ConfirmDialog />
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../Button';
+import { FillContext } from '../Fill';
+import { Column, Row } from '../Layout';
+import { KeyboardAvoiding } from '../platform/keyboard';
+import { Heading } from '../Text';
+import { useTheme } from '../theme/ThemeProvider';
+import { radius, space } from '../theme/tokens';
+import { useBreakpoint } from '../theme/useBreakpoint';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** False when the content scrolls itself. The sheet then keeps one height. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+export function SheetFrame(props: SheetProps & { above?: ReactNode }) {
+  const { visible, title, onClose, footer, scroll = true, children } = props;
+  const { colors } = useTheme();
+  const { tablet } = useBreakpoint();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <FillContext value={null}>
+        <KeyboardAvoiding style={[styles.fill, { backgroundColor: colors.scrim }]}>
+          <View
+            style={[styles.stage, tablet && styles.centred, { paddingTop: insets.top + space.xl }]}
+          >
+            <View
+              style={[
+                styles.sheet,
+                { backgroundColor: colors.card, paddingBottom: space.lg + insets.bottom },
+                tablet && styles.dialog,
+                !scroll && styles.tall,
+              ]}
+            >
+              <Row style={styles.header}>
+                <Heading preset="timer" style={styles.fill}>
+                  {title}
+                </Heading>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </Row>
+              {scroll ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.content}
+                >
+                  {children}
+                </ScrollView>
+              ) : (
+                <View style={[styles.fill, styles.content]}>{children}</View>
+              )}
+              {footer ? (
+                <Column gap="sm" style={styles.footer}>
+                  {footer}
+                </Column>
+              ) : null}
+            </View>
+            {/* Last, so that focus starts in the sheet; Close does the same for a keyboard. */}
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+          </View>
+        </KeyboardAvoiding>
+        {props.above}
+      </FillContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: { flex: 1, justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.xl },
+  backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, cursor: 'auto' },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+  },
+  dialog: { width: 520, borderRadius: radius.xl, paddingHorizontal: space.sm },
+  tall: { height: 640 },
+  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm },
+});

@@ -1,0 +1,36 @@
+export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const;
+
+/** The least height of anything tappable, and of a screen's or card's main action. */
+export const touch = { min: 48, main: 56 } as const;
+
+/** A side rail from `tablet`; the board from `desktop`. */
+export const breakpoints = { tablet: 768, desktop: 1024 } as const;
+
+export type Weight = 'regular' | 'medium' | 'semibold' | 'bold';
+
+interface TypeStep {
+  size: number;
+  line: number;
+  weight: Weight;
+  tracking?: number;
+}
+
+export const typeScale = {
+  figure: { size: 36, line: 44, weight: 'bold', tracking: -0.8 },
+  plate: { size: 32, line: 40, weight: 'bold', tracking: 2 },
+  code: { size: 28, line: 34, weight: 'bold' },
+  title: { size: 26, line: 32, weight: 'bold', tracking: -0.5 },
+  timer: { size: 21, line: 26, weight: 'bold' },
+  heading: { size: 18, line: 24, weight: 'bold', tracking: -0.2 },
+  item: { size: 18, line: 24, weight: 'medium' },
+  strong: { size: 16, line: 22, weight: 'semibold' },
+  body: { size: 16, line: 22, weight: 'regular' },
+  label: { size: 14, line: 20, weight: 'semibold' },
+  caption: { size: 14, line: 20, weight: 'regular' },
+  tab: { size: 12, line: 16, weight: 'semibold' },
+} satisfies Record<string, TypeStep>;
+
+export type TextPreset = keyof typeof typeScale;
+export type { TypeStep };

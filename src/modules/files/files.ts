@@ -1,0 +1,33 @@
+import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import Share from 'react-native-share';
+import type { PickedFile, TextFile } from './types';
+
+/**
+ * Resolves to null if the person backs out. Phones offer every file, whatever `accept` says,
+ * because mail and drive apps label spreadsheets too loosely to filter on.
+ */
+export async function pickFile(_options: { accept?: string[] } = {}): Promise<PickedFile | null> {
+  try {
+    const [{ uri, name, size }] = await pick({ mode: 'import' });
+    return { name: name ?? 'file', size, read: async () => (await fetch(uri)).arrayBuffer() };
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+    throw error;
+  }
+}
+
+function toBase64(text: string): string {
+  const bytes = new TextEncoder().encode(text);
+  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+}
+
+/** Opens the share sheet, from which the file can be saved, mailed or printed. */
+export async function shareTextFile({ name, type, text }: TextFile): Promise<void> {
+  await Share.open({
+    url: `data:${type};base64,${toBase64(text)}`,
+    type,
+    filename: name,
+    useInternalStorage: true,
+    failOnCancel: false,
+  });
+}

@@ -1,0 +1,2 @@
+export { pickFile, shareTextFile } from './files';
+export type { PickedFile } from './types';
