@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { iconsInUse } from './scripts/iconsInUse.mjs';
 
 const root = import.meta.dirname;
 const extensions = ['.tsx', '.ts', '.jsx', '.js'];
@@ -22,7 +23,7 @@ function standInAliases() {
 
 export default defineConfig(({ mode, command }) => ({
   root: resolve(root, 'web'),
-  plugins: [react()],
+  plugins: [react(), iconsInUse(resolve(root, 'src'))],
   define: { __DEV__: JSON.stringify(command === 'serve'), global: 'globalThis' },
   resolve: {
     extensions: webFirst,

@@ -60,7 +60,7 @@ export function ListRow(props: Props) {
     <View style={styles.line}>
       {onPress ? (
         <Touchable
-          label={props.accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ')}
+          label={props.accessibilityLabel ?? (subtitle || value || props.trailing ? null : title)}
           onPress={() => onPress()}
           disabled={props.disabled}
           style={[rowStyle, styles.main]}

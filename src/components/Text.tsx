@@ -1,3 +1,4 @@
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { useInk, type Ink } from './Fill';
 import { typeScale, type TextPreset, type Weight } from './theme/tokens';
@@ -13,8 +14,14 @@ interface Props extends TextProps {
 /** A preset as a style, for the few places that cannot use `Text`: inputs and navigators. */
 export function textStyle(preset: TextPreset, weight?: Weight): TextStyle {
   const step = typeScale[preset];
-  return { ...typeface({ ...step, weight: weight ?? step.weight }), fontVariant: ['tabular-nums'] };
+  return typeface({ ...step, weight: weight ?? step.weight });
 }
+
+// Inter's tabular digits come with a wide hyphen, which spoils words; so they go only with digits.
+const hasDigits = (children: ReactNode) =>
+  Children.toArray(children).some((part) => typeof part !== 'object' && /\d/.test(String(part)));
+
+const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export function Text({ preset = 'body', color, weight, align, style, ...props }: Props) {
   const ink = useInk(color);
@@ -22,7 +29,12 @@ export function Text({ preset = 'body', color, weight, align, style, ...props }:
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[textStyle(preset, weight), { color: ink, textAlign: align }, style]}
+      style={[
+        textStyle(preset, weight),
+        hasDigits(props.children) && tabular,
+        { color: ink, textAlign: align },
+        style,
+      ]}
     />
   );
 }

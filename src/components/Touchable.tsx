@@ -3,7 +3,8 @@ import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-nat
 import { touch } from './theme/tokens';
 
 type Props = Omit<ComponentProps<typeof Pressable>, 'style'> & {
-  label: string;
+  /** Null lets the words inside be the name, which suits a row or card with several lines. */
+  label: string | null;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -12,7 +13,7 @@ export function Touchable({ label, style, disabled, ...props }: Props) {
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={label ?? undefined}
       disabled={disabled}
       {...props}
       style={({ pressed }) => [
