@@ -1,4 +1,5 @@
 import type { Role } from './roles';
+import type { StoreState } from './store';
 
 export interface User {
   id: string;
@@ -25,4 +26,13 @@ export interface Session {
   memberships: Membership[];
   /** Only for someone who is in no store. */
   notices?: AccessNotice[];
+}
+
+/** A row of the store switcher. */
+export interface StoreSummary {
+  id: string;
+  name: string;
+  state: StoreState;
+  role: Role;
+  newOrders: number;
 }

@@ -55,3 +55,11 @@ export interface Store extends Schedule {
   version: number;
   createdAt: string;
 }
+
+/** What the numeric settings may be, for the schema and for the steppers that change them. */
+export const SETTING_RANGES = {
+  autoDeclineMin: { min: 2, max: 10 },
+  prepBufferMin: { min: 0, max: 60 },
+  maxOpenOrders: { min: 1, max: 500 },
+  kitchenSlots: { min: 1, max: 50 },
+};

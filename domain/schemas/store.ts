@@ -1,5 +1,6 @@
 import { number, string, type InferType } from 'yup';
 import { PERCENT_PATTERN } from '../pricing';
+import { SETTING_RANGES } from '../store';
 import { isTimeZone } from '../storeTime';
 import {
   date,
@@ -13,6 +14,8 @@ import {
   whole,
   words,
 } from './fields';
+
+const within = ({ min, max }: { min: number; max: number }) => whole(min, max);
 
 const shift = { open: wallTime().required(), close: wallTime().required() };
 
@@ -40,11 +43,11 @@ const storeFields = {
     percent: string().matches(PERCENT_PATTERN, 'Use a rate such as 8.875').required(),
     included: flag().required(),
   }).optional(),
-  autoDeclineMin: whole(2, 10),
-  prepBufferMin: whole(0, 60),
+  autoDeclineMin: within(SETTING_RANGES.autoDeclineMin),
+  prepBufferMin: within(SETTING_RANGES.prepBufferMin),
   autoAccept: flag(),
-  maxOpenOrders: whole(1, 500).nullable(),
-  kitchenSlots: whole(1, 50),
+  maxOpenOrders: within(SETTING_RANGES.maxOpenOrders).nullable(),
+  kitchenSlots: within(SETTING_RANGES.kitchenSlots),
   staffMaySellOut: flag(),
   pauseWhenUnattended: flag(),
 };

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { confirm, ListCard, ListRow, Section, toast } from '../../components';
+import { toFailure, useOnline } from '../api';
+import {
+  selectAccount,
+  selectRole,
+  selectStore,
+  signOut,
+  signOutWarnings,
+  storeReceived,
+  useUser,
+} from '../session';
+import { store as app, useAppSelector } from '../state';
+import { closeStore, deleteAccount } from './settingsApi';
+
+async function askThenSignOut() {
+  const warnings = signOutWarnings(app.getState());
+  const message = [...warnings, 'This device will stop ringing for new orders.'].join(' ');
+  if (warnings.length === 0 || (await confirm({ title: 'Sign out?', message, action: 'Sign out anyway', tone: 'danger' }))) {
+    await signOut();
+  }
+}
+
+async function askThenClose({ id, name }: { id: string; name: string }) {
+  const sure = await confirm({
+    title: `Close ${name} for good?`,
+    message:
+      'Customers will no longer find it and its staff lose access. What it is owed is still paid. This cannot be undone. For a break, pause the store instead.',
+    action: 'Close store for good',
+    tone: 'danger',
+  });
+  if (!sure) return;
+  app.dispatch(storeReceived(await closeStore(id)));
+  toast(`${name} is closed`);
+}
+
+async function askThenDelete() {
+  const { user, stores } = selectAccount(app.getState());
+  const open = Object.values(stores).find((each) => each.ownerId === user?.id && each.state !== 'closed');
+  if (open) return toast(`Close ${open.name} before deleting your account.`, { tone: 'danger' });
+
+  const sure = await confirm({
+    title: 'Delete your account?',
+    message:
+      'Your name and email are erased, and you lose access to every store, its statements included. This cannot be undone.',
+    action: 'Delete my account',
+    tone: 'danger',
+  });
+  if (!sure) return;
+  await deleteAccount();
+  await signOut();
+}
+
+export function AccountSettings() {
+  const { email } = useUser();
+  const store = useAppSelector(selectStore);
+  const owner = useAppSelector(selectRole) === 'owner';
+  const online = useOnline();
+  const [busy, setBusy] = useState(false);
+
+  async function run(work: () => Promise<void>) {
+    setBusy(true);
+    await work().catch((error) => toast(toFailure(error).message, { tone: 'danger' }));
+    setBusy(false);
+  }
+
+  return (
+    <Section title="Account" hint={`Signed in as ${email}`}>
+      <ListCard>
+        <ListRow icon="logout" title="Sign out" onPress={askThenSignOut} />
+      </ListCard>
+      <ListCard>
+        {owner && store && store.state !== 'closed' && (
+          <ListRow
+            icon="store-off-outline"
+            color="danger"
+            title="Close store"
+            disabled={busy || !online}
+            onPress={() => run(() => askThenClose(store))}
+          />
+        )}
+        <ListRow
+          icon="delete-outline"
+          color="danger"
+          title="Delete account"
+          disabled={busy || !online}
+          onPress={() => run(askThenDelete)}
+        />
+      </ListCard>
+    </Section>
+  );
+}

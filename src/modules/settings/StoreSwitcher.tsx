@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { StoreState } from '../../../domain/store';
+import {
+  Badge,
+  Button,
+  Column,
+  Icon,
+  radius,
+  RadioRow,
+  Sheet,
+  space,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../components';
+import { selectAccount, selectMemberships, storeSwitched, useCurrentStore } from '../session';
+import { useAppDispatch, useAppSelector } from '../state';
+import { useMyStoresQuery } from './settingsApi';
+
+const POLL_MS = 10_000;
+
+const STATES: Record<StoreState, string> = {
+  draft: 'Not live yet',
+  live: 'Live',
+  paused: 'Paused',
+  suspended: 'Suspended',
+  closed: 'Closed for good',
+};
+
+function Switcher() {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const current = useCurrentStore();
+  const { memberships, stores } = useAppSelector(selectAccount);
+  const [open, setOpen] = useState(false);
+  const { data = [], refetch } = useMyStoresQuery(undefined, { pollingInterval: POLL_MS });
+  const elsewhere = data.reduce((sum, { id, newOrders }) => sum + (id === current.id ? 0 : newOrders), 0);
+
+  return (
+    <>
+      <Touchable
+        label={`Switch store, now ${current.name}${elsewhere ? `, ${elsewhere} new elsewhere` : ''}`}
+        onPress={() => {
+          setOpen(true);
+          void refetch();
+        }}
+        style={[styles.pill, { backgroundColor: colors.card, borderColor: colors.border }]}
+      >
+        <Text preset="strong" numberOfLines={1} style={styles.name}>
+          {current.name}
+        </Text>
+        {elsewhere > 0 && <Badge filled tone="info" icon="bell" label={String(elsewhere)} />}
+        <Icon name="chevron-down" color="quiet" />
+      </Touchable>
+      <Sheet
+        visible={open}
+        title="Your stores"
+        onClose={() => setOpen(false)}
+        footer={
+          <Button
+            label="Add a store"
+            icon="plus"
+            variant="outline"
+            onPress={() => {
+              setOpen(false);
+              navigation.navigate('NewStore');
+            }}
+          />
+        }
+      >
+        <Column role="radiogroup" aria-label="Your stores" gap="none">
+          {memberships.map(({ storeId, role }) => {
+            const summary = data.find(({ id }) => id === storeId);
+            const store = summary ?? stores[storeId];
+            if (!store) return null;
+            const waiting = summary?.newOrders ? `${summary.newOrders} new` : undefined;
+            return (
+              <RadioRow
+                key={storeId}
+                bare
+                label={store.name}
+                hint={`${role === 'owner' ? 'Owner' : 'Staff'} · ${STATES[store.state]}`}
+                checked={storeId === current.id}
+                trailing={waiting && <Badge filled tone="info" icon="bell" label={waiting} />}
+                onPress={() => {
+                  setOpen(false);
+                  dispatch(storeSwitched(storeId));
+                }}
+              />
+            );
+          })}
+        </Column>
+      </Sheet>
+    </>
+  );
+}
+
+/** For a header. Someone with one store sees nothing of it. */
+export function StoreSwitcher() {
+  return useAppSelector(selectMemberships).length > 1 ? <Switcher /> : null;
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: space.xs,
+    maxWidth: 260,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  name: { flexShrink: 1 },
+});

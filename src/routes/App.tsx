@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Provider } from 'react-redux';
+import { LoadingState, UiProvider, useTheme } from '../components';
+import { selectGate, startSession } from '../modules/session';
+import { selectAppearance } from '../modules/settings';
+import { store, useAppSelector } from '../modules/state';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SignedIn } from './SignedIn';
+
+function Gate() {
+  const status = useAppSelector((state) => selectGate(state).status);
+  const { colors } = useTheme();
+  useEffect(() => void startSession(), []);
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.page }]}>
+      {status === 'busy' && <LoadingState />}
+      {status === 'signedOut' && <SignInScreen />}
+      {status === 'signedIn' && <SignedIn />}
+    </View>
+  );
+}
+
+function Themed() {
+  return (
+    <UiProvider appearance={useAppSelector(selectAppearance)}>
+      <Gate />
+    </UiProvider>
+  );
+}
+
+export function App() {
+  return (
+    <Provider store={store}>
+      <Themed />
+    </Provider>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,15 @@
+import { useFreshSession } from '../modules/session';
+
+// All that runs or shows on every screen of a store. Both start anew when the store is switched.
+
+/** The modules' background work: one hook each. */
+export function Workers() {
+  useFreshSession();
+
+  return null;
+}
+
+/** What shows above every screen: banners and the arrival strip. `screen` is the one in front. */
+export function Strips(_props: { screen: string | undefined }) {
+  return <></>;
+}

@@ -1,0 +1,59 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense, type ReactNode } from 'react';
+import { EdgesTaken, LoadingState, useBreakpoint } from '../components';
+import { selectAccount, selectRole, selectStoreId, useRole } from '../modules/session';
+import { useAppSelector } from '../modules/state';
+import { openTo } from './entry';
+import type { RootParams, TabParams } from './params';
+import { stackScreens, tabs } from './screens';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+const Stack = createNativeStackNavigator<RootParams>();
+
+const whileLoading = ({ children }: { children: ReactNode }) => (
+  <Suspense fallback={<LoadingState />}>{children}</Suspense>
+);
+
+function Tabs() {
+  const role = useRole();
+  const rail = useBreakpoint().tablet;
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} rail={rail} />}
+      screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
+      screenLayout={(screen) => (
+        <EdgesTaken left={rail} bottom={!rail}>
+          {whileLoading(screen)}
+        </EdgesTaken>
+      )}
+    >
+      {tabs.filter(openTo(role)).map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator() {
+  const role = useAppSelector(selectRole);
+  const storeId = useAppSelector(selectStoreId);
+  const hasNotice = useAppSelector((state) => selectAccount(state).notices.length > 0);
+  // Someone who was invited or removed hears why they have no store before being offered one.
+  const screens = stackScreens
+    .filter(openTo(role))
+    .filter(({ name }) => name !== 'Welcome' || hasNotice || stackScreens.every((s) => s.name !== 'NewStore'));
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={whileLoading}>
+      {/* Switching stores closes every screen of the last one. */}
+      <Stack.Group navigationKey={storeId ?? 'none'}>
+        {role && <Stack.Screen name="Tabs" component={Tabs} />}
+        {screens.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

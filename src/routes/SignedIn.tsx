@@ -1,0 +1,65 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EdgesTaken, useTheme } from '../components';
+import { selectStoreId } from '../modules/session';
+import { useAppSelector } from '../modules/state';
+import { linking } from './linking';
+import { Strips, Workers } from './MemberShell';
+import { Navigator } from './Navigator';
+import type { RootParams } from './params';
+import { useDestination } from './useDestination';
+
+function useNavigationTheme() {
+  const { dark, colors } = useTheme();
+  return useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    const { page: background, card, text, border } = colors;
+    return { ...base, colors: { ...base.colors, background, card, text, border } };
+  }, [dark, colors]);
+}
+
+const documentTitle = {
+  formatter: (_options: unknown, route?: { name: string }) =>
+    route ? `${route.name.replace(/\B[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)} · Drive-Thru` : 'Drive-Thru',
+};
+
+export function SignedIn() {
+  const navigation = useNavigationContainerRef<RootParams>();
+  const [screen, setScreen] = useState<string>();
+  const storeId = useAppSelector(selectStoreId);
+  const { top, left, right } = useSafeAreaInsets();
+  const noteScreen = () => setScreen(navigation.getCurrentRoute()?.name);
+  useDestination(navigation, screen !== undefined);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={linking}
+      theme={useNavigationTheme()}
+      documentTitle={documentTitle}
+      onReady={noteScreen}
+      onStateChange={noteScreen}
+      // A link to a screen that this role does not have leads nowhere.
+      onUnhandledAction={() => {}}
+    >
+      <View key={storeId} style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
+        {storeId && <Workers />}
+        {storeId && <Strips screen={screen} />}
+      </View>
+      <View role="main" style={styles.fill}>
+        <EdgesTaken top>
+          <Navigator />
+        </EdgesTaken>
+      </View>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

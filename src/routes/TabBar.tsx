@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon, radius, space, Text, touch, Touchable, useTheme } from '../components';
+import { tabs } from './screens';
+
+/** The sections: a bar along the bottom of a phone, or a rail down the side of a tablet. */
+export function TabBar({ state, navigation, insets, rail }: BottomTabBarProps & { rail: boolean }) {
+  const { colors } = useTheme();
+
+  const buttons = state.routes.map(({ key, name }, index) => {
+    const selected = index === state.index;
+    const color = selected ? 'text' : 'quiet';
+    const icon = tabs.find((each) => each.name === name)?.icon;
+    const open = () => {
+      const press = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+      if (!selected && !press.defaultPrevented) navigation.navigate(name);
+    };
+    return (
+      <Touchable
+        key={key}
+        role="tab"
+        label={name}
+        aria-selected={selected}
+        onPress={open}
+        style={[styles.tab, !rail && styles.share]}
+      >
+        <View style={[styles.mark, selected && { backgroundColor: colors.sunken }]}>
+          {icon && <Icon name={icon} color={color} />}
+        </View>
+        <Text preset="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {name}
+        </Text>
+      </Touchable>
+    );
+  });
+
+  const edge = { borderColor: colors.border, paddingLeft: insets.left, paddingBottom: insets.bottom };
+  return rail ? (
+    <View role="navigation" style={[styles.rail, edge]}>
+      <ScrollView>
+        <View role="tablist" aria-label="Sections" style={styles.column}>
+          {buttons}
+        </View>
+      </ScrollView>
+    </View>
+  ) : (
+    <View
+      role="navigation"
+      style={[styles.bar, edge, { backgroundColor: colors.card, paddingRight: insets.right }]}
+    >
+      <View role="tablist" aria-label="Sections" style={styles.row}>
+        {buttons}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  row: { flexDirection: 'row' },
+  rail: { borderRightWidth: 1 },
+  column: { minWidth: 80, gap: space.xs, paddingVertical: space.md, paddingHorizontal: space.xs },
+  tab: { alignItems: 'center', gap: space.xxs, minHeight: touch.main, paddingVertical: space.sm },
+  share: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
+  mark: { paddingHorizontal: space.lg, paddingVertical: 3, borderRadius: radius.lg },
+});

@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParams = {
+  Orders: undefined;
+  Menus: undefined;
+  Staff: undefined;
+  Payouts: undefined;
+  Settings: undefined;
+};
+
+/** In a browser the params are part of the address, so they are ids and other short strings. */
+export type StackParams = {
+  Welcome: undefined;
+  NewStore: undefined;
+  StoreSetup: undefined;
+
+  OrderDetail: { orderId: string };
+
+  Chat: { orderId: string };
+
+  MenuImport: undefined;
+  Insights: undefined;
+
+  BankAccount: undefined;
+};
+
+export type RootParams = StackParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
+
+// Types `useNavigation()` everywhere, without screens or modules importing the routes.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootParams {}
+  }
+}

@@ -1,0 +1,33 @@
+import { stackScreen, tab } from './entry';
+
+// Role gates and deep links both follow from these two lists. A screen that the person's role may
+// not see is not in the navigator at all, so no link can open it.
+
+// prettier-ignore
+export const tabs = [
+  // Orders: path '', 'orders.handle', icon 'receipt-text'
+
+  // Menus: path 'menus', 'menus.view', icon 'silverware-fork-knife'
+
+  // Staff
+
+  // Payouts: path 'payouts', 'money.manage', icon 'bank'
+
+  tab('Settings', 'settings', 'store.edit', 'cog', async () => (await import('../screens/SettingsScreen')).SettingsScreen),
+];
+
+// prettier-ignore
+export const stackScreens = [
+  // Getting a store
+  stackScreen('Welcome', 'welcome', 'noStore', async () => (await import('../screens/WelcomeScreen')).WelcomeScreen),
+
+  // Orders
+
+  // Chat and alerts
+
+  // Menus
+
+  // Import and insights
+
+  // Money
+];
