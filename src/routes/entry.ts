@@ -7,11 +7,11 @@ import type { StackParams, TabParams } from './params';
 /** A permission in the current store, or one of the two rules that need no store. */
 type Access = Permission | 'signedIn' | 'noStore';
 
-type Loader<Params extends object | undefined> = () => Promise<
+type Loader<Params extends Record<string, unknown> | undefined> = () => Promise<
   ComponentType<StaticScreenProps<Params>>
 >;
 
-function entry<Name, Params extends object | undefined>(
+function entry<Name, Params extends Record<string, unknown> | undefined>(
   name: Name,
   path: string,
   access: Access,
