@@ -16,7 +16,7 @@
   </head>
   <body>
     <noscript>Drive-Thru needs JavaScript. Turn it on and reload this page.</noscript>
-    <main id="root"></main>
+    <div id="root"></div>
     <div id="announce" class="spoken" aria-live="polite"></div>
     <div id="announce-now" class="spoken" aria-live="assertive"></div>
     <script type="module" src="./main.tsx"></script>

@@ -1,0 +1,29 @@
+import type { Store } from './store';
+
+/** What Go live depends on beyond the store's own fields. */
+export interface Readiness {
+  hasItem: boolean;
+  /** At any hour: a breakfast menu counts in the evening too. */
+  hasItemInActiveMenu: boolean;
+  hasBankAccount: boolean;
+}
+
+export type Need = 'item' | 'bank';
+export type Warning = 'hours' | 'pin' | 'address';
+
+/** What blocks Go live, in the order in which to see to it. */
+export function goLiveNeeds({ hasItemInActiveMenu, hasBankAccount }: Readiness): Need[] {
+  const needs: Need[] = [];
+  if (!hasItemInActiveMenu) needs.push('item');
+  if (!hasBankAccount) needs.push('bank');
+  return needs;
+}
+
+/** What a store may go live without, to its cost. */
+export function storeWarnings(store: Pick<Store, 'hours' | 'lat' | 'address'>): Warning[] {
+  const warnings: Warning[] = [];
+  if (store.hours.length === 0) warnings.push('hours');
+  if (store.lat === null) warnings.push('pin');
+  if (store.address === '') warnings.push('address');
+  return warnings;
+}

@@ -1,0 +1,2 @@
+export { Photo } from './Photo';
+export { PhotoField } from './PhotoField';
