@@ -36,3 +36,24 @@ export interface StoreSummary {
   role: Role;
   newOrders: number;
 }
+
+export interface Member {
+  userId: string;
+  displayName: string;
+  email: string;
+  role: Role;
+  createdAt: string;
+}
+
+export interface Invite {
+  id: string;
+  storeId: string;
+  email: string;
+  state: 'pending' | 'accepted' | 'revoked' | 'expired';
+  expiresAt: string;
+}
+
+export const INVITE_LIFE_DAYS = 7;
+
+/** Two addresses are the same whatever their case and outer spaces. */
+export const emailKey = (email: string) => email.trim().toLowerCase();

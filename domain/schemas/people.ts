@@ -1,0 +1,14 @@
+import { string, type InferType } from 'yup';
+import { shape, text } from './fields';
+
+const address = string().email();
+// A browser accepts "name@host", but no invite would reach it.
+const isEmail = (value: string) => /\.[a-z0-9-]{2,}$/i.test(value) && address.isValidSync(value);
+
+export const inviteSchema = shape({
+  email: text(254)
+    .required()
+    .test('email', 'Enter an address like name@example.com', (value) => !value || isEmail(value.trim())),
+});
+
+export type InviteInput = InferType<typeof inviteSchema>;

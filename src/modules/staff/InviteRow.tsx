@@ -1,0 +1,78 @@
+import { StyleSheet } from 'react-native';
+import type { Invite } from '../../../domain/people';
+import { Badge, Button, Column, confirm, Row, space, Text, toast } from '../../components';
+import { serverNow, useOnline } from '../api';
+import { report } from './report';
+import { useResendInviteMutation, useRevokeInviteMutation } from './staffApi';
+
+const DAY_MS = 86_400_000;
+
+function timeLeft(expiresAt: string) {
+  const days = Math.round((Date.parse(expiresAt) - serverNow()) / DAY_MS);
+  return days > 1 ? `Expires in ${days} days` : 'Expires soon';
+}
+
+export function InviteRow({ invite: { id, storeId, email, state, expiresAt } }: { invite: Invite }) {
+  const [resend, resending] = useResendInviteMutation();
+  const [revoke, revoking] = useRevokeInviteMutation();
+  const online = useOnline();
+
+  const sendAgain = () =>
+    resend({ storeId, id })
+      .unwrap()
+      .then(() => toast(`Invite sent again to ${email}`, { tone: 'success' }), report);
+
+  async function askThenRevoke() {
+    const sure = await confirm({
+      title: 'Revoke this invite?',
+      message: `${email} will not be able to join with it.`,
+      action: 'Revoke invite',
+      tone: 'danger',
+    });
+    if (!sure) return;
+    await revoke({ storeId, id })
+      .unwrap()
+      .then(() => toast('Invite revoked'), report);
+  }
+
+  return (
+    <Row wrap style={styles.row}>
+      <Column gap="xs" align="flex-start" style={styles.words}>
+        <Text preset="strong" style={styles.email}>
+          {email}
+        </Text>
+        {state === 'expired' ? (
+          <Badge tone="danger" icon="clock-alert-outline" label="Expired" />
+        ) : (
+          <Badge tone="muted" icon="clock-outline" label={timeLeft(expiresAt)} />
+        )}
+      </Column>
+      <Row wrap style={styles.buttons}>
+        <Button
+          label="Resend"
+          accessibilityLabel={`Resend invite to ${email}`}
+          variant="outline"
+          busy={resending.isLoading}
+          disabled={!online}
+          onPress={sendAgain}
+        />
+        <Button
+          label="Revoke"
+          accessibilityLabel={`Revoke invite to ${email}`}
+          variant="plain"
+          tone="danger"
+          busy={revoking.isLoading}
+          disabled={!online}
+          onPress={askThenRevoke}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  email: { maxWidth: '100%' },
+  buttons: { flexShrink: 1 },
+});

@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { ListCard, Loaded, Screen, Section } from '../components';
+import { toFailure, useOnline } from '../modules/api';
+import { useCurrentStore } from '../modules/session';
+import { InviteForm, InviteRow, MemberRow, useTeamQuery } from '../modules/staff';
+
+/** The owner often stands beside the person who is accepting the invite. */
+const POLL_MS = 10_000;
+
+export function StaffScreen() {
+  const store = useCurrentStore();
+  const focused = useIsFocused();
+  const online = useOnline();
+  const { data, error, refetch } = useTeamQuery(store.id, {
+    pollingInterval: focused ? POLL_MS : 0,
+    skipPollingIfUnfocused: true,
+  });
+  useEffect(() => void (focused && refetch()), [focused, refetch]);
+
+  return (
+    <Screen title="Staff" subtitle={store.name} width="form">
+      <Loaded data={data} error={error && toFailure(error).message} offline={!online} onRetry={refetch}>
+        {({ members, invites }) => (
+          <>
+            <Section
+              title="Members"
+              hint={members.length === 1 ? 'Just you so far. Staff can take orders while you are away.' : undefined}
+            >
+              <ListCard>
+                {members.map((member) => (
+                  <MemberRow key={member.userId} storeId={store.id} member={member} />
+                ))}
+              </ListCard>
+            </Section>
+            {store.state !== 'closed' && (
+              <Section title="Invite someone">
+                <InviteForm storeId={store.id} />
+              </Section>
+            )}
+            {invites.length > 0 && (
+              <Section title="Invited" hint="They join by signing in with that address.">
+                <ListCard>
+                  {invites.map((invite) => (
+                    <InviteRow key={invite.id} invite={invite} />
+                  ))}
+                </ListCard>
+              </Section>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
