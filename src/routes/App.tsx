@@ -2,7 +2,8 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
 import { LoadingState, UiProvider, useTheme } from '../components';
-import { selectGate, startSession } from '../modules/session';
+import { CrashBoundary, startCrashReports } from '../modules/crash';
+import { openScreen, selectGate, startSession } from '../modules/session';
 import { selectAppearance } from '../modules/settings';
 import { store, useAppSelector } from '../modules/state';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -11,7 +12,6 @@ import { SignedIn } from './SignedIn';
 function Gate() {
   const status = useAppSelector((state) => selectGate(state).status);
   const { colors } = useTheme();
-  useEffect(() => void startSession(), []);
   return (
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
       {status === 'busy' && <LoadingState />}
@@ -22,9 +22,15 @@ function Gate() {
 }
 
 function Themed() {
+  useEffect(() => {
+    void startSession();
+    void startCrashReports();
+  }, []);
   return (
     <UiProvider appearance={useAppSelector(selectAppearance)}>
-      <Gate />
+      <CrashBoundary onRecover={() => store.dispatch(openScreen({ path: '/' }))}>
+        <Gate />
+      </CrashBoundary>
     </UiProvider>
   );
 }

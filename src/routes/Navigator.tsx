@@ -2,19 +2,27 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, type ReactNode } from 'react';
 import { EdgesTaken, LoadingState, useBreakpoint } from '../components';
-import { selectAccount, selectRole, selectStoreId, useRole } from '../modules/session';
-import { useAppSelector } from '../modules/state';
+import { CrashBoundary } from '../modules/crash';
+import { openScreen, selectAccount, selectRole, selectStoreId, useRole } from '../modules/session';
+import { useAppDispatch, useAppSelector } from '../modules/state';
 import { openTo } from './entry';
 import type { RootParams, TabParams } from './params';
 import { stackScreens, tabs } from './screens';
 import { TabBar } from './TabBar';
+import { usePreloadedScreens } from './usePreloadedScreens';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<RootParams>();
 
-const whileLoading = ({ children }: { children: ReactNode }) => (
-  <Suspense fallback={<LoadingState />}>{children}</Suspense>
-);
+/** Each screen has a boundary of its own, so that a crash in one never stops the alarm. */
+function Frame({ children }: { children: ReactNode }) {
+  const dispatch = useAppDispatch();
+  return (
+    <CrashBoundary onRecover={() => dispatch(openScreen({ path: '/' }))}>
+      <Suspense fallback={<LoadingState />}>{children}</Suspense>
+    </CrashBoundary>
+  );
+}
 
 function Tabs() {
   const role = useRole();
@@ -23,9 +31,9 @@ function Tabs() {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} rail={rail} />}
       screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
-      screenLayout={(screen) => (
+      screenLayout={({ children }) => (
         <EdgesTaken left={rail} bottom={!rail}>
-          {whileLoading(screen)}
+          <Frame>{children}</Frame>
         </EdgesTaken>
       )}
     >
@@ -40,13 +48,20 @@ export function Navigator() {
   const role = useAppSelector(selectRole);
   const storeId = useAppSelector(selectStoreId);
   const hasNotice = useAppSelector((state) => selectAccount(state).notices.length > 0);
+  usePreloadedScreens(role);
   // Someone who was invited or removed hears why they have no store before being offered one.
   const screens = stackScreens
     .filter(openTo(role))
-    .filter(({ name }) => name !== 'Welcome' || hasNotice || stackScreens.every((s) => s.name !== 'NewStore'));
+    .filter(
+      ({ name }) =>
+        name !== 'Welcome' || hasNotice || stackScreens.every((s) => s.name !== 'NewStore'),
+    );
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={whileLoading}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Frame>{children}</Frame>}
+    >
       {/* Switching stores closes every screen of the last one. */}
       <Stack.Group navigationKey={storeId ?? 'none'}>
         {role && <Stack.Screen name="Tabs" component={Tabs} />}

@@ -9,7 +9,7 @@ export const tabs = [
 
   // Menus: path 'menus', 'menus.view', icon 'silverware-fork-knife'
 
-  // Staff
+  tab('Staff', 'staff', 'staff.manage', 'account-group', async () => (await import('../screens/StaffScreen')).StaffScreen),
 
   // Payouts: path 'payouts', 'money.manage', icon 'bank'
 

@@ -1,6 +1,35 @@
 import { Component, type ReactNode } from 'react';
-import { EmptyState, Screen } from '../../components';
+import { Button, EmptyState, Screen } from '../../components';
+import { useOnline } from '../api';
+import { downloadAgain, isFailedDownload } from './download';
 import { reportCrash } from './reporting';
+
+function Crashed({ error, onRecover }: { error: unknown; onRecover: () => void }) {
+  const online = useOnline();
+  const back = { label: 'Back to Orders', onPress: onRecover };
+  return (
+    <Screen>
+      {isFailedDownload(error) ? (
+        <EmptyState
+          icon="cloud-off-outline"
+          title="This screen didn’t load"
+          message={online ? 'Reload the app to fetch it.' : 'It needs a connection the first time.'}
+          action={back}
+        >
+          <Button label="Reload" variant="outline" disabled={!online} onPress={downloadAgain} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title="Something went wrong"
+          message="This screen stopped working. Your orders are safe."
+          action={back}
+        />
+      )}
+    </Screen>
+  );
+}
 
 interface Props {
   /** Moves to Orders. The children are then drawn anew. */
@@ -9,32 +38,22 @@ interface Props {
 }
 
 /** Reports a screen that crashed, and offers the way back to Orders. */
-export class CrashBoundary extends Component<Props, { crashed: boolean }> {
-  state = { crashed: false };
+export class CrashBoundary extends Component<Props, { crash?: { error: unknown } }> {
+  state: { crash?: { error: unknown } } = {};
 
-  static getDerivedStateFromError = () => ({ crashed: true });
+  static getDerivedStateFromError = (error: unknown) => ({ crash: { error } });
 
   componentDidCatch(error: unknown) {
-    reportCrash(error);
+    if (!isFailedDownload(error)) reportCrash(error);
   }
 
   recover = () => {
     this.props.onRecover();
-    this.setState({ crashed: false });
+    this.setState({ crash: undefined });
   };
 
   render() {
-    if (!this.state.crashed) return this.props.children;
-    return (
-      <Screen>
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="danger"
-          title="Something went wrong"
-          message="This screen stopped working. Your orders are safe."
-          action={{ label: 'Back to Orders', onPress: this.recover }}
-        />
-      </Screen>
-    );
+    const { crash } = this.state;
+    return crash ? <Crashed error={crash.error} onRecover={this.recover} /> : this.props.children;
   }
 }

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import type { Role } from '../../domain/roles';
+import { useOnline } from '../modules/api';
+import { openTo } from './entry';
+import { stackScreens, tabs } from './screens';
+
+const AFTER_FIRST_SCREEN_MS = 3000;
+
+/** Loads the other screens once Orders is up, so that they open at once, and without a network. */
+export function usePreloadedScreens(role: Role | null) {
+  const online = useOnline();
+  useEffect(() => {
+    if (!online) return;
+    let wanted = true;
+    const timer = setTimeout(async () => {
+      for (const { load } of [...stackScreens, ...tabs].filter(openTo(role))) {
+        // One that fails says so when it is opened. The rest wait for a better connection.
+        if (wanted) await load().catch(() => (wanted = false));
+      }
+    }, AFTER_FIRST_SCREEN_MS);
+    return () => {
+      wanted = false;
+      clearTimeout(timer);
+    };
+  }, [online, role]);
+}
