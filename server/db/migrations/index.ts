@@ -1,0 +1,14 @@
+import { people } from './0001-people';
+import { stores } from './0002-stores';
+import { menus } from './0003-menus';
+import { orders } from './0004-orders';
+import { money } from './0005-money';
+
+/** Lists of SQL statements. A released migration never changes; add another. */
+export const migrations: Record<string, string[]> = {
+  '0001-people': people,
+  '0002-stores': stores,
+  '0003-menus': menus,
+  '0004-orders': orders,
+  '0005-money': money,
+};

@@ -1,0 +1,57 @@
+import { PostgresDialect, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import { createDb, TYPE_PARSERS, type Db } from './kysely';
+
+const MAX_PREPARED = 1000;
+const statementNames = new Map<string, string>();
+
+/** Naming a statement makes each connection parse and plan it once. */
+function nameOf(text: string): string | undefined {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED && text.length < 8000) {
+    statementNames.set(text, `s${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+function preparing(client: pg.PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]) =>
+    client.query({ name: values.length > 0 ? nameOf(text) : undefined, text, values });
+  // Kysely's type also asks for cursors, which we never use.
+  return { query, release: client.release } as unknown as PostgresPoolClient;
+}
+
+export function connectPostgres(connectionString: string, connections = 10): Db {
+  const types = new pg.TypeOverrides();
+  for (const [id, parse] of Object.entries(TYPE_PARSERS)) types.setTypeParser(Number(id), parse);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: connections,
+    connectionTimeoutMillis: 5000,
+    idleTimeoutMillis: 60_000,
+    keepAlive: true,
+    // A process that hangs must not keep an order locked.
+    idle_in_transaction_session_timeout: 60_000,
+  });
+  // A dropped connection fails its query, which is where it is reported. Unheard, it ends the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return createDb(
+    new PostgresDialect({
+      pool: {
+        connect: async () => preparing(await pool.connect()),
+        end: () => pool.end(),
+        options: pool.options,
+      },
+    }),
+  );
+}
+
+/** The database is down or restarting, as opposed to refusing one statement. */
+export function isUnreachable(error: unknown): boolean {
+  const { code = '', message = '' } = error as { code?: string; message?: string };
+  return (
+    /^(08|57P0|53300|ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
+    /connection (terminated|error)|when trying to connect/i.test(message)
+  );
+}

@@ -1,0 +1,11 @@
+import type { Item, ItemOption, Menu, OptionGroup } from '../../../domain/menu';
+import type { TableOf } from './columns';
+
+type ItemRow = Omit<Item, 'options'>;
+
+export interface MenuTables {
+  menus: TableOf<Menu, never, 'active' | 'version'>;
+  optionGroups: TableOf<Omit<OptionGroup, 'options'>, never, 'version'>;
+  items: TableOf<ItemRow, never, Exclude<keyof ItemRow, 'id' | 'storeId' | 'name' | 'priceCents'>>;
+  itemOptions: ItemOption & { storeId: string; itemId: string | null; position: number };
+}

@@ -1,0 +1,16 @@
+import type { Role } from '../../../domain/roles';
+import type { Store } from '../../../domain/store';
+import type { TableOf } from './columns';
+
+type Required = 'id' | 'ownerId' | 'name' | 'timezone' | 'country' | 'currency' | 'createdAt';
+
+export interface StoreTables {
+  stores: TableOf<Store, 'hours' | 'specialHours' | 'tax', Exclude<keyof Store, Required>>;
+  memberships: {
+    storeId: string;
+    userId: string;
+    role: Role;
+    createdAt: string;
+    removedAt: string | null;
+  };
+}

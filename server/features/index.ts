@@ -1,0 +1,17 @@
+import type { Feature } from '../feature';
+import { menus } from './menus';
+import { ordering } from './ordering';
+import { orders } from './orders';
+import { people } from './people';
+import { stores } from './stores';
+import { system } from './system';
+
+export const features: Feature[] = [
+  // When the clock jumps, sweeps run in this order.
+  system,
+  people,
+  stores,
+  menus,
+  orders,
+  ordering,
+];

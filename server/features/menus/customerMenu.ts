@@ -1,0 +1,42 @@
+import { availabilityAt, isSoldOut, whyUnavailable } from '../../../domain/availability';
+import { notFound } from '../../../domain/refusal';
+import { instant, shape } from '../../../domain/schemas/fields';
+import { route } from '../../http';
+import { currentCatalog } from './catalog';
+
+export const customerMenuRoute = route({
+  method: 'GET',
+  url: '/v1/ordering/stores/:storeId/menu',
+  summary: 'Every item of a store, and whether it can be ordered at that instant or now',
+  access: 'ordering',
+  query: shape({ at: instant() }),
+  async handle({ ctx, params, query }) {
+    const { store, menus, items, optionGroups } = await currentCatalog(ctx, params.storeId);
+    if (store.state !== 'live' && store.state !== 'paused') throw notFound('Store');
+    const availability = availabilityAt(store, menus, query.at ? Date.parse(query.at) : ctx.now());
+    return {
+      open: availability.open,
+      currency: store.currency,
+      optionGroups: [...optionGroups.values()].map(({ id, name, min, max }) => ({
+        id,
+        name,
+        min,
+        max,
+      })),
+      items: [...items.values()].map((item) => ({
+        id: item.id,
+        name: item.name,
+        description: item.description,
+        category: item.category,
+        photoUrl: item.photoUrl,
+        priceCents: item.priceCents,
+        orderable: !whyUnavailable(item, optionGroups, availability),
+        optionGroupIds: item.optionGroupIds,
+        options: item.options.map(({ soldOutDate, ...option }) => ({
+          ...option,
+          orderable: !isSoldOut({ soldOutDate }, availability.businessDay),
+        })),
+      })),
+    };
+  },
+});

@@ -1,0 +1,100 @@
+import { sql } from 'kysely';
+import type { Order } from '../../../domain/order';
+import {
+  applyStep,
+  changedFields,
+  type Actor,
+  type OrderChange,
+  type Step,
+} from '../../../domain/orderChange';
+import { nextDueAt, overdueStep } from '../../../domain/orderTimers';
+import { notFound } from '../../../domain/refusal';
+import type { Schedule } from '../../../domain/store';
+import { businessDay } from '../../../domain/storeTime';
+import { iso } from '../../../domain/time';
+import type { Context } from '../../context';
+import { transact, type Db } from '../../db';
+import { insertTasks, tasksJson, wakeAfterCommit } from '../../outbox';
+import { announcements, recordConsequences } from './consequences';
+import { columnOf, orderSql } from './read';
+
+export type StoreRules = Schedule & { prepBufferMin: number };
+
+/** A rule: what to do to the locked order, or null for nothing. It throws to refuse. */
+type Decide = (
+  order: Order,
+  at: { now: number; store: StoreRules; tx: Db },
+) => Step | null | Promise<Step | null>;
+
+export const SYSTEM: Actor = { type: 'system' };
+
+async function lockOrder(tx: Db, orderId: string) {
+  const { rows } = await sql<Order & StoreRules>`
+    select ${orderSql}, timezone, hours, special_hours, last_orders_min, prep_buffer_min
+    from orders join stores on stores.id = store_id
+    where orders.id = ${orderId} for no key update of orders`.execute(tx);
+  if (!rows[0]) throw notFound('Order');
+  const { timezone, hours, specialHours, lastOrdersMin, prepBufferMin, ...order } = rows[0];
+  return { order, store: { timezone, hours, specialHours, lastOrdersMin, prepBufferMin } };
+}
+
+/** The order, its history and its announcements, in one statement. */
+async function save(
+  ctx: Context,
+  tx: Db,
+  change: OrderChange & { before: Order },
+  dueAt: number | null,
+) {
+  const { type, actor, detail, before, order } = change;
+  const { state: _generated, lines, ...plain } = changedFields(before, order);
+  const fields = {
+    ...plain,
+    dueAt: dueAt && iso(dueAt),
+    ...(lines && { lines: JSON.stringify(lines) }),
+  };
+  const assignments = Object.entries(fields).map(
+    ([field, value]) => sql`${sql.raw(columnOf(field))} = ${value}`,
+  );
+  const member = actor.type === 'member' ? actor : null;
+  const tasks = announcements(change);
+  await sql`
+    with changed as (update orders set ${sql.join(assignments)} where id = ${order.id}),
+    recorded as (
+      insert into order_history (order_id, version, type, actor_type, actor_id, actor_name, detail, at)
+      values (${order.id}, ${order.version}, ${type}, ${actor.type}, ${member?.id ?? null},
+        ${member?.name ?? null}, ${detail}, ${order.updatedAt}))
+    ${insertTasks(sql`${JSON.stringify(tasksJson(tasks, ctx.now()))}::jsonb`)}`.execute(tx);
+  wakeAfterCommit(ctx, tx, tasks);
+  await recordConsequences(ctx, tx, change);
+}
+
+/**
+ * Every change to a placed order comes through here. It locks the row and only then reads the
+ * clock, so that a request that waited for the lock cannot accept an order past its deadline.
+ */
+export async function changeOrder(
+  ctx: Context,
+  orderId: string,
+  actor: Actor,
+  decide: Decide,
+): Promise<Order> {
+  const { order, ended } = await transact(ctx.db, async (tx) => {
+    const { order: before, store } = await lockOrder(tx, orderId);
+    const now = ctx.now();
+    const overdue = overdueStep(before, now);
+    const step = overdue ?? (await decide(before, { now, store, tx }));
+    if (!step) return { order: before, ended: false };
+
+    const rules = {
+      prepBufferMin: store.prepBufferMin,
+      businessDay: () => businessDay(store, now),
+    };
+    const after = applyStep(before, step, rules, now);
+    const { type, detail = null } = step;
+    const change = { type, detail, actor: overdue ? SYSTEM : actor, before, order: after };
+    await save(ctx, tx, change, nextDueAt(after, store.prepBufferMin));
+    return { order: after, ended: overdue !== null };
+  });
+  // The deadline's change is committed on its own, since the request may now be refused.
+  return ended && actor !== SYSTEM ? changeOrder(ctx, orderId, actor, decide) : order;
+}

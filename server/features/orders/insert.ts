@@ -1,0 +1,84 @@
+import { sql } from 'kysely';
+import type { Order } from '../../../domain/order';
+import { nextDueAt } from '../../../domain/orderTimers';
+import { Refusal } from '../../../domain/refusal';
+import type { Store } from '../../../domain/store';
+import { iso } from '../../../domain/time';
+import type { Context } from '../../context';
+import type { Db, OrderSecrets } from '../../db';
+import { insertTasks, tasksJson, wakeAfterCommit } from '../../outbox';
+import { editStore } from '../stores';
+import { announcements } from './consequences';
+import { columnOf, orderColumns } from './read';
+
+export interface Placing {
+  order: Order;
+  secrets: OrderSecrets;
+  /** As it was when the order was checked and priced. */
+  store: Store;
+}
+
+const secretColumns = ['customerId', 'customerPhone', 'idempotencyKey', 'requestHash', 'dueAt'];
+const columns = [...orderColumns.filter((name) => name !== 'state'), ...secretColumns].map(
+  (field) => [field, columnOf(field)] as const,
+);
+const columnList = sql.raw(columns.map(([, column]) => column).join(', '));
+const newRowList = sql.raw(columns.map(([, column]) => `new.${column}`).join(', '));
+
+function rowOf({ order, secrets, store }: Placing) {
+  const dueAt = nextDueAt(order, store.prepBufferMin);
+  const fields: Record<string, unknown> = { ...order, ...secrets, dueAt: dueAt && iso(dueAt) };
+  const row: Record<string, unknown> = {};
+  for (const [field, column] of columns) row[column] = fields[field] ?? undefined;
+  return row;
+}
+
+/** Orders and their announcements in one statement. Gives the ids of those that went in. */
+async function insertAll(ctx: Context, db: Db, placings: Placing[]): Promise<Set<string>> {
+  const now = ctx.now();
+  const entries = placings.map((placing) => {
+    const { order, store } = placing;
+    const actor = { type: 'customer' } as const;
+    const tasks = announcements({ type: 'place', actor, detail: null, before: null, order });
+    return { id: order.id, storeVersion: store.version, row: rowOf(placing), tasks };
+  });
+  const json = entries.map((entry) => ({ ...entry, tasks: tasksJson(entry.tasks, now) }));
+  const { rows } = await sql<{ id: string }>`
+    with entry as (
+      select * from jsonb_to_recordset(${JSON.stringify(json)}::jsonb)
+        as entry (id uuid, "storeVersion" integer, row jsonb, tasks jsonb)),
+    placed as (
+      insert into orders (${columnList})
+      select ${newRowList} from entry, jsonb_populate_record(null::orders, entry.row) as new
+      where entry."storeVersion" = (select version from stores where stores.id = new.store_id)
+      on conflict do nothing returning id),
+    announced as (${insertTasks(sql`(
+      select jsonb_agg(task) from entry join placed using (id), jsonb_array_elements(tasks) as task)`)})
+    select id from placed`.execute(db);
+  const placed = new Set(rows.map((row) => row.id));
+  for (const { id, tasks } of entries) if (placed.has(id)) wakeAfterCommit(ctx, db, tasks);
+  return placed;
+}
+
+/** A store with a cap takes its orders in turn, so that the count is exact. */
+function insertUnderCap(ctx: Context, placing: Placing, cap: number) {
+  return editStore(ctx, placing.store.id, async (tx, store) => {
+    const { open } = await tx
+      .selectFrom('orders')
+      .select((select) => select.fn.countAll<number>().as('open'))
+      .where('storeId', '=', store.id)
+      .where('endedAt', 'is', null)
+      .executeTakeFirstOrThrow();
+    if (open >= cap) throw new Refusal('store_busy', `${store.name} is too busy for new orders`);
+    return insertAll(ctx, tx, [placing]);
+  });
+}
+
+/** False if the store has changed since, or the order's key or code is taken. */
+export async function insertOrder(ctx: Context, placing: Placing): Promise<boolean> {
+  const cap = placing.store.maxOpenOrders;
+  const placed = await (cap
+    ? insertUnderCap(ctx, placing, cap)
+    : insertAll(ctx, ctx.db, [placing]));
+  return placed.has(placing.order.id);
+}

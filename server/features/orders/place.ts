@@ -1,0 +1,104 @@
+import { hash } from 'node:crypto';
+import { v7 } from 'uuid';
+import { priceBasket } from '../../../domain/basket';
+import { formatMoney } from '../../../domain/money';
+import { newOrder } from '../../../domain/newOrder';
+import type { Order } from '../../../domain/order';
+import { badInput, Refusal } from '../../../domain/refusal';
+import type { OrderInput } from '../../../domain/schemas/order';
+import type { Context } from '../../context';
+import type { OrderSecrets } from '../../db';
+import { cachedCatalog, currentCatalog, type StoreCatalog } from '../menus';
+import { acceptIfWatched } from './autoAccept';
+import { insertOrder } from './insert';
+import { orderColumns } from './read';
+
+const MAX_TRIES = 10;
+
+type BasketInput = Omit<OrderInput, 'customer' | 'car'>;
+
+function price(catalog: StoreCatalog, input: BasketInput, now: number) {
+  const basket = priceBasket(catalog.store, catalog, input, now);
+  if (input.expectedTotalCents !== undefined && input.expectedTotalCents !== basket.totalCents) {
+    const total = formatMoney(basket.totalCents, catalog.store.currency);
+    throw new Refusal('price_changed', `Prices have changed. The total is now ${total}`);
+  }
+  return basket;
+}
+
+export async function quote(ctx: Context, input: BasketInput) {
+  const catalog = await currentCatalog(ctx, input.storeId.toLowerCase());
+  const { totalCents, taxCents, tipCents, chargedCents } = price(catalog, input, ctx.now());
+  return { totalCents, taxCents, tipCents, chargedCents, currency: catalog.store.currency };
+}
+
+/** The same for the same order, whatever the order of its JSON keys. */
+function fingerprint({ storeId, customer, car, lines, ...rest }: OrderInput): string {
+  const parts = [
+    [storeId, customer.id, customer.name, customer.phone, car.make, car.colour, car.plate],
+    lines.map((line) => [line.itemId, line.qty, line.optionIds ?? [], line.note]),
+    [rest.etaMin, rest.tipCents ?? 0, rest.expectedTotalCents, rest.paymentRef],
+  ];
+  return hash('sha256', JSON.stringify(parts), 'base64url');
+}
+
+async function placedBefore(ctx: Context, secrets: OrderSecrets): Promise<Order | null> {
+  const found = await ctx.db
+    .selectFrom('orders')
+    .select([...orderColumns, 'requestHash'])
+    .where('idempotencyKey', '=', secrets.idempotencyKey)
+    .executeTakeFirst();
+  if (!found) return null;
+  const { requestHash, ...order } = found;
+  if (requestHash === secrets.requestHash) return order;
+  throw new Refusal('key_reused', 'This Idempotency-Key was used for a different order');
+}
+
+async function tryToPlace(
+  ctx: Context,
+  catalog: StoreCatalog,
+  input: OrderInput,
+  secrets: OrderSecrets,
+) {
+  const { store } = catalog;
+  const { fee, twilio } = ctx.settings;
+  const now = ctx.now();
+  const basket = price(catalog, input, now);
+  const terms = { id: v7(), store, basket, fee, relayNumber: twilio.relayNumber };
+  const order = newOrder(input, terms, now);
+  if (!(await insertOrder(ctx, { order, secrets, store }))) return null;
+  return store.autoAccept ? acceptIfWatched(ctx, order) : order;
+}
+
+/**
+ * Checks and prices against the cached menu, and inserts only if that is still the store's
+ * version: the usual order costs one statement. Anything else is looked into and tried again.
+ */
+export async function placeOrder(ctx: Context, input: OrderInput, idempotencyKey: string) {
+  if (ctx.settings.requirePaymentRef && !input.paymentRef)
+    throw badInput({ paymentRef: 'Required' });
+  const storeId = input.storeId.toLowerCase();
+  const secrets = {
+    customerId: input.customer.id,
+    customerPhone: input.customer.phone,
+    idempotencyKey,
+    requestHash: fingerprint(input),
+  };
+
+  let catalog = await cachedCatalog(ctx, storeId);
+  for (let tries = 0; tries < MAX_TRIES; tries++) {
+    const outcome = await tryToPlace(ctx, catalog, input, secrets).catch((error: unknown) => {
+      if (error instanceof Refusal) return error;
+      throw error;
+    });
+    if (outcome && !(outcome instanceof Refusal)) return outcome;
+
+    // A repeat gets its order even though the store has since closed or sold out.
+    const earlier = await placedBefore(ctx, secrets);
+    if (earlier) return earlier;
+    const current = await currentCatalog(ctx, storeId);
+    if (outcome && current.store.version === catalog.store.version) throw outcome;
+    catalog = current;
+  }
+  throw new Refusal('unavailable', "The store's menu is being changed. Try again", 503);
+}

@@ -1,0 +1,99 @@
+import { hash } from 'node:crypto';
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { v7 } from 'uuid';
+import type { Actor } from '../../domain/orderChange';
+import type { User } from '../../domain/people';
+import { notFound, Refusal } from '../../domain/refusal';
+import { may, type Permission, type Role } from '../../domain/roles';
+import { iso } from '../../domain/time';
+import { perServer, type Context } from '../context';
+import { checkIdToken, notSignedIn, type Identity } from './idToken';
+
+export interface SignedIn {
+  identity: Identity;
+  user: User;
+}
+
+export interface Member {
+  identity: Identity;
+  userId: string;
+  displayName: string;
+  storeId: string;
+  role: Role;
+}
+
+export const actorOf = ({ userId, displayName }: Member): Actor => ({
+  type: 'member',
+  id: userId,
+  name: displayName,
+});
+
+export function bearerOf(header: string | undefined): string {
+  const token = /^Bearer +(\S+)$/i.exec(header ?? '')?.[1];
+  if (!token) throw notSignedIn();
+  return token;
+}
+
+export const hashKey = (key: string) => hash('sha256', key);
+
+// So a revoked key works for two more seconds at most.
+const goodKeysOf = perServer(() => new LRUCache<string, true>({ max: 100, ttl: 2000 }));
+
+export async function checkOrderingKey(ctx: Context, key: string): Promise<null> {
+  if (goodKeysOf(ctx).has(key)) return null;
+  const found = await ctx.db
+    .selectFrom('orderingKeys')
+    .select('id')
+    .where('sha256', '=', hashKey(key))
+    .where('revokedAt', 'is', null)
+    .executeTakeFirst();
+  if (!found) throw new Refusal('unauthorized', 'The ordering key is not valid', 401);
+  goodKeysOf(ctx).set(key, true);
+  return null;
+}
+
+/** The token's user, who is created at first sight. */
+export async function checkSignedIn(ctx: Context, token: string): Promise<SignedIn> {
+  const identity = await checkIdToken(ctx, token);
+  const known = await ctx.db
+    .selectFrom('users')
+    .selectAll()
+    .where('authSubject', '=', identity.subject)
+    .executeTakeFirst();
+  if (known?.email === identity.email) return { identity, user: known };
+  const user = await ctx.db
+    .insertInto('users')
+    .values({
+      id: v7(),
+      authSubject: identity.subject,
+      email: identity.email,
+      displayName: identity.name ?? identity.email.trim().replace(/@[^@]*$/, ''),
+      createdAt: iso(ctx.now()),
+    })
+    .onConflict((clash) => clash.column('authSubject').doUpdateSet({ email: identity.email }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return { identity, user };
+}
+
+/** Asked of the database on every request, so that a removal holds at once on every process. */
+export async function checkMember(
+  ctx: Context,
+  token: string,
+  permission: Permission,
+  { storeId, orderId }: { storeId?: string; orderId?: string },
+): Promise<Member> {
+  const identity = await checkIdToken(ctx, token);
+  const store = storeId ?? sql`(select store_id from orders where id = ${orderId})`;
+  const { rows } = await sql<Omit<Member, 'identity'> & { removedAt: string | null }>`
+    select user_id, display_name, store_id, role, removed_at
+    from users join memberships on user_id = users.id
+    where auth_subject = ${identity.subject} and store_id = ${store}`.execute(ctx.db);
+  if (!rows[0]) throw notFound(storeId ? 'Store' : 'Order');
+  const { removedAt, ...member } = rows[0];
+  if (removedAt) throw new Refusal('removed', 'You are no longer a member of this store', 403);
+  if (!may(member.role, permission))
+    throw new Refusal('owner_only', 'Only the owner can do this', 403);
+  return { identity, ...member };
+}

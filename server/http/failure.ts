@@ -1,0 +1,36 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal } from '../../domain/refusal';
+import type { Context } from '../context';
+import { isUnreachable } from '../db';
+
+function refusalOf(error: FastifyError, request: FastifyRequest): Refusal | null {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) {
+    const kB = Math.round(request.routeOptions.bodyLimit / 1024);
+    const limit = kB >= 1024 ? `${kB / 1024} MB` : `${kB} kB`;
+    return new Refusal('too_large', `That is too large. The limit is ${limit}`, 413);
+  }
+  // Only Fastify's own: a provider's error may carry a status too.
+  if (String(error.code).startsWith('FST_') && error.statusCode && error.statusCode < 500) {
+    return new Refusal('bad_request', 'The request could not be read', error.statusCode);
+  }
+  return null;
+}
+
+export function sendFailure(
+  ctx: Context,
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  let refusal = refusalOf(error, request);
+  if (!refusal) {
+    // The stack alone: a database error's other fields quote the row, phone number and all.
+    ctx.log.error({ route: request.routeOptions.url, stack: error.stack }, 'A request failed');
+    refusal = isUnreachable(error)
+      ? new Refusal('unavailable', 'The server is busy. Try again in a moment', 503)
+      : new Refusal('server_error', 'Something went wrong on our side. Try again', 500);
+  }
+  const { status, code, message, fields } = refusal;
+  void reply.code(status).type('application/json').send({ code, message, fields });
+}

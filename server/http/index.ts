@@ -1,0 +1,5 @@
+export { actorOf, hashKey, type Member, type SignedIn } from './access';
+export { sendFailure } from './failure';
+export { PAGE_SIZE, pageOf } from './paging';
+export { registerRoutes } from './register';
+export { route, type Route } from './route';

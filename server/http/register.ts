@@ -1,0 +1,70 @@
+import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
+import { v5, v7 } from 'uuid';
+import type { Context } from '../context';
+import { bearerOf, checkMember, checkOrderingKey, checkSignedIn } from './access';
+import { sendFailure } from './failure';
+import { readBody, readIdempotencyKey, readParams, readQuery } from './input';
+import type { Call, Route } from './route';
+
+type Request = FastifyRequest<{
+  Params: Record<string, string>;
+  Querystring: Record<string, unknown>;
+  Body: Buffer | undefined;
+}>;
+
+const NO_BYTES = Buffer.alloc(0);
+
+function identify(ctx: Context, { access }: Route, request: Request) {
+  if (access === 'public' || access === 'provider') return null;
+  const token = bearerOf(request.headers.authorization);
+  if (access === 'ordering') return checkOrderingKey(ctx, token);
+  if (access === 'signed-in') return checkSignedIn(ctx, token);
+  return checkMember(ctx, token, access, readParams(request.params));
+}
+
+function newId(caller: Call['caller'], request: Request): string {
+  const key = request.headers['idempotency-key'];
+  if (!caller || key === undefined) return v7();
+  return v5(`${caller.identity.subject} ${request.url} ${readIdempotencyKey(key)}`, v5.URL);
+}
+
+export function registerRoutes(app: FastifyInstance, ctx: Context, routes: Route[]): void {
+  // Routes read their own bytes, so that signatures and files arrive untouched.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => done(null, bytes));
+  app.decorateRequest('caller', null);
+  app.setErrorHandler<FastifyError>((error, request, reply) =>
+    sendFailure(ctx, error, request, reply),
+  );
+
+  for (const route of routes) {
+    app.route({
+      method: route.method,
+      url: route.url,
+      bodyLimit: route.maxBytes,
+      // Before the body is read, so that a stranger cannot make us take a file.
+      async onRequest(request: Request, reply) {
+        reply.header('x-server-time', ctx.now()).header('cache-control', 'no-store');
+        request.setDecorator('caller', await identify(ctx, route, request));
+      },
+      async handler(request: Request, reply) {
+        const caller = request.getDecorator<Call['caller']>('caller');
+        const bytes = request.body ?? NO_BYTES;
+        reply.code(route.status ?? 200);
+        const result = await route.handle({
+          ctx,
+          caller,
+          params: readParams(request.params),
+          body: route.body && readBody(route.body, bytes),
+          query: route.query && readQuery(route.query, request.query),
+          bytes,
+          idempotencyKey: () => readIdempotencyKey(request.headers['idempotency-key']),
+          newId: () => newId(caller, request),
+          request,
+          reply,
+        });
+        return result === undefined ? reply.code(204).send() : result;
+      },
+    });
+  }
+}

@@ -1,0 +1,43 @@
+import type { FeeTerms } from '../domain/pricing';
+
+/** Everything in which one installation differs from another, local mode included. */
+export interface Settings {
+  /** Where phones, browsers and providers reach this server. */
+  publicUrl: string;
+  /** The built browser app, if this server serves it. */
+  webDir: string | null;
+  logLevel: string;
+  rateLimits: boolean;
+  requirePaymentRef: boolean;
+  /** Where the operator can pay out; null allows every country. */
+  countries: string[] | null;
+  fee: FeeTerms;
+  sentryDsn: string | null;
+  mapStyleUrl: string | null;
+  cognito: {
+    issuer: string;
+    userPoolId: string;
+    clientId: string;
+    domain: string;
+    endpoint: string | null;
+  };
+  tencent: {
+    url: string;
+    sdkAppId: number;
+    secretKey: string;
+    adminUserId: string;
+    webhookToken: string;
+  };
+  fcm: {
+    url: string;
+    projectId: string;
+    clientEmail: string;
+    privateKey: string;
+    web: { apiKey: string; appId: string; messagingSenderId: string; vapidKey: string };
+  };
+  stripe: { url: string; secretKey: string; webhookSecret: string };
+  twilio: { authToken: string; relayNumber: string };
+  mail: { smtpUrl: string; from: string };
+  /** Where the ordering service takes our webhooks. */
+  orderingWebhook: { url: string; secret: string };
+}

@@ -1,0 +1,19 @@
+import cors from '@fastify/cors';
+import formbody from '@fastify/formbody';
+import websocket from '@fastify/websocket';
+import Fastify from 'fastify';
+import { clockControl } from './clock';
+import type { StandInOptions } from './options';
+import { signInStandIn } from './signin';
+
+/** The outside services, all on one port, each at its real interface. */
+export async function buildStandIns(options: StandInOptions) {
+  const app = Fastify({ forceCloseConnections: true });
+  await app.register(cors, { origin: true, methods: ['GET', 'POST', 'PUT', 'DELETE'] });
+  await app.register(formbody);
+  await app.register(websocket);
+
+  await app.register(clockControl, options);
+  await app.register(signInStandIn, options);
+  return app;
+}

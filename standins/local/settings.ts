@@ -1,0 +1,60 @@
+import type { Settings } from '../../server/settings';
+import { CLIENT_ID, USER_POOL_ID } from '../signin';
+
+export const LOCAL_ORDERING_KEY = 'local-ordering-key';
+
+export interface Addresses {
+  serverUrl: string;
+  standInsUrl: string;
+  smtpPort: number;
+  webDir: string | null;
+}
+
+/** Every provider points at the stand-ins, with dummy credentials and no telemetry. */
+export function localSettings({ serverUrl, standInsUrl, smtpPort, webDir }: Addresses): Settings {
+  return {
+    publicUrl: serverUrl,
+    webDir,
+    logLevel: 'warn',
+    rateLimits: false,
+    requirePaymentRef: false,
+    countries: null,
+    fee: { percent: '0', fixedCents: 0 },
+    sentryDsn: null,
+    mapStyleUrl: null,
+    cognito: {
+      issuer: `${standInsUrl}/${USER_POOL_ID}`,
+      userPoolId: USER_POOL_ID,
+      clientId: CLIENT_ID,
+      domain: new URL(standInsUrl).host,
+      endpoint: `${standInsUrl}/cognito-idp`,
+    },
+
+    tencent: {
+      url: standInsUrl,
+      sdkAppId: 1_400_000_000,
+      secretKey: 'local-chat-secret',
+      adminUserId: 'administrator',
+      webhookToken: 'local-chat-token',
+    },
+
+    fcm: {
+      url: standInsUrl,
+      projectId: 'local',
+      clientEmail: 'push@local.invalid',
+      privateKey: '',
+      web: { apiKey: 'local', appId: 'local', messagingSenderId: '0', vapidKey: 'local' },
+    },
+
+    stripe: { url: standInsUrl, secretKey: 'sk_test_local', webhookSecret: 'whsec_local' },
+
+    twilio: { authToken: 'local-phone-token', relayNumber: '+15005550006' },
+
+    mail: { smtpUrl: `smtp://127.0.0.1:${smtpPort}`, from: 'Drive Thru <hello@example.com>' },
+
+    orderingWebhook: {
+      url: `${standInsUrl}/ordering-service/webhooks`,
+      secret: `whsec_${btoa('local-webhook-secret-0123456789')}`,
+    },
+  };
+}
