@@ -3,6 +3,7 @@ import formbody from '@fastify/formbody';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import { clockControl } from './clock';
+import { mailStandIn } from './mail';
 import type { StandInOptions } from './options';
 import { signInStandIn } from './signin';
 
@@ -15,5 +16,6 @@ export async function buildStandIns(options: StandInOptions) {
 
   await app.register(clockControl, options);
   await app.register(signInStandIn, options);
+  await app.register(mailStandIn, options);
   return app;
 }

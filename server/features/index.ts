@@ -1,4 +1,5 @@
 import type { Feature } from '../feature';
+import { mail } from './mail';
 import { menus } from './menus';
 import { ordering } from './ordering';
 import { orders } from './orders';
@@ -10,6 +11,7 @@ export const features: Feature[] = [
   // When the clock jumps, sweeps run in this order.
   system,
   people,
+  mail,
   stores,
   menus,
   orders,

@@ -27,7 +27,9 @@ function useNavigationTheme() {
 
 const documentTitle = {
   formatter: (_options: unknown, route?: { name: string }) =>
-    route ? `${route.name.replace(/\B[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)} · Drive-Thru` : 'Drive-Thru',
+    route
+      ? `${route.name.replace(/\B[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)} · Drive-Thru`
+      : 'Drive-Thru',
 };
 
 export function SignedIn() {
@@ -53,7 +55,7 @@ export function SignedIn() {
         {storeId && <Workers />}
         {storeId && <Strips screen={screen} />}
       </View>
-      <View role="main" style={styles.fill}>
+      <View role="main" testID="signed-in" style={styles.fill}>
         <EdgesTaken top>
           <Navigator />
         </EdgesTaken>

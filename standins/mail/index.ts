@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import type { StandInOptions } from '../options';
 import { mailboxPage, type Mail } from './page';
 
 const KEPT = 200;
@@ -10,7 +11,8 @@ const MAX_BYTES = 10 * 1024 * 1024;
  * Stands in for a mail service: it takes SMTP on loopback and delivers nothing. `/mailbox` shows
  * what it took, and `/mail?to=` gives the same as JSON, newest first.
  */
-export async function mailStandIn(app: FastifyInstance, { smtpPort }: { smtpPort: number }) {
+export async function mailStandIn(app: FastifyInstance, { settings }: StandInOptions) {
+  const smtpPort = Number(new URL(settings.mail.smtpUrl).port);
   const mailbox: Mail[] = [];
 
   const smtp = new SMTPServer({

@@ -64,13 +64,14 @@ async function send(call: Request, signal: AbortSignal, token?: string): Promise
     });
 
   const serverTime = Number(reply.headers['x-server-time']);
-  // Only our server says the time. A success or a gateway error without it is from a Wi-Fi
-  // login page or a proxy.
-  if (!serverTime && (reply.status < 400 || reply.status > 501)) {
+  // Only our server says the time. Anything else is a Wi-Fi login page or a proxy, and its 403
+  // must sign nobody out.
+  if (!serverTime) {
+    if ([413, 429].includes(reply.status)) throw failureOfReply(reply.status, undefined);
     setOnline(false);
     throw failure('offline');
   }
-  if (serverTime) noteServerTime(serverTime, sentAt);
+  noteServerTime(serverTime, sentAt);
   setOnline(true);
   return reply;
 }

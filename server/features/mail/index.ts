@@ -1,0 +1,18 @@
+import { DAY, MINUTE } from '../../../domain/time';
+import type { Feature } from '../../feature';
+import { defineJob, eachTask } from '../../outbox';
+import { sendMail, type Mail } from '../../providers/mail';
+
+/** Enqueue `mailJob.task({to, subject, text})` in the transaction of the change that it tells of. */
+export const mailJob = defineJob<Mail>({
+  kind: 'mail',
+  batchSize: 5,
+  leaseMs: 2 * MINUTE,
+  giveUpAfterMs: 3 * DAY,
+  run: eachTask(async (ctx, message, task) => {
+    const taken = await sendMail(ctx, message, `${Date.parse(task.createdAt)}.${task.id}`);
+    if (!taken) ctx.log.warn({ task: task.id }, 'A mail was refused by its recipient');
+  }),
+});
+
+export const mail: Feature = { jobs: [mailJob] };

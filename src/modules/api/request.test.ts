@@ -1,0 +1,112 @@
+import axios from 'axios';
+import { store, wipeState } from '../state';
+import { provideCredentials, request, requestAll, selectOnline, serverNow } from '.';
+
+const server = jest.fn();
+const onRefused = jest.fn();
+const idToken = jest.fn();
+const reply = (status, data = {}, time = Date.now()) => ({
+  status,
+  data,
+  headers: { 'x-server-time': String(time) },
+});
+const sent = (header) => server.mock.calls.map(([call]) => call.headers.get(header));
+const online = () => selectOnline(store.getState());
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  [server, onRefused, idToken].forEach((each) => each.mockReset());
+  idToken.mockImplementation(async ({ refresh }) => (refresh ? 'fresh' : 'stored'));
+  axios.defaults.adapter = server;
+  provideCredentials({ idToken, onRefused });
+});
+
+test('a 401 is tried once more with a refreshed token', async () => {
+  server.mockResolvedValueOnce(reply(401)).mockResolvedValueOnce(reply(200, { id: 1 }));
+  expect(await request({ url: '/a' })).toEqual({ id: 1 });
+  expect(sent('Authorization')).toEqual(['Bearer stored', 'Bearer fresh']);
+  expect(onRefused).not.toHaveBeenCalled();
+});
+
+test.each([
+  [401, 2],
+  [403, 1],
+])('a lasting %i ends the session', async (status, tries) => {
+  server.mockResolvedValue(reply(status));
+  await expect(request({ url: '/a' })).rejects.toMatchObject({ kind: 'signedOut' });
+  expect(server).toHaveBeenCalledTimes(tries);
+  expect(onRefused).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [400, 'invalid'],
+  [404, 'notFound'],
+  [409, 'conflict'],
+  [428, 'signInAgain'],
+  [503, 'server'],
+])("a %i is '%s' in the server's words, and signs nobody out", async (status, kind) => {
+  const body = { code: 'why', message: 'Because', fields: { name: 'Required' } };
+  server.mockResolvedValue(reply(status, body));
+  await expect(request({ url: '/a' })).rejects.toEqual({ kind, ...body });
+  expect([onRefused.mock.calls.length, online()]).toEqual([0, true]);
+});
+
+test.each([200, 403, 502])(
+  'a %i from a Wi-Fi login page or proxy means offline',
+  async (status) => {
+    server.mockResolvedValue({ status, data: '<html>', headers: {} });
+    await expect(request({ url: '/a' })).rejects.toMatchObject({ kind: 'offline' });
+    expect([onRefused.mock.calls.length, online()]).toEqual([0, false]);
+  },
+);
+
+test('a token that cannot be refreshed for lack of a network signs nobody out', async () => {
+  idToken.mockRejectedValue(new Error('Network error'));
+  server.mockRejectedValueOnce(new Error('Network Error')).mockResolvedValueOnce(reply(200));
+  await expect(request({ url: '/a' })).rejects.toMatchObject({ kind: 'offline' });
+  await expect(request({ url: '/a' })).rejects.toMatchObject({ kind: 'signInUnreachable' });
+  expect(onRefused).not.toHaveBeenCalled();
+});
+
+test('a reply that was on its way at sign-out is dropped', async () => {
+  server.mockImplementation(async () => {
+    await wipeState();
+    return reply(200, { secret: true });
+  });
+  await expect(request({ url: '/a' })).rejects.toMatchObject({ kind: 'cancelled' });
+});
+
+test('a create keeps its key until it has been answered', async () => {
+  const create = () => request({ method: 'POST', url: '/menus', body: { name: 'Lunch' } });
+  server.mockRejectedValueOnce(new Error('Network Error')).mockResolvedValue(reply(201));
+  await expect(create()).rejects.toMatchObject({ kind: 'offline' });
+  await create();
+  await create();
+
+  const [lost, retry, second] = sent('Idempotency-Key');
+  expect(retry).toBe(lost);
+  expect(second).not.toBe(lost);
+});
+
+test("the time is the server's, and a slow reply does not move it", async () => {
+  const day = 86_400_000;
+  server.mockImplementationOnce(async () => reply(200, {}, Date.now() + day));
+  await request({ url: '/a' });
+  expect(serverNow()).toBe(Date.now() + day);
+
+  server.mockImplementationOnce(async () => {
+    const early = reply(200, {}, Date.now() + day);
+    jest.advanceTimersByTime(5000);
+    return early;
+  });
+  await request({ url: '/a' });
+  expect(serverNow()).toBe(Date.now() + day);
+});
+
+test('a list is followed to its last page', async () => {
+  server
+    .mockResolvedValueOnce(reply(200, { data: [1, 2], next: 'more' }))
+    .mockResolvedValueOnce(reply(200, { data: [3], next: null }));
+  expect(await requestAll('/items')).toEqual([1, 2, 3]);
+  expect(server.mock.calls[1][0].params.cursor).toBe('more');
+});
