@@ -1,3 +1,4 @@
+import { useOrderPolling } from '../modules/orders';
 import { useFreshSession } from '../modules/session';
 
 // All that runs or shows on every screen of a store. Both start anew when the store is switched.
@@ -5,6 +6,7 @@ import { useFreshSession } from '../modules/session';
 /** The modules' background work: one hook each. */
 export function Workers() {
   useFreshSession();
+  useOrderPolling();
 
   return null;
 }

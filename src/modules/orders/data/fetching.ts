@@ -1,0 +1,84 @@
+import type { Order } from '../../../../domain/order';
+import type { Page } from '../../../../domain/page';
+import { SECOND } from '../../../../domain/time';
+import { request, requestAll, serverNow, toFailure } from '../../api';
+import { selectMemberships, selectStoreId } from '../../session';
+import { startListening, stateRestored, type AppThunk } from '../../state';
+import { isBehind, missingFrom, orderEventReceived, ordersReceived, ordersSlice } from './reducer';
+import { selectOrdersState } from './selectors';
+
+const { openListed, doneListed, orderGone, pruned } = ordersSlice.actions;
+
+/** An order may have ended this long before it can be seen in a list. */
+const COMMIT_LAG = 5 * SECOND;
+const LATEST_DONE = 10;
+
+/** Fetches one order into the slice. It rejects with a `Failure`. */
+export const fetchOrder =
+  (orderId: string): AppThunk<Promise<Order>> =>
+  async (dispatch) => {
+    await stateRestored();
+    try {
+      const order = await request<Order>({ url: `/v1/orders/${encodeURIComponent(orderId)}` });
+      dispatch(ordersReceived([order]));
+      return order;
+    } catch (error) {
+      if (toFailure(error).code === 'not_found') dispatch(orderGone(orderId));
+      throw error;
+    }
+  };
+
+const listOpen =
+  (storeId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const orders = await requestAll<Order>(`/v1/stores/${storeId}/orders`, { view: 'open' });
+    dispatch(openListed({ storeId, orders }));
+    const missing = missingFrom(selectOrdersState(getState()), storeId, orders);
+    await Promise.allSettled(missing.map((id) => dispatch(fetchOrder(id))));
+  };
+
+const listDone =
+  (storeId: string, all: boolean): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    const url = `/v1/stores/${storeId}/orders`;
+    const sentAt = Date.now();
+    const orders = all
+      ? await requestAll<Order>(url, { view: 'done' })
+      : (await request<Page<Order>>({ url, params: { view: 'done', limit: LATEST_DONE } })).data;
+    // Worked out after the reply, which has corrected our idea of the server's time.
+    const askedAt = serverNow() - (Date.now() - sentAt) - COMMIT_LAG;
+    dispatch(doneListed({ storeId, orders, askedAt }));
+  };
+
+/**
+ * Fetches the open orders of all the person's stores, and the current store's finished ones: all
+ * of today's, or only the latest. It rejects with a `Failure`, once every request has ended.
+ */
+export const refetchOrders =
+  ({ done = 'all' }: { done?: 'all' | 'latest' } = {}): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    await stateRestored();
+    const storeIds = () => selectMemberships(getState()).map(({ storeId }) => storeId);
+    const current = selectStoreId(getState());
+    if (!current) return;
+    const lists = storeIds().map((storeId) => dispatch(listOpen(storeId)));
+    lists.push(dispatch(listDone(current, done === 'all')));
+    await Promise.allSettled(lists);
+    dispatch(pruned({ storeIds: storeIds(), now: serverNow() }));
+    await Promise.all(lists);
+  };
+
+const catchingUp = new Map<string, Promise<unknown>>();
+
+// One fetch an order at a time, since its reply usually covers the events that came meanwhile.
+// If it fails, the next poll brings the order.
+startListening({
+  actionCreator: orderEventReceived,
+  async effect({ payload: event }, { dispatch, getState }) {
+    const { orderId } = event;
+    while (catchingUp.has(orderId)) await catchingUp.get(orderId);
+    if (!isBehind(selectOrdersState(getState()), event)) return;
+    const done = () => catchingUp.delete(orderId);
+    catchingUp.set(orderId, dispatch(fetchOrder(orderId)).then(done, done));
+  },
+});

@@ -1,0 +1,126 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { isOpenOrder, type Order } from '../../../../domain/order';
+import type { OrderEvent } from '../../../../domain/orderEvent';
+import { HOUR } from '../../../../domain/time';
+
+/** What a store's list of finished orders said about "today", so that no zone data is needed. */
+export interface Today {
+  /** Null while nothing has ended today. */
+  businessDay: string | null;
+  /** The server's time when the list was asked for. What ends after it is today's too. */
+  askedAt: number;
+}
+
+export interface OrdersState {
+  /** Every open order of the person's stores, and the latest finished ones. */
+  orders: Record<string, Order>;
+  /** The rest of today's finished orders. They are left off the disk, to keep each save small. */
+  earlier: Record<string, Order>;
+  today: Record<string, Today>;
+  /** The stores whose open orders have been listed. */
+  listed: Record<string, true>;
+}
+
+const FINISHED_ON_DISK = 100;
+/** Longer than an order's chat stays open. */
+const KEPT_AFTER_END = 3 * HOUR;
+
+const initialState: OrdersState = { orders: {}, earlier: {}, today: {}, listed: {} };
+
+export const orderIn = (state: OrdersState, id: string): Order | undefined =>
+  state.orders[id] ?? state.earlier[id];
+
+export const endOf = (order: Order) => Date.parse(order.endedAt ?? order.updatedAt);
+
+export const endedToday = (order: Order, today: Today | undefined) =>
+  !isOpenOrder(order) &&
+  (!today || order.businessDay === today.businessDay || endOf(order) >= today.askedAt);
+
+/** Whether we hold less than the event speaks of: the order is unknown, or a version was missed. */
+export const isBehind = (state: OrdersState, event: Pick<OrderEvent, 'orderId' | 'version'>) =>
+  (orderIn(state, event.orderId)?.version ?? 0) < event.version;
+
+/** The orders that we hold as open and the server no longer lists. Only it knows how they ended. */
+export function missingFrom(state: OrdersState, storeId: string, open: Order[]): string[] {
+  const listed = new Set(open.map(({ id }) => id));
+  return Object.values(state.orders)
+    .filter((order) => order.storeId === storeId && isOpenOrder(order) && !listed.has(order.id))
+    .map(({ id }) => id);
+}
+
+// Reading through the draft would wrap every order in a proxy.
+const plain = (draft: OrdersState) => original(draft) ?? draft;
+
+function keepNewer(draft: OrdersState, orders: Order[]) {
+  const state = plain(draft);
+  for (const order of orders) {
+    if (!isBehind(state, { orderId: order.id, version: order.version })) continue;
+    draft.orders[order.id] = order;
+    delete draft.earlier[order.id];
+  }
+}
+
+function forget(draft: OrdersState, id: string) {
+  delete draft.orders[id];
+  delete draft.earlier[id];
+}
+
+export const ordersSlice = createSlice({
+  name: 'orders',
+  initialState,
+  reducers: {
+    /** Orders from any reply. The higher version wins. */
+    ordersReceived: (draft, { payload }: PayloadAction<Order[]>) => keepNewer(draft, payload),
+
+    /** Applies the event if it is the next version. Otherwise the order is fetched. */
+    orderEventReceived(draft, { payload: event }: PayloadAction<OrderEvent>) {
+      const known = orderIn(plain(draft), event.orderId);
+      if (!event.change || known?.version !== event.version - 1) return;
+      keepNewer(draft, [{ ...known, ...event.change, version: event.version }]);
+    },
+
+    openListed(draft, { payload }: PayloadAction<{ storeId: string; orders: Order[] }>) {
+      keepNewer(draft, payload.orders);
+      draft.listed[payload.storeId] = true;
+    },
+
+    doneListed(
+      draft,
+      { payload }: PayloadAction<{ storeId: string; orders: Order[]; askedAt: number }>,
+    ) {
+      const { storeId, orders, askedAt } = payload;
+      keepNewer(draft, orders);
+      const known = plain(draft).today[storeId];
+      const businessDay = orders[0]?.businessDay ?? null;
+      if (
+        known &&
+        (askedAt < known.askedAt || (businessDay && businessDay === known.businessDay))
+      ) {
+        return;
+      }
+      draft.today[storeId] = { businessDay, askedAt };
+    },
+
+    orderGone: (draft, { payload: id }: PayloadAction<string>) => forget(draft, id),
+
+    /** Drops what is of no more use: earlier days' orders, and those of stores that were left. */
+    pruned(draft, { payload }: PayloadAction<{ storeIds: string[]; now: number }>) {
+      const { orders, earlier, today } = plain(draft);
+      const finished: Order[] = [];
+      for (const order of [...Object.values(orders), ...Object.values(earlier)]) {
+        const old =
+          !isOpenOrder(order) &&
+          !endedToday(order, today[order.storeId]) &&
+          payload.now - endOf(order) > KEPT_AFTER_END;
+        if (old || !payload.storeIds.includes(order.storeId)) forget(draft, order.id);
+        else if (!isOpenOrder(order) && orders[order.id]) finished.push(order);
+      }
+      for (const order of finished.sort((a, b) => endOf(b) - endOf(a)).slice(FINISHED_ON_DISK)) {
+        delete draft.orders[order.id];
+        draft.earlier[order.id] = order;
+      }
+    },
+  },
+});
+
+export const { ordersReceived, orderEventReceived } = ordersSlice.actions;
