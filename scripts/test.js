@@ -26,7 +26,7 @@ const needs = new Set(checks.flatMap((check) => check.needs ?? []));
 if (needs.has('chromium')) process.env.CHROMIUM_PATH = await findChromium();
 if (needs.has('postgres')) {
   process.env.TEST_POSTGRES_BIN = findPostgres();
-  process.env.TEST_DATABASE_URL ??= await startPrivateCluster(process.env.TEST_POSTGRES_BIN);
+  process.env.TEST_DATABASE_URL ??= (await startPrivateCluster(process.env.TEST_POSTGRES_BIN)).url;
 }
 
 const results = await runChecks(checks);

@@ -6,6 +6,7 @@ import { clockControl } from './clock';
 import { mailStandIn } from './mail';
 import type { StandInOptions } from './options';
 import { signInStandIn } from './signin';
+import { simulator } from './simulator';
 
 /** The outside services, all on one port, each at its real interface. */
 export async function buildStandIns(options: StandInOptions) {
@@ -14,6 +15,7 @@ export async function buildStandIns(options: StandInOptions) {
   await app.register(formbody);
   await app.register(websocket);
 
+  await app.register(simulator, options);
   await app.register(clockControl, options);
   await app.register(signInStandIn, options);
   await app.register(mailStandIn, options);

@@ -56,8 +56,8 @@ function unprivilegedUser() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/** Starts a throwaway cluster that is removed when this process exits. Returns its URL. */
-export async function startPrivateCluster(programs) {
+/** Starts a throwaway cluster that is removed when this process exits. A durable one calls fsync. */
+export async function startPrivateCluster(programs, { durable = false } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'drive-thru-postgres-'));
   const data = join(folder, 'data');
   const user = unprivilegedUser();
@@ -65,10 +65,13 @@ export async function startPrivateCluster(programs) {
   const run = (program, ...args) =>
     execFileSync(join(programs, program), ['--pgdata', data, ...args], { cwd: folder, ...user });
 
-  process.on('exit', () => {
-    if (existsSync(join(data, 'postmaster.pid'))) run('pg_ctl', 'stop', '--mode=immediate');
-    rmSync(folder, { recursive: true });
-  });
+  // No checkpoint is written, so the next start goes through crash recovery.
+  const crash = () => run('pg_ctl', 'stop', '--mode=immediate');
+  function remove() {
+    if (existsSync(join(data, 'postmaster.pid'))) crash();
+    rmSync(folder, { recursive: true, force: true });
+  }
+  process.on('exit', remove);
 
   const password = randomUUID();
   writeFileSync(join(folder, 'password'), password);
@@ -76,7 +79,13 @@ export async function startPrivateCluster(programs) {
   run('initdb', ...login, '--encoding=UTF8', '--locale=C', '--no-sync');
 
   const port = await freePort();
-  const settings = `-h 127.0.0.1 -p ${port} -k '' -c fsync=off -c max_connections=300`;
-  run('pg_ctl', 'start', '--log=log', '--options', settings);
-  return `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
+  const settings = `-h 127.0.0.1 -p ${port} -k '' -c fsync=${durable} -c max_connections=300`;
+  const start = () => run('pg_ctl', 'start', '--log=log', '--options', settings);
+  start();
+  return {
+    url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+    crash,
+    start,
+    remove,
+  };
 }

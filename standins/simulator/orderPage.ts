@@ -1,0 +1,96 @@
+import { formatMoney } from '../../domain/money';
+import { isOpenOrder, type Order, type Stage } from '../../domain/order';
+import { html, type Html } from './html';
+import type { ChatLine } from './shopfront';
+
+const STAGES: Record<Stage, string> = {
+  pending: 'Waiting for the store',
+  accepted: 'Accepted',
+  preparing: 'Being prepared',
+  ready: 'Ready',
+  completed: 'Handed over',
+  declined: 'Declined',
+  cancelled: 'Cancelled',
+  expired: 'Not answered in time',
+};
+
+function whereabouts(order: Order): string {
+  if (!isOpenOrder(order)) return order.declineReason ?? order.cancelReason ?? '';
+  if (order.arrivedAt) return order.bay ? `Parked in bay ${order.bay}` : 'Parked';
+  return order.etaMin === null ? 'No ETA given' : `${order.etaMin} min away`;
+}
+
+const summary = (order: Order) =>
+  html`<span class="code">${order.code}</span>
+    <small class="grow"
+      >${order.customerName} · ${order.car.colour} ${order.car.make}<br />${whereabouts(order)}</small
+    >
+    <span class="state ${order.state}">${STAGES[order.stage]}</span>`;
+
+export const orderList = (orders: Order[]) =>
+  orders.length === 0
+    ? html`<p class="quiet">None yet. Pick a store and order something.</p>`
+    : html`${orders.map(
+        (order) =>
+          html`<a class="card row" href="/customer/orders/${order.id}">${summary(order)}</a>`,
+      )}`;
+
+export function orderCard(order: Order, driving: boolean) {
+  const money = (cents: number) => formatMoney(cents, order.currency);
+  const button = (action: string, label: string, look = '') =>
+    html`<button
+      class="grow ${look}"
+      hx-post="/customer/orders/${order.id}/${action}"
+      hx-target="#problem"
+    >
+      ${label}
+    </button>`;
+  const onTheRoad = isOpenOrder(order) && !order.arrivedAt;
+  return html`<div class="card stack">
+    <div class="row">${summary(order)}</div>
+    ${order.lines.map(
+      (line) =>
+        html`<p><b>${line.qty}</b> ${line.name} <small>${line.optionNames.join(' · ')}</small></p>`,
+    )}
+    <p>
+      <b>${money(order.chargedCents)}</b>
+      ${order.refundedCents > 0 && html`<small>${money(order.refundedCents)} refunded</small>`}
+    </p>
+    <div class="row">
+      ${onTheRoad && (driving ? html`<b class="grow">Driving…</b>` : button('drive', 'Drive in', 'main'))}
+      ${onTheRoad && button('arrive', "I'm here")}
+      ${order.stage === 'pending' && button('cancel', 'Cancel order')}
+    </div>
+  </div>`;
+}
+
+export const thread = (messages: ChatLine[]) =>
+  messages.length === 0
+    ? html`<p class="quiet">No messages yet.</p>`
+    : html`${messages.map(({ sender, body }) => html`<p class="bubble ${sender}">${body}</p>`)}`;
+
+export const orderPage = (orderId: string, card: Html, messages: Html) =>
+  html`<section class="stack">
+      ${card}
+      <p id="problem" class="problem" role="alert"></p>
+    </section>
+    <section class="card stack">
+      <h2>Chat with the store</h2>
+      ${messages}
+      <form
+        class="row"
+        hx-post="/customer/orders/${orderId}/messages"
+        hx-target="#problem"
+        hx-on::after-request="if (!event.detail.xhr.response) this.reset()"
+      >
+        <input
+          class="grow"
+          name="body"
+          aria-label="Message"
+          maxlength="500"
+          required
+          autocomplete="off"
+        />
+        <button>Send</button>
+      </form>
+    </section>`;

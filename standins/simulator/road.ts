@@ -1,0 +1,61 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isOpenOrder, type Order } from '../../domain/order';
+import type { OrderInput } from '../../domain/schemas/order';
+import { SECOND } from '../../domain/time';
+import type { Api } from '../local/api';
+import { someOrder } from './customers';
+import type { StoreMenu } from './shopfront';
+
+export const RUSH_SIZE = 25;
+const REMEMBERED = 40;
+
+/** The customers who are out there: their orders, and the cars that are on their way. */
+export function createRoad(api: Api) {
+  const orderIds: string[] = [];
+  const driving = new Set<string>();
+  const closing = new AbortController();
+  const wait = (ms: number) => sleep(ms, null, { signal: closing.signal });
+
+  const report = (orderId: string, event: object) =>
+    api<Order>('POST', `/v1/ordering/orders/${orderId}/events`, event);
+  const arrive = (orderId: string) =>
+    report(orderId, { type: 'arrived', bay: String(randomInt(1, 7)) });
+
+  async function place(input: OrderInput, key: string = randomUUID()) {
+    const order = await api<Order>('POST', '/v1/ordering/orders', input, key);
+    if (!orderIds.includes(order.id)) orderIds.unshift(order.id);
+    orderIds.splice(REMEMBERED);
+    return order;
+  }
+
+  async function countDown(order: Order, msAMinute: number) {
+    for (let etaMin = order.etaMin ?? 5; etaMin > 0; etaMin--) {
+      const latest = await report(order.id, { type: 'eta', etaMin });
+      if (latest.arrivedAt || !isOpenOrder(latest)) return;
+      await wait(msAMinute);
+    }
+    await arrive(order.id);
+  }
+
+  /** The ETA falls a minute at a time, faster than life, and then the car arrives. */
+  function drive(order: Order, msAMinute = 3 * SECOND) {
+    if (driving.has(order.id)) return;
+    driving.add(order.id);
+    countDown(order, msAMinute)
+      // The car stops where it is, and its page offers Drive in again.
+      .catch(() => {})
+      .finally(() => driving.delete(order.id));
+  }
+
+  async function rush(storeId: string, menu: StoreMenu) {
+    for (let count = 0; count < RUSH_SIZE; count++) {
+      drive(await place(someOrder(storeId, menu)), 20 * SECOND);
+      await wait(randomInt(100, 400));
+    }
+  }
+
+  return { orderIds, driving, place, drive, arrive, rush, close: () => closing.abort() };
+}
+
+export type Road = ReturnType<typeof createRoad>;
