@@ -59,7 +59,7 @@ test(
       expect(told).toEqual(winners.map((name) => ({ name, status: 200 })));
     }
 
-    const rounds = fc.sample(round, { seed: SEED, numRuns: RACES / AT_ONCE, unbiased: true });
+    const rounds = await fc.sample(round, { seed: SEED, numRuns: RACES / AT_ONCE, unbiased: true });
     for (const [deadlineIn, starts] of rounds) {
       const orders = await Promise.all(starts.map(() => shop.placeOrder()));
       // The clock jumps past the deadline in the middle of the race, which also starts the sweep.
