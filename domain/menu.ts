@@ -59,3 +59,37 @@ export interface Catalog {
   items: ReadonlyMap<string, Item>;
   optionGroups: ReadonlyMap<string, OptionGroup>;
 }
+
+/** A catalog as it is stored and sent: each item lists only its own options. */
+export interface CatalogParts {
+  /** The store's, when this was read. */
+  version: number;
+  menus: Menu[];
+  optionGroups: OptionGroup[];
+  items: Item[];
+}
+
+export const ownOptions = (item: Item) => item.options.filter((option) => option.groupId === null);
+
+export function withGroupOptions(item: Item, groups: Catalog['optionGroups']): Item {
+  if (item.optionGroupIds.length === 0) return item;
+  const shared = item.optionGroupIds.flatMap((id) => groups.get(id)?.options ?? []);
+  return { ...item, options: [...item.options, ...shared] };
+}
+
+export const byId = <T extends { id: string }>(rows: T[]) =>
+  new Map(rows.map((row) => [row.id, row]));
+
+export function catalogOf(parts: Omit<CatalogParts, 'version'>): Catalog {
+  const optionGroups = byId(parts.optionGroups);
+  const items = byId(parts.items.map((item) => withGroupOptions(item, optionGroups)));
+  return { menus: parts.menus, optionGroups, items };
+}
+
+/** The moved ids take, in their given order, the places that they hold now. The rest stay put. */
+export function reorder(ids: string[], moved: string[]): string[] {
+  const [present, moving] = [new Set(ids), new Set(moved)];
+  const queue = moved.filter((id) => present.has(id));
+  let next = 0;
+  return ids.map((id) => (moving.has(id) ? (queue[next++] ?? id) : id));
+}

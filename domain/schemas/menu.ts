@@ -1,9 +1,12 @@
 import type { InferType } from 'yup';
+import { photoUrlSchema } from '../photo';
 import { MAX_CENTS } from '../pricing';
+import type { FieldErrors } from '../refusal';
 import {
   cents,
   flag,
   hasNoRepeats,
+  id,
   idList,
   list,
   shape,
@@ -15,6 +18,16 @@ import {
 } from './fields';
 
 export const MAX_ITEMS = 2000;
+export const MAX_MENUS = 100;
+/** An imported menu may give every item sizes of its own. */
+export const MAX_OPTION_GROUPS = MAX_ITEMS + 500;
+export const MAX_GROUPS_PER_ITEM = 20;
+export const MAX_OPTIONS = 50;
+export const MAX_PREP_MIN = 120;
+export const DEFAULT_PREP_MIN = 2;
+
+/** The version that an edit started from. With it, a change made meanwhile is a 409. */
+const version = whole(1, 2 ** 31 - 1);
 
 export const menuSchema = shape({
   name: words(60).required(),
@@ -28,20 +41,70 @@ export const menuSchema = shape({
   active: flag(),
 });
 
+export const menuEditSchema = menuSchema.partial().shape({ version });
+
 const option = shape({
+  /** Keeps an option through a change of name. Without it, the same name keeps it. */
+  id: id(),
   name: words(80).required(),
   priceDeltaCents: cents(-MAX_CENTS).required(),
 });
 
+const options = list(option.required()).max(MAX_OPTIONS);
+export const categorySchema = text(80);
+
 export const itemSchema = shape({
   name: words(120).required(),
   priceCents: cents().required(),
-  menuIds: idList(100).required(),
+  menuIds: idList(MAX_MENUS).required(),
   description: text(1000),
-  category: text(80),
-  prepMin: whole(0, 120),
+  photoUrl: photoUrlSchema,
+  category: categorySchema,
+  prepMin: whole(0, MAX_PREP_MIN),
   taxExempt: flag(),
-  options: list(option.required()).max(50),
+  soldOut: flag(),
+  optionGroupIds: idList(MAX_GROUPS_PER_ITEM),
+  options,
 });
 
+export const itemEditSchema = itemSchema.partial().shape({ version });
+
+export const optionGroupSchema = shape({
+  name: words(60).required(),
+  min: whole(0, MAX_OPTIONS).required(),
+  max: whole(1, MAX_OPTIONS).required(),
+  options: options.min(1, 'Add at least one option').required(),
+});
+
+export const optionGroupEditSchema = optionGroupSchema.partial().shape({ version });
+
+/** Apart from the schema, since an edit may send any one of the three. */
+export function choiceFaults(group: { min: number; max: number; options: unknown[] }) {
+  const faults: FieldErrors = {};
+  if (group.min > group.options.length) faults.min = 'More than there are options to choose from';
+  if (group.max < group.min) faults.max = 'Cannot be less than the minimum';
+  return faults;
+}
+
+export const soldOutSchema = shape({ soldOut: flag().required() });
+
+export const optionSoldOutSchema = soldOutSchema.shape({
+  /** Also the plain option of this name on every item that has one. */
+  everywhere: flag(),
+});
+
+export const itemListSchema = shape({ itemIds: idList(MAX_ITEMS).min(1).required() });
+
+export const bulkEditSchema = itemListSchema.shape({
+  addMenuIds: idList(MAX_MENUS),
+  removeMenuIds: idList(MAX_MENUS),
+  addOptionGroupIds: idList(MAX_GROUPS_PER_ITEM),
+  removeOptionGroupIds: idList(MAX_OPTION_GROUPS),
+  category: categorySchema,
+});
+
+export type MenuInput = InferType<typeof menuSchema>;
 export type ItemInput = InferType<typeof itemSchema>;
+export type OptionInput = InferType<typeof option>;
+export type OptionGroupInput = InferType<typeof optionGroupSchema>;
+export type BulkEdit = InferType<typeof bulkEditSchema>;

@@ -37,7 +37,7 @@ export const menus = [
     option_group_ids uuid[] not null default '{}',
     version integer not null default 1
   )`,
-  `create index items_by_store on items (store_id)`,
+  `create index items_by_store on items (store_id, position, id)`,
 
   `create table item_options (
     id uuid primary key,

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Catalog, ItemOption } from '../../../domain/menu';
+import { catalogOf, type Catalog } from '../../../domain/menu';
 import { notFound } from '../../../domain/refusal';
 import type { Store } from '../../../domain/store';
 import { perServer, type Context } from '../../context';
@@ -11,50 +11,65 @@ export interface StoreCatalog extends Catalog {
   store: Store;
 }
 
-const byId = <T extends { id: string }>(rows: T[]) => new Map(rows.map((row) => [row.id, row]));
+export const optionColumns = ['id', 'groupId', 'name', 'priceDeltaCents', 'soldOutDate'] as const;
 
-export async function readCatalog(db: Db, storeId: string): Promise<StoreCatalog> {
-  // The store first: an edit that lands in between then leaves an old version, which is read again.
-  const store = await readStore(db, storeId);
-  const [menus, groupRows, itemRows, optionRows] = await Promise.all([
-    db.selectFrom('menus').selectAll().where('storeId', '=', storeId).orderBy('start').execute(),
-    db.selectFrom('optionGroups').selectAll().where('storeId', '=', storeId).execute(),
-    db
-      .selectFrom('items')
-      .selectAll()
-      .where('storeId', '=', storeId)
-      .orderBy('position')
-      .orderBy('id')
-      .execute(),
-    db
-      .selectFrom('itemOptions')
-      .select(['id', 'itemId', 'groupId', 'name', 'priceDeltaCents', 'soldOutDate'])
-      .where('storeId', '=', storeId)
-      .orderBy('position')
-      .execute(),
-  ]);
-  const owned = Map.groupBy(optionRows, (option) => option.itemId ?? option.groupId);
-  const optionsOf = (id: string): ItemOption[] =>
-    owned.get(id)?.map(({ itemId: _, ...option }) => option) ?? [];
-  const optionGroups = byId(groupRows.map((row) => ({ ...row, options: optionsOf(row.id) })));
-  const items = itemRows.map((row) => ({
+export async function readCatalog(tx: Db, storeId: string): Promise<StoreCatalog> {
+  const store = await readStore(tx, storeId);
+  const menus = await tx
+    .selectFrom('menus')
+    .selectAll()
+    .where('storeId', '=', storeId)
+    .orderBy('start')
+    .orderBy('id')
+    .execute();
+  const groups = await tx
+    .selectFrom('optionGroups')
+    .selectAll()
+    .where('storeId', '=', storeId)
+    .orderBy('id')
+    .execute();
+  const items = await tx
+    .selectFrom('items')
+    .selectAll()
+    .where('storeId', '=', storeId)
+    .orderBy('position')
+    .orderBy('id')
+    .execute();
+  const options = await tx
+    .selectFrom('itemOptions')
+    .select([...optionColumns, 'itemId'])
+    .where('storeId', '=', storeId)
+    .orderBy('position')
+    .execute();
+  const owned = Map.groupBy(options, (option) => option.itemId ?? option.groupId);
+  const withOptions = <T extends { id: string }>(row: T) => ({
     ...row,
-    options: [
-      ...optionsOf(row.id),
-      ...row.optionGroupIds.flatMap((id) => optionGroups.get(id)?.options ?? []),
-    ],
-  }));
-  return { store, menus, optionGroups, items: byId(items) };
+    options: owned.get(row.id)?.map(({ itemId: _, ...option }) => option) ?? [],
+  });
+  const parts = { menus, optionGroups: groups.map(withOptions), items: items.map(withOptions) };
+  return { store, ...catalogOf(parts) };
 }
 
+/** About 30 MB, with an item counted as 1 and each option that it lists as a fifth. */
 const CACHED_ITEMS = 50_000;
+
+function weightOf({ items }: StoreCatalog): number {
+  let weight = 5;
+  for (const item of items.values()) weight += 1 + item.options.length / 5;
+  return Math.min(Math.ceil(weight), CACHED_ITEMS / 2);
+}
 
 const catalogsOf = perServer(
   (ctx) =>
     new LRUCache<string, StoreCatalog>({
       maxSize: CACHED_ITEMS,
-      sizeCalculation: (catalog) => catalog.items.size + 5,
-      fetchMethod: (storeId) => readCatalog(ctx.db, storeId),
+      sizeCalculation: weightOf,
+      // One snapshot, so that an item never comes with the options of another version.
+      fetchMethod: (storeId) =>
+        ctx.db
+          .transaction()
+          .setIsolationLevel('repeatable read')
+          .execute((tx) => readCatalog(tx, storeId)),
       ignoreFetchAbort: true,
     }),
 );

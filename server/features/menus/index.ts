@@ -1,7 +1,22 @@
 import type { Feature } from '../../feature';
+import { bulkRoutes } from './bulkRoutes';
 import { customerMenuRoute } from './customerMenu';
-import { menuRoutes } from './routes';
+import { groupRoutes } from './groupRoutes';
+import { itemRoutes } from './itemRoutes';
+import { menuRoutes } from './menuRoutes';
+import { readRoutes } from './readRoutes';
+import { soldOutRoutes } from './soldOutRoutes';
 
 export { cachedCatalog, currentCatalog, editCatalog, type StoreCatalog } from './catalog';
 
-export const menus: Feature = { routes: [...menuRoutes, customerMenuRoute] };
+export const menus: Feature = {
+  routes: [
+    ...readRoutes,
+    ...menuRoutes,
+    ...itemRoutes,
+    ...groupRoutes,
+    ...soldOutRoutes,
+    ...bulkRoutes,
+    customerMenuRoute,
+  ],
+};

@@ -1,0 +1,107 @@
+import { isDeepStrictEqual } from 'node:util';
+import { sql } from 'kysely';
+import { reorder } from '../../../domain/menu';
+import { badInput } from '../../../domain/refusal';
+import {
+  bulkEditSchema,
+  itemListSchema,
+  MAX_GROUPS_PER_ITEM,
+  type BulkEdit,
+} from '../../../domain/schemas/menu';
+import type { Db } from '../../db';
+import { route } from '../../http';
+import { editCatalog } from './catalog';
+import { lowerCase, refuseUnknown } from './guards';
+
+function editor(add?: string[], remove?: string[]) {
+  const [added, removed] = [lowerCase(add), new Set(lowerCase(remove))];
+  return (ids: string[]) => [...new Set([...ids, ...added])].filter((id) => !removed.has(id));
+}
+
+async function editMany(tx: Db, storeId: string, edit: BulkEdit) {
+  await refuseUnknown(tx, 'items', storeId, 'itemIds', edit.itemIds);
+  await refuseUnknown(tx, 'menus', storeId, 'addMenuIds', edit.addMenuIds);
+  await refuseUnknown(tx, 'optionGroups', storeId, 'addOptionGroupIds', edit.addOptionGroupIds);
+  const items = await tx
+    .selectFrom('items')
+    .select(['id', 'name', 'category', 'menuIds', 'optionGroupIds'])
+    .where(sql<boolean>`id = any(${edit.itemIds})`)
+    .execute();
+  const editMenus = editor(edit.addMenuIds, edit.removeMenuIds);
+  const editGroups = editor(edit.addOptionGroupIds, edit.removeOptionGroupIds);
+  const changed = items
+    .map((item) => ({
+      ...item,
+      category: edit.category ?? item.category,
+      menuIds: editMenus(item.menuIds),
+      optionGroupIds: editGroups(item.optionGroupIds),
+    }))
+    .filter((item, index) => !isDeepStrictEqual(item, items[index]));
+  const full = changed.find((item) => item.optionGroupIds.length > MAX_GROUPS_PER_ITEM);
+  if (full) {
+    const fault = `${full.name} would have more than ${MAX_GROUPS_PER_ITEM} option groups`;
+    throw badInput({ addOptionGroupIds: fault });
+  }
+  await sql`
+    update items
+    set category = edited.category, menu_ids = edited."menuIds",
+      option_group_ids = edited."optionGroupIds", version = version + 1
+    from json_to_recordset(${JSON.stringify(changed)}::text::json) as edited
+      (id uuid, category text, "menuIds" uuid[], "optionGroupIds" uuid[])
+    where items.id = edited.id`.execute(tx);
+  return { changed: changed.length };
+}
+
+async function putInOrder(tx: Db, storeId: string, moved: string[]) {
+  await refuseUnknown(tx, 'items', storeId, 'itemIds', moved);
+  const items = await tx
+    .selectFrom('items')
+    .select('id')
+    .where('storeId', '=', storeId)
+    .orderBy('position')
+    .orderBy('id')
+    .execute();
+  const itemIds = reorder(
+    items.map((item) => item.id),
+    lowerCase(moved),
+  );
+  await sql`
+    update items set position = place - 1
+    from unnest(${itemIds}::uuid[]) with ordinality as placed (id, place)
+    where items.id = placed.id and position <> place - 1`.execute(tx);
+  return { itemIds };
+}
+
+export const bulkRoutes = [
+  route({
+    method: 'PATCH',
+    url: '/v1/stores/:storeId/items',
+    summary: 'Changes the menus, option groups or category of many items, all or none',
+    access: 'menus.edit',
+    body: bulkEditSchema,
+    handle: ({ ctx, params: { storeId }, body }) =>
+      editCatalog(ctx, storeId, (tx) => editMany(tx, storeId, body)),
+  }),
+  route({
+    method: 'PUT',
+    url: '/v1/stores/:storeId/item-order',
+    summary: 'Puts these items in this order, within the places that they hold now',
+    access: 'menus.edit',
+    body: itemListSchema,
+    handle: ({ ctx, params: { storeId }, body }) =>
+      editCatalog(ctx, storeId, (tx) => putInOrder(tx, storeId, body.itemIds)),
+  }),
+  route({
+    method: 'POST',
+    url: '/v1/stores/:storeId/item-deletions',
+    summary: 'Deletes many items. Those that the store does not have are passed over',
+    access: 'menus.edit',
+    body: itemListSchema,
+    handle: ({ ctx, params: { storeId }, body }) =>
+      editCatalog(ctx, storeId, async (tx) => {
+        await sql`delete from items where store_id = ${storeId} and id = any(${body.itemIds})`.execute(
+          tx,
+        );
+      }),
+  }),
+];

@@ -1,0 +1,89 @@
+import { sql } from 'kysely';
+import type { OptionGroup } from '../../../domain/menu';
+import { badInput, notFound } from '../../../domain/refusal';
+import {
+  choiceFaults,
+  optionGroupEditSchema,
+  optionGroupSchema,
+} from '../../../domain/schemas/menu';
+import type { Db } from '../../db';
+import { route } from '../../http';
+import { editCatalog } from './catalog';
+import { changesAnything, isNew } from './guards';
+import { editedOptions, readOptions, refuseUnknownOptions, writeOptions } from './options';
+
+export async function readGroup(tx: Db, storeId: string, groupId: string): Promise<OptionGroup> {
+  const group = await tx
+    .selectFrom('optionGroups')
+    .selectAll()
+    .where('storeId', '=', storeId)
+    .where('id', '=', groupId)
+    .executeTakeFirstOrThrow(() => notFound('Option group'));
+  return { ...group, options: await readOptions(tx, { itemId: null, groupId }) };
+}
+
+async function writeGroup(tx: Db, group: OptionGroup): Promise<OptionGroup> {
+  const faults = choiceFaults(group);
+  if (Object.keys(faults).length > 0) throw badInput(faults);
+  const { options, ...row } = group;
+  await tx
+    .insertInto('optionGroups')
+    .values(row)
+    .onConflict((clash) => clash.column('id').doUpdateSet(row))
+    .execute();
+  await writeOptions(tx, group.storeId, { itemId: null, groupId: group.id }, options);
+  return group;
+}
+
+export const groupRoutes = [
+  route({
+    method: 'POST',
+    url: '/v1/stores/:storeId/option-groups',
+    summary: 'Adds a choice that items can share, with the least and the most to choose',
+    access: 'menus.edit',
+    body: optionGroupSchema,
+    status: 201,
+    handle: ({ ctx, params: { storeId }, body, newId }) =>
+      editCatalog(ctx, storeId, async (tx) => {
+        const id = newId();
+        if (!(await isNew(tx, 'optionGroups', storeId, id))) return readGroup(tx, storeId, id);
+        refuseUnknownOptions([], body.options);
+        const options = editedOptions([], body.options, id);
+        return writeGroup(tx, { ...body, id, storeId, options, version: 1 });
+      }),
+  }),
+  route({
+    method: 'PATCH',
+    url: '/v1/stores/:storeId/option-groups/:groupId',
+    summary: 'Changes an option group. With `version`, 409 if someone else has changed it since',
+    access: 'menus.edit',
+    body: optionGroupEditSchema,
+    handle: ({
+      ctx,
+      params: { storeId, groupId },
+      body: { version, options: wanted, ...fields },
+    }) =>
+      editCatalog(ctx, storeId, async (tx) => {
+        const group = await readGroup(tx, storeId, groupId);
+        const options = wanted ? editedOptions(group.options, wanted, groupId) : group.options;
+        if (!changesAnything(group, { ...fields, options }, version)) return group;
+        refuseUnknownOptions(group.options, wanted);
+        return writeGroup(tx, { ...group, ...fields, options, version: group.version + 1 });
+      }),
+  }),
+  route({
+    method: 'DELETE',
+    url: '/v1/stores/:storeId/option-groups/:groupId',
+    summary: 'Deletes an option group, and takes it off its items',
+    access: 'menus.edit',
+    handle: ({ ctx, params: { storeId, groupId } }) =>
+      editCatalog(ctx, storeId, async (tx) => {
+        await readGroup(tx, storeId, groupId);
+        await tx.deleteFrom('optionGroups').where('id', '=', groupId).execute();
+        await sql`
+          update items
+          set option_group_ids = array_remove(option_group_ids, ${groupId}), version = version + 1
+          where store_id = ${storeId} and ${groupId} = any(option_group_ids)`.execute(tx);
+      }),
+  }),
+];

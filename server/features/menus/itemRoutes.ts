@@ -1,0 +1,112 @@
+import { sql } from 'kysely';
+import { byId, withGroupOptions, type Item } from '../../../domain/menu';
+import { notFound } from '../../../domain/refusal';
+import { itemEditSchema, itemSchema, type ItemInput } from '../../../domain/schemas/menu';
+import type { Store } from '../../../domain/store';
+import { businessDay } from '../../../domain/storeTime';
+import type { Context } from '../../context';
+import type { Db } from '../../db';
+import { route } from '../../http';
+import { editCatalog } from './catalog';
+import { readGroup } from './groupRoutes';
+import { changesAnything, isNew, lowerCase, refuseUnknown } from './guards';
+import { editedOptions, readOptions, refuseUnknownOptions, writeOptions } from './options';
+
+/** With its own options only. */
+async function readOwnItem(tx: Db, storeId: string, itemId: string): Promise<Item> {
+  const item = await tx
+    .selectFrom('items')
+    .selectAll()
+    .where('storeId', '=', storeId)
+    .where('id', '=', itemId)
+    .executeTakeFirstOrThrow(() => notFound('Item'));
+  return { ...item, options: await readOptions(tx, { itemId, groupId: null }) };
+}
+
+export async function readItem(tx: Db, storeId: string, itemId: string): Promise<Item> {
+  const item = await readOwnItem(tx, storeId, itemId);
+  const groups = await Promise.all(item.optionGroupIds.map((id) => readGroup(tx, storeId, id)));
+  return withGroupOptions(item, byId(groups));
+}
+
+export const soldOutDateOf = (ctx: Context, store: Store, soldOut: boolean) =>
+  soldOut ? businessDay(store, ctx.now()) : null;
+
+function columnsOf<Input extends Partial<ItemInput>>(ctx: Context, store: Store, input: Input) {
+  const { menuIds, optionGroupIds, soldOut, options: _, ...plain } = input;
+  return {
+    ...plain,
+    ...(menuIds && { menuIds: lowerCase(menuIds) }),
+    ...(optionGroupIds && { optionGroupIds: lowerCase(optionGroupIds) }),
+    ...(soldOut !== undefined && { soldOutDate: soldOutDateOf(ctx, store, soldOut) }),
+  };
+}
+
+async function refuseUnknownLinks(tx: Db, storeId: string, input: Partial<ItemInput>) {
+  await refuseUnknown(tx, 'menus', storeId, 'menuIds', input.menuIds);
+  await refuseUnknown(tx, 'optionGroups', storeId, 'optionGroupIds', input.optionGroupIds);
+}
+
+export const itemRoutes = [
+  route({
+    method: 'POST',
+    url: '/v1/stores/:storeId/items',
+    summary: 'Adds an item, after the others',
+    access: 'menus.edit',
+    body: itemSchema,
+    status: 201,
+    handle: ({ ctx, params: { storeId }, body, newId }) =>
+      editCatalog(ctx, storeId, async (tx, store) => {
+        const id = newId();
+        if (!(await isNew(tx, 'items', storeId, id))) return readItem(tx, storeId, id);
+        await refuseUnknownLinks(tx, storeId, body);
+        refuseUnknownOptions([], body.options);
+        const position = sql<number>`
+          (select coalesce(max(position) + 1, 0) from items where store_id = ${storeId})`;
+        await tx
+          .insertInto('items')
+          .values({ ...columnsOf(ctx, store, body), id, storeId, position })
+          .execute();
+        if (body.options?.length) {
+          const options = editedOptions([], body.options, null);
+          await writeOptions(tx, storeId, { itemId: id, groupId: null }, options);
+        }
+        return readItem(tx, storeId, id);
+      }),
+  }),
+  route({
+    method: 'PATCH',
+    url: '/v1/stores/:storeId/items/:itemId',
+    summary: 'Changes an item. With `version`, 409 if someone else has changed it since',
+    access: 'menus.edit',
+    body: itemEditSchema,
+    handle: ({ ctx, params: { storeId, itemId }, body: { version, ...edit } }) =>
+      editCatalog(ctx, storeId, async (tx, store) => {
+        const item = await readOwnItem(tx, storeId, itemId);
+        const columns = columnsOf(ctx, store, edit);
+        const options = edit.options && editedOptions(item.options, edit.options, null);
+        if (changesAnything(item, { ...columns, options: options ?? item.options }, version)) {
+          await refuseUnknownLinks(tx, storeId, edit);
+          refuseUnknownOptions(item.options, edit.options);
+          await tx
+            .updateTable('items')
+            .set({ ...columns, version: item.version + 1 })
+            .where('id', '=', itemId)
+            .execute();
+          if (options) await writeOptions(tx, storeId, { itemId, groupId: null }, options);
+        }
+        return readItem(tx, storeId, itemId);
+      }),
+  }),
+  route({
+    method: 'DELETE',
+    url: '/v1/stores/:storeId/items/:itemId',
+    summary: 'Deletes an item. Orders keep their copy of it',
+    access: 'menus.edit',
+    handle: ({ ctx, params: { storeId, itemId } }) =>
+      editCatalog(ctx, storeId, async (tx) => {
+        await readOwnItem(tx, storeId, itemId);
+        await tx.deleteFrom('items').where('id', '=', itemId).execute();
+      }),
+  }),
+];

@@ -1,0 +1,55 @@
+import { useEffect, useMemo, useState } from 'react';
+import { availabilityAt } from '../../../domain/availability';
+import { catalogOf, type Menu } from '../../../domain/menu';
+import { DAY_MIN, minutesLeft, timeOf } from '../../../domain/menuWeek';
+import { wallClock } from '../../../domain/storeTime';
+import { MINUTE, SECOND } from '../../../domain/time';
+import { serverNow, toFailure } from '../api';
+import { useCurrentStore } from '../session';
+import { useCatalogQuery } from './catalogApi';
+
+/** All that the current store sells. `error` is the sentence to show while `catalog` is missing. */
+export function useCatalog() {
+  const { currentData, error, refetch } = useCatalogQuery(useCurrentStore().id, {
+    refetchOnMountOrArgChange: true,
+  });
+  const catalog = useMemo(() => currentData && catalogOf(currentData), [currentData]);
+  return { catalog, error: error && toFailure(error).message, refetch };
+}
+
+const thisMinute = () => Math.floor(serverNow() / MINUTE) * MINUTE;
+
+/** The server's time, to the minute, which is as often as availability can change. */
+export function useMinute(): number {
+  const [minute, setMinute] = useState(thisMinute);
+  useEffect(() => {
+    const timer = setInterval(() => setMinute(thisMinute()), SECOND);
+    return () => clearInterval(timer);
+  }, []);
+  return minute;
+}
+
+export function useAvailability(menus: Menu[]) {
+  const store = useCurrentStore();
+  const now = useMinute();
+  return useMemo(() => availabilityAt(store, menus, now), [store, menus, now]);
+}
+
+/** Such as "Breakfast until 11:00": of the running menus, the one that ends first. */
+export function useCurrentMenuLabel(): string | undefined {
+  const store = useCurrentStore();
+  const now = useMinute();
+  const menus = useCatalogQuery(store.id).currentData?.menus ?? [];
+  if (menus.length === 0) return undefined;
+  const { open, runningMenuIds } = availabilityAt({ ...store, state: 'live' }, menus, now);
+  if (!open) return 'Closed now';
+  const clock = wallClock(store.timezone, now);
+  const [first] = menus
+    .filter((menu) => runningMenuIds.includes(menu.id))
+    .map((menu) => ({ name: menu.name, left: minutesLeft(menu, clock) ?? 7 * DAY_MIN }))
+    .sort((a, b) => a.left - b.left);
+  if (!first) return 'No menu is running';
+  return first.left > DAY_MIN
+    ? first.name
+    : `${first.name} until ${timeOf(clock.minute + first.left)}`;
+}
