@@ -21,7 +21,9 @@ const asked = process.argv.slice(2);
 const unknown = asked.find((name) => !known.includes(name));
 if (unknown) stop(`There is no check "${unknown}". Choose from: ${known.join(', ')}.`);
 
-const checks = all.filter((check) => asked.length === 0 || asked.includes(check.name));
+const checks = all.filter((check) =>
+  asked.length > 0 ? asked.includes(check.name) : !check.onlyByName,
+);
 const needs = new Set(checks.flatMap((check) => check.needs ?? []));
 if (needs.has('chromium')) process.env.CHROMIUM_PATH = await findChromium();
 if (needs.has('postgres')) {

@@ -1,11 +1,13 @@
 import cors from '@fastify/cors';
-import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
-import { pino, type DestinationStream } from 'pino';
+import type { DestinationStream } from 'pino';
+import { MINUTE, SECOND } from '../domain/time';
 import type { Context } from './context';
 import type { Db } from './db';
 import { features } from './features';
-import { registerRoutes, sendFailure } from './http';
+import { openApiRoute } from './features/system';
+import { observeRequests, registerRoutes, sendFailure, serveWebApp } from './http';
+import { createLog } from './log';
 import { createWorkers } from './outbox';
 import type { Settings } from './settings';
 
@@ -18,9 +20,9 @@ interface Parts {
   logTo?: DestinationStream;
 }
 
-/** Builds the server on a migrated database. Its workers run from `listen` until `close`. */
+/** Builds the server on a migrated database. Its workers run from `listen` until it is closed. */
 export async function buildServer({ db, settings, now = Date.now, logTo }: Parts) {
-  const log = pino({ level: settings.logLevel }, logTo);
+  const log = createLog(settings.logLevel, logTo);
   const ctx: Context = { db, settings, log, now, wake: (kind) => workers.wake(kind) };
   const workers = createWorkers(
     ctx,
@@ -28,28 +30,40 @@ export async function buildServer({ db, settings, now = Date.now, logTo }: Parts
     features.flatMap((feature) => feature.sweeps ?? []),
   );
   const routes = features.flatMap((feature) => feature.routes ?? []);
+  routes.push(openApiRoute(routes));
 
   const app = Fastify({
     bodyLimit: JSON_LIMIT,
+    // Long enough for a large photo over a poor connection.
+    requestTimeout: 3 * MINUTE,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     forceCloseConnections: 'idle',
+    return503OnClosing: false,
     frameworkErrors: (error, request, reply) => sendFailure(ctx, error, request, reply),
   });
+  observeRequests(app, ctx);
+  // Any origin may call: callers prove themselves with a header, and there are no cookies.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['X-Server-Time'],
+    exposedHeaders: ['X-Server-Time', 'Retry-After'],
   });
-  registerRoutes(app, ctx, routes);
-
-  if (settings.webDir) await app.register(fastifyStatic, { root: settings.webDir });
-  app.setNotFoundHandler((request, reply) => {
-    const isAppLink = settings.webDir && request.headers.accept?.includes('text/html');
-    if (isAppLink && !request.url.startsWith('/v1/')) return reply.sendFile('index.html');
-    return reply.code(404).send({ code: 'not_found', message: 'No such route' });
-  });
+  await registerRoutes(app, ctx, routes);
+  await app.register(serveWebApp, { settings });
 
   app.addHook('onListen', async () => workers.start());
   app.addHook('onClose', () => workers.stop());
-  return { app, ctx, routes, runAllDue: workers.runAllDue };
+
+  /** Stops listening, gives requests under way `graceMs` to finish, then waits for the workers. */
+  async function stop(graceMs: number) {
+    // A kept-alive connection that was busy at the start would otherwise stay open.
+    const closeIdle = setInterval(() => app.server.closeIdleConnections(), SECOND / 20);
+    const closeAll = setTimeout(() => app.server.closeAllConnections(), graceMs);
+    await app.close();
+    clearInterval(closeIdle);
+    clearTimeout(closeAll);
+  }
+
+  return { app, ctx, routes, stop, runAllDue: workers.runAllDue };
 }
 
 export type Server = Awaited<ReturnType<typeof buildServer>>;

@@ -6,6 +6,16 @@ export interface Settings {
   publicUrl: string;
   /** The built browser app, if this server serves it. */
   webDir: string | null;
+  /** The file of reply shapes that the build derives, for the published API description. */
+  replySchemas: string | null;
+  /** Further origins that the browser app may reach, such as those of map tiles. */
+  browserOrigins: string[];
+  /** Whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
+  /** Without it there is no `/metrics`. */
+  metricsToken: string | null;
+  /** A key that starts otherwise is refused, even if the database knows it. */
+  orderingKeyPrefix: string;
   logLevel: string;
   rateLimits: boolean;
   requirePaymentRef: boolean;

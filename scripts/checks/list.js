@@ -25,6 +25,13 @@ function countPlaywright(file) {
 export function listChecks(reports) {
   const [app, server, browser] = ['app', 'server', 'browser'].map((name) => join(reports, name));
   const build = ['node', 'scripts/build.js'];
+  const vitest = [
+    'vitest',
+    'run',
+    '--reporter=default',
+    '--reporter=json',
+    `--outputFile.json=${server}`,
+  ];
   return [
     { name: 'phones', commands: [['node', 'scripts/checks/phones.js']] },
     {
@@ -47,10 +54,16 @@ export function listChecks(reports) {
       name: 'server',
       alone: true,
       needs: ['postgres'],
-      commands: [
-        build,
-        ['vitest', 'run', '--reporter=default', '--reporter=json', `--outputFile.json=${server}`],
-      ],
+      commands: [build, vitest],
+      count: () => countJest(server),
+    },
+    {
+      name: 'proof',
+      alone: true,
+      onlyByName: true,
+      needs: ['postgres'],
+      env: { PROOF: 'long' },
+      commands: [build, [...vitest, 'proof/']],
       count: () => countJest(server),
     },
     {

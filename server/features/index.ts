@@ -4,6 +4,7 @@ import { menus } from './menus';
 import { ordering } from './ordering';
 import { orders } from './orders';
 import { people } from './people';
+import { retention } from './retention';
 import { stores } from './stores';
 import { system } from './system';
 
@@ -16,4 +17,5 @@ export const features: Feature[] = [
   menus,
   orders,
   ordering,
+  retention,
 ];

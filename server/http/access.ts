@@ -48,7 +48,9 @@ export async function checkOrderingKey(ctx: Context, key: string): Promise<null>
     .where('sha256', '=', hashKey(key))
     .where('revokedAt', 'is', null)
     .executeTakeFirst();
-  if (!found) throw new Refusal('unauthorized', 'The ordering key is not valid', 401);
+  if (!found || !key.startsWith(ctx.settings.orderingKeyPrefix)) {
+    throw new Refusal('unauthorized', 'The ordering key is not valid', 401);
+  }
   goodKeysOf(ctx).set(key, true);
   return null;
 }

@@ -25,8 +25,7 @@ export function sendFailure(
 ): void {
   let refusal = refusalOf(error, request);
   if (!refusal) {
-    // The stack alone: a database error's other fields quote the row, phone number and all.
-    ctx.log.error({ route: request.routeOptions.url, stack: error.stack }, 'A request failed');
+    ctx.log.error({ route: request.routeOptions.url, err: error }, 'A request failed');
     refusal = isUnreachable(error)
       ? new Refusal('unavailable', 'The server is busy. Try again in a moment', 503)
       : new Refusal('server_error', 'Something went wrong on our side. Try again', 500);

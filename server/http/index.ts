@@ -1,5 +1,7 @@
-export { actorOf, hashKey, type Member, type SignedIn } from './access';
+export { actorOf, bearerOf, hashKey, type Member, type SignedIn } from './access';
 export { sendFailure } from './failure';
+export { observeRequests } from './observe';
 export { PAGE_SIZE, pageOf } from './paging';
 export { registerRoutes } from './register';
 export { route, type Route } from './route';
+export { serveWebApp } from './webApp';

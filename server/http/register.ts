@@ -4,7 +4,9 @@ import type { Context } from '../context';
 import { bearerOf, checkMember, checkOrderingKey, checkSignedIn } from './access';
 import { sendFailure } from './failure';
 import { readBody, readIdempotencyKey, readParams, readQuery } from './input';
+import { createRateLimits } from './rateLimits';
 import type { Call, Route } from './route';
+import { API_HEADERS } from './securityHeaders';
 
 type Request = FastifyRequest<{
   Params: Record<string, string>;
@@ -28,7 +30,8 @@ function newId(caller: Call['caller'], request: Request): string {
   return v5(`${caller.identity.subject} ${request.url} ${readIdempotencyKey(key)}`, v5.URL);
 }
 
-export function registerRoutes(app: FastifyInstance, ctx: Context, routes: Route[]): void {
+export async function registerRoutes(app: FastifyInstance, ctx: Context, routes: Route[]) {
+  const limits = ctx.settings.rateLimits ? await createRateLimits(app) : null;
   // Routes read their own bytes, so that signatures and files arrive untouched.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => done(null, bytes));
@@ -44,8 +47,11 @@ export function registerRoutes(app: FastifyInstance, ctx: Context, routes: Route
       bodyLimit: route.maxBytes,
       // Before the body is read, so that a stranger cannot make us take a file.
       async onRequest(request: Request, reply) {
-        reply.header('x-server-time', ctx.now()).header('cache-control', 'no-store');
-        request.setDecorator('caller', await identify(ctx, route, request));
+        reply.headers(API_HEADERS).header('x-server-time', ctx.now());
+        if (limits) await limits.checkAddress(route, request, reply);
+        const caller = await identify(ctx, route, request);
+        request.setDecorator('caller', caller);
+        if (limits && caller) await limits.checkPerson(route, request, reply);
       },
       async handler(request: Request, reply) {
         const caller = request.getDecorator<Call['caller']>('caller');

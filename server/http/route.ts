@@ -1,5 +1,5 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { AnyObjectSchema, InferType, Schema } from 'yup';
+import type { AnyObjectSchema, InferType } from 'yup';
 import type { Permission } from '../../domain/roles';
 import type { Context } from '../context';
 import type { Member, SignedIn } from './access';
@@ -48,8 +48,6 @@ interface Description<Url, A, Body, Query> {
   maxBytes?: number;
   /** 200 if left out, or 204 when the handler returns nothing. */
   status?: number;
-  /** The reply's shape, for the published API description. */
-  reply?: Schema;
 }
 
 export interface Route extends Description<string, Access, AnyObjectSchema, AnyObjectSchema> {

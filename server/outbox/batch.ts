@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { DAY, iso, MINUTE, SECOND } from '../../domain/time';
 import type { Context } from '../context';
+import { metricsOf } from '../metrics';
 import { RetryLater, type Failure, type Job, type Task } from './job';
 
 export const DEFAULT_BATCH_SIZE = 50;
@@ -24,10 +25,21 @@ function retryDelay({ task, error }: Failure): number {
   return Math.min(5 * MINUTE, SECOND * 2 ** (task.attempts - 1)) * (0.75 + Math.random() / 4);
 }
 
+function measure(ctx: Context, { kind }: Job, tasks: Task[], failures: Failure[]) {
+  const { taskDelay, taskFailures } = metricsOf(ctx);
+  const failed = new Set(failures.map(({ task }) => task.id));
+  const now = ctx.now();
+  taskFailures.inc({ kind }, failed.size);
+  for (const { id, createdAt } of tasks) {
+    if (!failed.has(id)) taskDelay.observe({ kind }, (now - Date.parse(createdAt)) / SECOND);
+  }
+}
+
 export async function deliver(ctx: Context, job: Job, tasks: Task[]): Promise<void> {
   const failures = await job
     .run(ctx, tasks)
     .catch((error: unknown) => tasks.map((task) => ({ task, error })));
+  measure(ctx, job, tasks, failures);
   const now = ctx.now();
   const retries = failures.filter(
     ({ task }) => now - Date.parse(task.createdAt) < (job.giveUpAfterMs ?? 3 * DAY),

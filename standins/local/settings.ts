@@ -8,13 +8,21 @@ export interface Addresses {
   standInsUrl: string;
   smtpPort: number;
   webDir: string | null;
+  replySchemas?: string;
 }
 
 /** Every provider points at the stand-ins, with dummy credentials and no telemetry. */
-export function localSettings({ serverUrl, standInsUrl, smtpPort, webDir }: Addresses): Settings {
+export function localSettings(addresses: Addresses): Settings {
+  const { serverUrl, standInsUrl, smtpPort, webDir, replySchemas = null } = addresses;
   return {
     publicUrl: serverUrl,
     webDir,
+    replySchemas,
+    // A browser may know this machine by any of its names.
+    browserOrigins: ['http', 'ws'].map((scheme) => `${scheme}://*:${new URL(standInsUrl).port}`),
+    trustedProxies: [],
+    metricsToken: 'local-metrics-token',
+    orderingKeyPrefix: '',
     logLevel: 'warn',
     rateLimits: false,
     requirePaymentRef: false,

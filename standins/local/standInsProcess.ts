@@ -19,6 +19,12 @@ function moveClock(move: ClockMove) {
   return answer.promise;
 }
 
+let close = async (): Promise<unknown> => undefined;
+// However the server ends, this process ends with it.
+process.once('disconnect', () => void close().finally(() => process.exit()));
+// A supervisor may signal both at once, and the server still needs its providers.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+
 process.on('message', async (message: ToStandIns) => {
   if (message.type === 'moved') {
     const answer = moves.shift();
@@ -28,9 +34,6 @@ process.on('message', async (message: ToStandIns) => {
   }
   const app = await buildStandIns({ ...message.options, moveClock });
   await app.listen({ host: message.host, port: message.port });
-  process.once('disconnect', () => void app.close().finally(() => process.exit()));
+  close = () => app.close();
   send({ type: 'listening' });
 });
-
-// Ctrl-C reaches this process too, but it serves until the server has finished and gone.
-process.on('SIGINT', () => {});

@@ -3,6 +3,7 @@ import { stores } from './0002-stores';
 import { menus } from './0003-menus';
 import { orders } from './0004-orders';
 import { money } from './0005-money';
+import { production } from './0011-production';
 
 /** Lists of SQL statements. A released migration never changes; add another. */
 export const migrations: Record<string, string[]> = {
@@ -11,4 +12,5 @@ export const migrations: Record<string, string[]> = {
   '0003-menus': menus,
   '0004-orders': orders,
   '0005-money': money,
+  '0011-production': production,
 };

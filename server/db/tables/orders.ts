@@ -13,7 +13,7 @@ export interface OrderSecrets {
 
 export interface OrderTables {
   orders: TableOf<Order, 'car' | 'lines' | 'tax' | 'fee', 'state'> &
-    OrderSecrets & { dueAt: string | null };
+    OrderSecrets & { dueAt: string | null; erasedAt: string | null };
   orderHistory: HistoryEntry & { orderId: string; actorId: string | null };
   storeWatch: { storeId: string; watchedUntil: string };
   outbox: {

@@ -13,7 +13,8 @@ import type { Schedule } from '../../../domain/store';
 import { businessDay } from '../../../domain/storeTime';
 import { iso } from '../../../domain/time';
 import type { Context } from '../../context';
-import { transact, type Db } from '../../db';
+import { afterCommit, transact, type Db } from '../../db';
+import { metricsOf } from '../../metrics';
 import { insertTasks, tasksJson, wakeAfterCommit } from '../../outbox';
 import { announcements, recordConsequences } from './consequences';
 import { columnOf, orderSql } from './read';
@@ -65,6 +66,7 @@ async function save(
         ${member?.name ?? null}, ${detail}, ${order.updatedAt}))
     ${insertTasks(sql`${JSON.stringify(tasksJson(tasks, ctx.now()))}::jsonb`)}`.execute(tx);
   wakeAfterCommit(ctx, tx, tasks);
+  afterCommit(tx, () => metricsOf(ctx).orderChanges.inc({ type }));
   await recordConsequences(ctx, tx, change);
 }
 

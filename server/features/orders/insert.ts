@@ -6,6 +6,7 @@ import type { Store } from '../../../domain/store';
 import { iso } from '../../../domain/time';
 import type { Context } from '../../context';
 import type { Db, OrderSecrets } from '../../db';
+import { metricsOf } from '../../metrics';
 import { insertTasks, tasksJson, wakeAfterCommit } from '../../outbox';
 import { editStore } from '../stores';
 import { announcements } from './consequences';
@@ -80,5 +81,6 @@ export async function insertOrder(ctx: Context, placing: Placing): Promise<boole
   const placed = await (cap
     ? insertUnderCap(ctx, placing, cap)
     : insertAll(ctx, ctx.db, [placing]));
+  metricsOf(ctx).orderChanges.inc({ type: 'place' }, placed.size);
   return placed.has(placing.order.id);
 }

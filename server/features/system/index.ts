@@ -1,20 +1,16 @@
-import { sql } from 'kysely';
 import type { AppConfig } from '../../../domain/appConfig';
 import type { Feature } from '../../feature';
 import { route } from '../../http';
+import { healthRoutes } from './health';
+import { metricsRoute } from './metrics';
+
+export { startDraining } from './health';
+export { openApiRoute } from './openApi';
 
 export const system: Feature = {
   routes: [
-    route({
-      method: 'GET',
-      url: '/healthz',
-      summary: 'Answers 200 once the server can take orders',
-      access: 'public',
-      async handle({ ctx }) {
-        await sql`select 1`.execute(ctx.db);
-        return { status: 'ok' };
-      },
-    }),
+    ...healthRoutes,
+    metricsRoute,
     route({
       method: 'GET',
       url: '/v1/ping',

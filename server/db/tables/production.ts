@@ -1,0 +1,3 @@
+export interface ProductionTables {
+  suspensions: { storeId: string; wasDraft: boolean; at: string };
+}
