@@ -37,6 +37,8 @@ export interface Settings {
     secretKey: string;
     adminUserId: string;
     webhookToken: string;
+    /** This process's share of the 200 that Tencent allows. */
+    callsPerSecond: number;
   };
   fcm: {
     url: string;

@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import formbody from '@fastify/formbody';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
+import { chatStandIn } from './chat';
 import { clockControl } from './clock';
 import { mailStandIn } from './mail';
 import type { StandInOptions } from './options';
@@ -18,6 +19,7 @@ export async function buildStandIns(options: StandInOptions) {
   await app.register(simulator, options);
   await app.register(clockControl, options);
   await app.register(signInStandIn, options);
+  await app.register(chatStandIn, options);
   await app.register(mailStandIn, options);
   return app;
 }

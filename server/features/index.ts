@@ -1,4 +1,5 @@
 import type { Feature } from '../feature';
+import { live } from './live';
 import { mail } from './mail';
 import { menus } from './menus';
 import { ordering } from './ordering';
@@ -17,5 +18,6 @@ export const features: Feature[] = [
   menus,
   orders,
   ordering,
+  live,
   retention,
 ];

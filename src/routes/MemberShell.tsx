@@ -1,3 +1,4 @@
+import { useLiveLink } from '../modules/live';
 import { useOrderPolling } from '../modules/orders';
 import { useFreshSession } from '../modules/session';
 
@@ -7,6 +8,7 @@ import { useFreshSession } from '../modules/session';
 export function Workers() {
   useFreshSession();
   useOrderPolling();
+  useLiveLink();
 
   return null;
 }

@@ -44,6 +44,7 @@ export function localSettings(addresses: Addresses): Settings {
       secretKey: 'local-chat-secret',
       adminUserId: 'administrator',
       webhookToken: 'local-chat-token',
+      callsPerSecond: 200,
     },
 
     fcm: {

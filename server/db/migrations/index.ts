@@ -3,6 +3,7 @@ import { stores } from './0002-stores';
 import { menus } from './0003-menus';
 import { orders } from './0004-orders';
 import { money } from './0005-money';
+import { chat } from './0006-chat';
 import { production } from './0011-production';
 
 /** Lists of SQL statements. A released migration never changes; add another. */
@@ -12,5 +13,6 @@ export const migrations: Record<string, string[]> = {
   '0003-menus': menus,
   '0004-orders': orders,
   '0005-money': money,
+  '0006-chat': chat,
   '0011-production': production,
 };

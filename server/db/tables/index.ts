@@ -1,3 +1,4 @@
+import type { ChatTables } from './chat';
 import type { MenuTables } from './menus';
 import type { MoneyTables } from './money';
 import type { OrderTables } from './orders';
@@ -7,4 +8,11 @@ import type { StoreTables } from './stores';
 
 export interface Tables
   // One interface a migration.
-  extends PeopleTables, ProductionTables, StoreTables, MenuTables, OrderTables, MoneyTables {}
+  extends
+    PeopleTables,
+    ProductionTables,
+    StoreTables,
+    MenuTables,
+    OrderTables,
+    ChatTables,
+    MoneyTables {}

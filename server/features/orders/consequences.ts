@@ -2,11 +2,13 @@ import type { OrderChange } from '../../../domain/orderChange';
 import type { Context } from '../../context';
 import type { Db } from '../../db';
 import type { NewTask } from '../../outbox';
+import { orderEventTask } from '../live';
 
 /** Who is told of a change. The tasks are saved with it, so a crash loses no alert. */
 export function announcements(change: OrderChange): NewTask[] {
   return [
     // The store group, push, then the ordering service.
+    orderEventTask(change),
   ];
 }
 

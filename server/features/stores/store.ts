@@ -3,6 +3,8 @@ import { notFound } from '../../../domain/refusal';
 import type { Store } from '../../../domain/store';
 import type { Context } from '../../context';
 import { transact, type Db, type Tables } from '../../db';
+import { enqueue } from '../../outbox';
+import { storeEventTask } from '../live';
 
 export const storeColumns = [
   'id',
@@ -55,6 +57,7 @@ export async function updateStore(
     .where('id', '=', storeId)
     .returning(storeColumns)
     .executeTakeFirstOrThrow(() => notFound('Store'));
+  await enqueue(ctx, tx, [storeEventTask(storeId, { type: 'store', version: store.version })]);
   return store;
 }
 

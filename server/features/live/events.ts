@@ -1,0 +1,33 @@
+import type { StoreEvent } from '../../../domain/live';
+import type { OrderChange } from '../../../domain/orderChange';
+import { eventOf } from '../../../domain/orderEvent';
+import { SECOND } from '../../../domain/time';
+import { defineJob, type Failure } from '../../outbox';
+import { mailboxesOf } from './mailboxes';
+
+export const postEvents = defineJob<{ storeId: string; event: StoreEvent }>({
+  kind: 'live',
+  batchSize: 1000,
+  gapMs: 20,
+  // By then every device has polled.
+  giveUpAfterMs: 30 * SECOND,
+  run: (ctx, tasks) =>
+    new Promise((resolve) => {
+      const failures: Failure[] = [];
+      let unsettled = tasks.length;
+      for (const task of tasks) {
+        const settle = (error?: unknown) => {
+          if (error) failures.push({ task, error });
+          if (--unsettled === 0) resolve(failures);
+        };
+        mailboxesOf(ctx).put(task.payload.storeId, { event: task.payload.event, settle });
+      }
+    }),
+});
+
+/** The task that tells every device of a store. */
+export const storeEventTask = (storeId: string, event: StoreEvent) =>
+  postEvents.task({ storeId, event });
+
+export const orderEventTask = (change: OrderChange) =>
+  storeEventTask(change.order.storeId, eventOf(change));

@@ -1,0 +1,104 @@
+import { storeGroupId, type StoreEvent } from '../../../domain/live';
+import { perServer } from '../../context';
+import { isMissingGroup, takeTurnToPost } from '../../providers/tencent';
+import { ensureStoreGroup } from './groups';
+
+/** 25 messages a second. Past 40, Tencent drops a group's messages and still reports success. */
+const GROUP_REST_MS = 40;
+/** Leaves room under Tencent's 12 KB for the escaping of this JSON inside theirs. */
+const MESSAGE_BYTES = 8000;
+
+export interface Letter {
+  event: StoreEvent;
+  /** Called once: with nothing when the event has gone out, and otherwise with why not. */
+  settle: (error?: unknown) => void;
+}
+
+const rankOf = ({ event }: Letter) =>
+  event.type === 'arrive' ? 0 : event.type === 'place' ? 1 : 2;
+
+/** Takes one message's worth out of `letters`, arrivals and new orders before the rest. */
+function pack(letters: Letter[]) {
+  const texts = new Map<Letter, string>();
+  let bytes = 0;
+  for (const letter of letters.toSorted((a, b) => rankOf(a) - rankOf(b))) {
+    const text = JSON.stringify(letter.event);
+    bytes += Buffer.byteLength(text) + 1;
+    if (bytes > MESSAGE_BYTES && texts.size > 0) break;
+    texts.set(letter, text);
+  }
+  // In the order in which they happened, so that each change follows the version before it.
+  const taken = letters.filter((letter) => texts.has(letter));
+  const data = `[${taken.map((letter) => texts.get(letter)).join()}]`;
+  return { taken, data, left: letters.filter((letter) => !texts.has(letter)) };
+}
+
+/**
+ * One mailbox a store. An event goes out at once when things are quiet. In a rush, stores take
+ * turns at the pace that Tencent allows, and all that gathers meanwhile shares a message.
+ */
+export const mailboxesOf = perServer((ctx) => {
+  /** A store is here while it waits for its turn, and while it rests after it. */
+  const mailboxes = new Map<string, Letter[]>();
+  const waiting = new Set<string>();
+  const withArrival = new Set<string>();
+  const healing = new Map<string, Promise<void>>();
+  let serving = false;
+
+  function heal(storeId: string) {
+    const work =
+      healing.get(storeId) ?? ensureStoreGroup(ctx, storeId).finally(() => healing.delete(storeId));
+    healing.set(storeId, work);
+    return work;
+  }
+
+  async function send(post: Awaited<ReturnType<typeof takeTurnToPost>>, storeId: string) {
+    const { taken, data, left } = pack(mailboxes.get(storeId) ?? []);
+    mailboxes.set(storeId, left);
+    setTimeout(wake, GROUP_REST_MS, storeId);
+    try {
+      await post(storeGroupId(storeId), data).catch(async (error: unknown) => {
+        if (!isMissingGroup(error)) throw error;
+        await heal(storeId);
+        const postAgain = await takeTurnToPost(ctx);
+        await postAgain(storeGroupId(storeId), data);
+      });
+      for (const letter of taken) letter.settle();
+    } catch (error) {
+      for (const letter of taken) letter.settle(error);
+    }
+  }
+
+  // One turn at a time, so that the server's other calls to Tencent never queue behind a rush.
+  async function serve() {
+    serving = true;
+    while (waiting.size > 0) {
+      const post = await takeTurnToPost(ctx);
+      const [storeId = ''] = withArrival.size > 0 ? withArrival : waiting;
+      waiting.delete(storeId);
+      withArrival.delete(storeId);
+      void send(post, storeId);
+    }
+    serving = false;
+  }
+
+  function wake(storeId: string) {
+    const letters = mailboxes.get(storeId) ?? [];
+    if (letters.length === 0) return void mailboxes.delete(storeId);
+    waiting.add(storeId);
+    if (letters.some(({ event }) => event.type === 'arrive')) withArrival.add(storeId);
+    if (!serving) void serve();
+  }
+
+  function put(storeId: string, letter: Letter) {
+    const letters = mailboxes.get(storeId);
+    if (!letters) {
+      mailboxes.set(storeId, [letter]);
+      return wake(storeId);
+    }
+    letters.push(letter);
+    if (letter.event.type === 'arrive' && waiting.has(storeId)) withArrival.add(storeId);
+  }
+
+  return { put };
+});

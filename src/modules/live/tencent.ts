@@ -1,0 +1,96 @@
+import NetInfo from '@react-native-community/netinfo';
+import TencentCloudChat, { type Message } from '@tencentcloud/chat';
+import type { LiveTicket } from '../../../domain/live';
+
+const { EVENT, TYPES } = TencentCloudChat;
+
+const ERRORS_ONLY = 3;
+const READY_TIMEOUT_MS = 15_000;
+
+export type Kick = 'expired' | 'displaced' | 'removed';
+
+export interface GroupMessage {
+  groupId: string;
+  from: string;
+  /** What a custom message carries. */
+  data: string | undefined;
+}
+
+interface Listener {
+  /** Whether messages can now be sent and received. */
+  onUp(up: boolean): void;
+  onMessage(message: GroupMessage): void;
+  onKicked(kick: Kick): void;
+}
+
+const KICKS: Record<string, Kick> = {
+  [TYPES.KICKED_OUT_USERSIG_EXPIRED]: 'expired',
+  [TYPES.KICKED_OUT_MULT_ACCOUNT]: 'displaced',
+  [TYPES.KICKED_OUT_MULT_DEVICE]: 'displaced',
+};
+
+/** Tencent's SDK. Once logged in, it reconnects by itself. */
+export function createClient(sdkAppId: number, listener: Listener) {
+  const chat = TencentCloudChat.create({ SDKAppID: sdkAppId });
+  const waitingForUp = new Set<() => void>();
+  let ready = false;
+  let connected = false;
+
+  function update(isReady: boolean, isConnected: boolean) {
+    const wasUp = ready && connected;
+    [ready, connected] = [isReady, isConnected];
+    const up = ready && connected;
+    if (up) waitingForUp.forEach((resume) => resume());
+    if (up !== wasUp) listener.onUp(up);
+  }
+
+  const untilUp = () =>
+    new Promise<void>((resolve, reject) => {
+      const finish = (error?: Error) => {
+        clearTimeout(timer);
+        waitingForUp.delete(finish);
+        return error ? reject(error) : resolve();
+      };
+      const timer = setTimeout(() => finish(new Error('Chat is not ready')), READY_TIMEOUT_MS);
+      waitingForUp.add(finish);
+      if (ready && connected) finish();
+    });
+
+  chat.setLogLevel(ERRORS_ONLY);
+  // On a phone the SDK has no other way to notice that the network changed.
+  chat.registerPlugin({ 'chat-network-monitor': NetInfo });
+  chat.on(EVENT.SDK_READY, () => update(true, true));
+  chat.on(EVENT.SDK_NOT_READY, () => update(false, connected));
+  chat.on(EVENT.NET_STATE_CHANGE, ({ data }: { data: { state: string } }) =>
+    update(ready, data.state === TYPES.NET_STATE_CONNECTED),
+  );
+  chat.on(EVENT.KICKED_OUT, ({ data }: { data: { type: string } }) => {
+    ready = false;
+    listener.onKicked(KICKS[data.type] ?? 'removed');
+  });
+  chat.on(EVENT.MESSAGE_RECEIVED, ({ data: messages }: { data: Message[] }) => {
+    for (const { conversationType, to, from, type, payload } of messages) {
+      if (conversationType !== TYPES.CONV_GROUP) continue;
+      const data = type === TYPES.MSG_CUSTOM ? String(payload.data) : undefined;
+      listener.onMessage({ groupId: to, from, data });
+    }
+  });
+
+  return {
+    /** Resolves once messages flow. It may be called when already logged in. */
+    async login({ userId, userSig }: LiveTicket) {
+      const present = chat.getLoginUser();
+      if (present && present !== userId) await chat.logout();
+      await chat.login({ userID: userId, userSig });
+      await untilUp();
+    },
+    logout: () => chat.logout(),
+    /** Rejects with an error whose `code` is Tencent's. */
+    async sendText(groupId: string, text: string, cloudCustomData: string) {
+      const options = { to: groupId, conversationType: TYPES.CONV_GROUP, payload: { text } };
+      await chat.sendMessage(chat.createTextMessage({ ...options, cloudCustomData }));
+    },
+  };
+}
+
+export type Client = ReturnType<typeof createClient>;
