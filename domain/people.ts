@@ -24,8 +24,8 @@ export interface AccessNotice {
 export interface Session {
   user: User;
   memberships: Membership[];
-  /** Only for someone who is in no store. */
-  notices?: AccessNotice[];
+  /** Empty for anyone who is in a store. */
+  notices: AccessNotice[];
 }
 
 /** A row of the store switcher. */
@@ -57,3 +57,6 @@ export const INVITE_LIFE_DAYS = 7;
 
 /** Two addresses are the same whatever their case and outer spaces. */
 export const emailKey = (email: string) => email.trim().toLowerCase();
+
+export const inviteState = (invite: Pick<Invite, 'state' | 'expiresAt'>, now: number) =>
+  invite.state === 'pending' && now >= Date.parse(invite.expiresAt) ? 'expired' : invite.state;

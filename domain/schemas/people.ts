@@ -1,5 +1,5 @@
-import { string, type InferType } from 'yup';
-import { shape, text } from './fields';
+import { object, string } from 'yup';
+import { id, paging, shape, text } from './fields';
 
 const address = string().email();
 // A browser accepts "name@host", but no invite would reach it.
@@ -11,4 +11,5 @@ export const inviteSchema = shape({
     .test('email', 'Enter an address like name@example.com', (value) => !value || isEmail(value.trim())),
 });
 
-export type InviteInput = InferType<typeof inviteSchema>;
+/** Members, invites and a person's stores are paged by id. */
+export const listQuery = object({ ...paging, cursor: id() });

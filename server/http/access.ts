@@ -6,7 +6,7 @@ import type { Actor } from '../../domain/orderChange';
 import type { User } from '../../domain/people';
 import { notFound, Refusal } from '../../domain/refusal';
 import { may, type Permission, type Role } from '../../domain/roles';
-import { iso } from '../../domain/time';
+import { iso, SECOND } from '../../domain/time';
 import { perServer, type Context } from '../context';
 import { checkIdToken, notSignedIn, type Identity } from './idToken';
 
@@ -55,6 +55,18 @@ export async function checkOrderingKey(ctx: Context, key: string): Promise<null>
   return null;
 }
 
+/** Signing in anew starts a fresh account. A sign-in from before the deletion does not. */
+async function refuseIfDeleted(ctx: Context, { subject, signedInAt }: Identity) {
+  const deleted = await ctx.db
+    .selectFrom('deletedAccounts')
+    .select('deletedAt')
+    .where('subjectSha256', '=', hashKey(subject))
+    // A token tells the time of its sign-in in whole seconds.
+    .where('deletedAt', '>=', iso(signedInAt + SECOND))
+    .executeTakeFirst();
+  if (deleted) throw notSignedIn();
+}
+
 /** The token's user, who is created at first sight. */
 export async function checkSignedIn(ctx: Context, token: string): Promise<SignedIn> {
   const identity = await checkIdToken(ctx, token);
@@ -64,6 +76,7 @@ export async function checkSignedIn(ctx: Context, token: string): Promise<Signed
     .where('authSubject', '=', identity.subject)
     .executeTakeFirst();
   if (known?.email === identity.email) return { identity, user: known };
+  await refuseIfDeleted(ctx, identity);
   const user = await ctx.db
     .insertInto('users')
     .values({
@@ -92,7 +105,10 @@ export async function checkMember(
     select user_id, display_name, store_id, role, removed_at
     from users join memberships on user_id = users.id
     where auth_subject = ${identity.subject} and store_id = ${store}`.execute(ctx.db);
-  if (!rows[0]) throw notFound(storeId ? 'Store' : 'Order');
+  if (!rows[0]) {
+    await refuseIfDeleted(ctx, identity);
+    throw notFound(storeId ? 'Store' : 'Order');
+  }
   const { removedAt, ...member } = rows[0];
   if (removedAt) throw new Refusal('removed', 'You are no longer a member of this store', 403);
   if (!may(member.role, permission))

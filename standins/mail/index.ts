@@ -21,11 +21,6 @@ export async function mailStandIn(app: FastifyInstance, { settings }: StandInOpt
     disableReverseLookup: true,
     size: MAX_BYTES,
     closeTimeout: 100,
-    onRcptTo({ address }, _session, done) {
-      // The reserved domain .invalid never has a mailbox, so it shows how a refusal is handled.
-      if (!address.endsWith('.invalid')) return done();
-      done(Object.assign(new Error('No such mailbox'), { responseCode: 550 }));
-    },
     onData(stream, { envelope }, done) {
       simpleParser(stream).then((mail) => {
         mailbox.unshift({

@@ -60,12 +60,8 @@ export async function openStore(world, fields = {}, ownerEmail = newEmail()) {
   }
 
   async function addStaff(email = newEmail('staff')) {
-    const staff = await world.signIn(email);
-    await world.db
-      .insertInto('memberships')
-      .values({ storeId: id, userId: staff.user.id, role: 'staff', createdAt: store.createdAt })
-      .execute();
-    return staff;
+    await owner.post(`${path}/invites`, { email });
+    return world.signIn(email);
   }
 
   const items = { burger, shake, soda };

@@ -4,6 +4,7 @@ import { menus } from './0003-menus';
 import { orders } from './0004-orders';
 import { money } from './0005-money';
 import { chat } from './0006-chat';
+import { staff } from './0008-staff';
 import { production } from './0011-production';
 
 /** Lists of SQL statements. A released migration never changes; add another. */
@@ -14,5 +15,6 @@ export const migrations: Record<string, string[]> = {
   '0004-orders': orders,
   '0005-money': money,
   '0006-chat': chat,
+  '0008-staff': staff,
   '0011-production': production,
 };

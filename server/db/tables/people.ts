@@ -1,7 +1,13 @@
-import type { User } from '../../../domain/people';
+import type { Invite, User } from '../../../domain/people';
 
 export interface PeopleTables {
   users: User;
+  invites: Omit<Invite, 'state'> & {
+    state: Exclude<Invite['state'], 'expired'>;
+    createdAt: string;
+    resentAt: string | null;
+  };
+  deletedAccounts: { subjectSha256: string; deletedAt: string };
   orderingKeys: {
     id: string;
     name: string;

@@ -10,6 +10,8 @@ export const mailJob = defineJob<Mail>({
   leaseMs: 2 * MINUTE,
   giveUpAfterMs: 3 * DAY,
   run: eachTask(async (ctx, message, task) => {
+    // A closed store is still paid after its owner has deleted their account, address and all.
+    if (!message.to) return;
     const taken = await sendMail(ctx, message, `${Date.parse(task.createdAt)}.${task.id}`);
     if (!taken) ctx.log.warn({ task: task.id }, 'A mail was refused by its recipient');
   }),

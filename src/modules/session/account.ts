@@ -28,7 +28,7 @@ const slice = createSlice({
   initialState,
   reducers: {
     sessionReceived(state, { payload }: PayloadAction<Session & { stores: Store[] }>) {
-      const { user, memberships, notices = [], stores } = payload;
+      const { user, memberships, notices, stores } = payload;
       Object.assign(state, { user, memberships, notices });
       for (const store of stores) keepNewer(state, store);
       if (!stores.some(({ id }) => id === state.storeId)) {

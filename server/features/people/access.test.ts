@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { decodeJwt, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { permissions } from '../../../domain/roles';
+import { clientOf, newEmail, startWorld } from '../../../standins/testing';
+import { buildServer } from '../../app';
+
+let world;
+beforeAll(async () => {
+  world = await startWorld();
+});
+afterAll(() => world.close());
+
+/** Any answer but the ones that turn a caller away. An empty body often makes it a 400. */
+const LET_IN = 'let in';
+
+function expected(access) {
+  const all = (outcome) => ({ anonymous: outcome, key: outcome, stranger: outcome, removed: outcome, staff: outcome, owner: outcome });
+  if (access === 'public') return all(LET_IN);
+  if (access === 'provider') return all('unsigned');
+  if (access === 'ordering') return { ...all(401), key: LET_IN };
+  if (access === 'signed-in') return { ...all(LET_IN), anonymous: 401, key: 401 };
+  const roles = permissions[access];
+  if (!roles) throw new Error(`"${access}" is no rule`);
+  return { ...all(401), stranger: 404, removed: 403, staff: roles.includes('staff') ? LET_IN : 403, owner: LET_IN };
+}
+
+function outcomeOf({ access }, { status, body }) {
+  // Tencent takes a refusal only as a 200 whose body says that the call failed.
+  if (access === 'provider') return [400, 401, 403].includes(status) || body?.ErrorCode ? 'unsigned' : status;
+  const hidden = status === 404 && /^(Store|Order) not found$/.test(body.message);
+  return hidden || status === 401 || status === 403 || status >= 500 ? status : LET_IN;
+}
+
+describe('every route', () => {
+  test('that the server registers has a declared rule', async () => {
+    const { app, routes } = await buildServer({ db: world.db, settings: world.settings });
+    await app.ready();
+    const parents = [];
+    const registered = app.printRoutes({ commonPrefix: false }).split('\n').flatMap((line) => {
+      const [, indent, part, methods = ''] = /^(.*?)── (\S+)(?: \((.*)\))?$/.exec(line) ?? [];
+      if (!part) return [];
+      parents.length = (indent.length - 1) / 4;
+      parents.push(part);
+      return methods.split(', ').filter((method) => !['', 'HEAD', 'OPTIONS'].includes(method)).map((method) => `${method} ${parents.join('')}`);
+    });
+    await app.close();
+
+    const unnamed = (route) => route.replace(/:[^/]+/g, ':');
+    const declared = routes.map(({ method, url }) => unnamed(`${method} ${url}`));
+    expect(registered.map(unnamed).sort()).toEqual(declared.sort());
+  });
+
+  test('that names a store or an order asks for a role in that store, or for the ordering key', () => {
+    const loose = world.server.routes.filter(
+      ({ url, access }) => /:(storeId|orderId)/.test(url) && !permissions[access] && access !== 'ordering',
+    );
+    expect(loose.map(({ url }) => url)).toEqual([]);
+  });
+
+  test("for staff, money or insights is the owner's alone", () => {
+    const owners = world.server.routes.filter(({ url }) => /^\/v1\/stores\/.*\/(members|invites|payouts|bank-account|insights)/.test(url));
+    expect(owners.length).toBeGreaterThan(0);
+    expect(owners.filter(({ access }) => String(permissions[access]) !== 'owner').map(({ url }) => url)).toEqual([]);
+  });
+
+  test('keeps to its rule for each of six kinds of caller', { timeout: 120_000 }, async () => {
+    const shop = await world.openStore();
+    const order = await shop.placeOrder();
+    const removed = await shop.addStaff();
+    await shop.owner.delete(`${shop.path}/members/${removed.user.id}`);
+    const callers = {
+      anonymous: clientOf(world.url),
+      key: world.ordering,
+      stranger: (await world.openStore()).owner,
+      removed,
+      staff: await shop.addStaff(),
+      owner: shop.owner,
+    };
+    const ids = { storeId: shop.id, orderId: order.id, menuId: shop.menu.id, itemId: shop.soda.id };
+    // These two take away the very callers that the walk needs.
+    const lateness = ({ url }) => ['/v1/stores/:storeId/close', '/v1/account'].indexOf(url);
+    await shop.advance(order, 'decline');
+    await shop.placeOrder();
+
+    const [seen, wanted] = [{}, {}];
+    for (const route of world.server.routes.toSorted((a, b) => lateness(a) - lateness(b))) {
+      const name = `${route.method} ${route.url}`;
+      const path = route.url.replace(/:(\w+)/g, (_, param) => ids[param] ?? randomUUID());
+      wanted[name] = expected(route.access);
+      seen[name] = {};
+      for (const [who, caller] of Object.entries(callers)) {
+        seen[name][who] = outcomeOf(route, await caller.send(route.method, path));
+      }
+    }
+    expect(seen).toEqual(wanted);
+  });
+});
+
+describe('an ID token', () => {
+  const issued = async (claims) => (await world.standIns.post('/token', { email: newEmail(), claims })).idToken;
+  const answer = async (token) => (await clientOf(world.url, token).send('POST', '/v1/session')).status;
+
+  test('is accepted when all is right', async () => {
+    expect(await answer(await issued({}))).toBe(200);
+  });
+
+  test.each([
+    ['has expired', { exp: Math.floor(Date.now() / 1000) - 1 }],
+    ['is for another audience', { aud: 'another-app' }],
+    ['is from another issuer', { iss: 'https://issuer.invalid/pool' }],
+    ['is an access token', { token_use: 'access' }],
+    ['names nobody', { sub: '' }],
+  ])('is refused when it %s', async (_, claims) => {
+    expect(await answer(await issued(claims))).toBe(401);
+  });
+
+  test('is refused when it is unsigned, signed by another key, or no token at all', async () => {
+    const good = await issued({});
+    const { privateKey } = await generateKeyPair('RS256');
+    const header = JSON.parse(atob(good.split('.')[0]));
+    const forged = await new SignJWT(decodeJwt(good)).setProtectedHeader(header).sign(privateKey);
+    for (const token of [new UnsecuredJWT(decodeJwt(good)).encode(), forged, 'nonsense']) {
+      expect(await answer(token)).toBe(401);
+    }
+  });
+
+  test('gets a 503, never a 401, while the keys cannot be fetched', async () => {
+    const cognito = { ...world.settings.cognito, issuer: `${world.standInsUrl}/no-such-pool` };
+    const { app } = await buildServer({ db: world.db, settings: { ...world.settings, cognito } });
+    const authorization = `Bearer ${await issued({ iss: cognito.issuer })}`;
+    const reply = await app.inject({ method: 'POST', url: '/v1/session', headers: { authorization } });
+    await app.close();
+    expect(reply.statusCode).toBe(503);
+  });
+});

@@ -1,0 +1,140 @@
+import { v7 } from 'uuid';
+import { emailKey, INVITE_LIFE_DAYS, inviteState, type Invite } from '../../../domain/people';
+import { notFound, Refusal } from '../../../domain/refusal';
+import { inviteSchema, listQuery } from '../../../domain/schemas/people';
+import type { Store } from '../../../domain/store';
+import { DAY, iso, MINUTE } from '../../../domain/time';
+import type { Context } from '../../context';
+import type { Db, Tables } from '../../db';
+import { PAGE_SIZE, pageOf, route, type Member } from '../../http';
+import { enqueue } from '../../outbox';
+import { mailJob } from '../mail';
+import { editStore } from '../stores';
+import { inviteMail } from './inviteMail';
+import { currentMembers } from './members';
+
+type Row = Tables['invites'];
+
+/** Anyone can make a store, so without a limit anyone could send mail in bulk in our name. */
+const INVITES_A_DAY = 50;
+/** Resends closer together than this are one resend. */
+const RESEND_GAP_MS = MINUTE;
+
+const shown = (row: Row, now: number): Invite => ({
+  id: row.id,
+  storeId: row.storeId,
+  email: row.email,
+  state: inviteState(row, now),
+  expiresAt: row.expiresAt,
+});
+
+const invitesOf = (db: Db, storeId: string) =>
+  db.selectFrom('invites').selectAll().where('storeId', '=', storeId);
+
+/** Saves the invite with seven fresh days, and mails it. */
+async function send(ctx: Context, tx: Db, store: Store, from: Member, invite: Omit<Row, 'expiresAt'>) {
+  const row = { ...invite, expiresAt: iso(ctx.now() + INVITE_LIFE_DAYS * DAY) };
+  await tx
+    .insertInto('invites')
+    .values(row)
+    .onConflict((clash) => clash.column('id').doUpdateSet(row))
+    .execute();
+  const mail = inviteMail(row.email, store.name, from.displayName, ctx.settings.publicUrl);
+  await enqueue(ctx, tx, [mailJob.task(mail)]);
+  return shown(row, ctx.now());
+}
+
+async function refuseUnlessInvitable(ctx: Context, tx: Db, store: Store, email: string) {
+  if (store.state === 'closed') throw new Refusal('store_closed', 'This store is closed for good');
+  const members = await currentMembers(tx, store.id).execute();
+  if (members.some((member) => emailKey(member.email) === email)) {
+    const message = 'That person is already a member';
+    throw new Refusal('already_member', message, 409, { email: message });
+  }
+  if (!ctx.settings.rateLimits) return;
+  const today = await invitesOf(tx, store.id).where('createdAt', '>', iso(ctx.now() - DAY)).execute();
+  if (today.length >= INVITES_A_DAY) {
+    throw new Refusal('too_many_invites', `A store can send ${INVITES_A_DAY} invites a day`, 429);
+  }
+}
+
+/** Locked, because signing in redeems an invite without locking its store. */
+const lockInvite = (tx: Db, storeId: string, inviteId: string) =>
+  invitesOf(tx, storeId)
+    .where('id', '=', inviteId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => notFound('Invite'));
+
+const alreadyJoined = () =>
+  new Refusal('invite_accepted', 'They have already joined, and are listed under Members');
+
+export const inviteRoutes = [
+  route({
+    method: 'GET',
+    url: '/v1/stores/:storeId/invites',
+    summary: 'The invites that are pending or have expired, oldest first',
+    access: 'staff.manage',
+    query: listQuery,
+    async handle({ ctx, params, query: { cursor, limit = PAGE_SIZE } }) {
+      const rows = await invitesOf(ctx.db, params.storeId)
+        .where('state', '=', 'pending')
+        .$if(cursor !== undefined, (select) => select.where('id', '>', cursor ?? ''))
+        .orderBy('id')
+        .limit(limit + 1)
+        .execute();
+      const invites = rows.map((row) => shown(row, ctx.now()));
+      return pageOf(invites, limit, (last) => last.id);
+    },
+  }),
+  route({
+    method: 'POST',
+    url: '/v1/stores/:storeId/invites',
+    summary: 'Invites an address to join as staff. While it is pending, a repeat gives the same one',
+    access: 'staff.manage',
+    body: inviteSchema,
+    status: 201,
+    handle: ({ ctx, caller, params: { storeId }, body }) =>
+      editStore(ctx, storeId, async (tx, store): Promise<Invite> => {
+        const email = emailKey(body.email);
+        const now = ctx.now();
+        const earlier = await invitesOf(tx, storeId)
+          .where('email', '=', email)
+          .where('state', '=', 'pending')
+          .forUpdate()
+          .executeTakeFirst();
+        if (earlier && inviteState(earlier, now) === 'pending') return shown(earlier, now);
+        await refuseUnlessInvitable(ctx, tx, store, email);
+        const fresh = { id: v7(), storeId, email, createdAt: iso(now), resentAt: null };
+        return send(ctx, tx, store, caller, earlier ?? { ...fresh, state: 'pending' });
+      }),
+  }),
+  route({
+    method: 'POST',
+    url: '/v1/stores/:storeId/invites/:inviteId/resend',
+    summary: 'Mails a pending or expired invite again, with seven fresh days',
+    access: 'staff.manage',
+    handle: ({ ctx, caller, params }) =>
+      editStore(ctx, params.storeId, async (tx, store): Promise<Invite> => {
+        const invite = await lockInvite(tx, store.id, params.inviteId);
+        const now = ctx.now();
+        if (invite.state === 'accepted') throw alreadyJoined();
+        if (invite.state === 'revoked') throw new Refusal('invite_revoked', 'That invite was revoked');
+        if (invite.resentAt && now - Date.parse(invite.resentAt) < RESEND_GAP_MS) {
+          return shown(invite, now);
+        }
+        return send(ctx, tx, store, caller, { ...invite, resentAt: iso(now) });
+      }),
+  }),
+  route({
+    method: 'DELETE',
+    url: '/v1/stores/:storeId/invites/:inviteId',
+    summary: 'Revokes an invite that has not been accepted',
+    access: 'staff.manage',
+    handle: ({ ctx, params }) =>
+      editStore(ctx, params.storeId, async (tx, store) => {
+        const { id, state } = await lockInvite(tx, store.id, params.inviteId);
+        if (state === 'accepted') throw alreadyJoined();
+        await tx.updateTable('invites').set({ state: 'revoked' }).where('id', '=', id).execute();
+      }),
+  }),
+];
