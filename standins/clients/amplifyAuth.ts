@@ -6,7 +6,8 @@ import { cognitoUserPoolsTokenProvider as tokenProvider } from 'aws-amplify/auth
 import { openPage } from './signInPage';
 
 const oauth = () => Amplify.getConfig().Auth?.Cognito.loginWith?.oauth;
-const plain = (url: string) => url.replace(`https://${oauth()?.domain}/`, `http://${oauth()?.domain}/`);
+const plain = (url: string) =>
+  url.replace(`https://${oauth()?.domain}/`, `http://${oauth()?.domain}/`);
 
 const secureFetch = globalThis.fetch.bind(globalThis);
 globalThis.fetch = (input, init) =>
@@ -20,15 +21,18 @@ export const signInWithRedirect = (input?: real.SignInWithRedirectInput) =>
     options: { ...input?.options, authSessionOpener: (url, back) => openPage(plain(url), back) },
   });
 
-/** Without its oauth settings Amplify revokes and clears the tokens, and opens no page. */
-export async function signOut() {
+/** Without its oauth settings Amplify signs out and opens no page, which is left to us. */
+async function leaveWith(leave: () => Promise<void>) {
   const config = Amplify.getConfig();
   const { userPoolId = '', userPoolClientId = '', userPoolEndpoint } = config.Auth?.Cognito ?? {};
   const { domain, redirectSignOut = [] } = oauth() ?? {};
   const options = { Auth: { tokenProvider } };
 
-  Amplify.configure({ Auth: { Cognito: { userPoolId, userPoolClientId, userPoolEndpoint } } }, options);
-  await real.signOut().finally(() => Amplify.configure(config, options));
+  Amplify.configure(
+    { Auth: { Cognito: { userPoolId, userPoolClientId, userPoolEndpoint } } },
+    options,
+  );
+  await leave().finally(() => Amplify.configure(config, options));
   await tokenProvider.tokenOrchestrator.clearTokens();
 
   const back = encodeURIComponent(redirectSignOut[0] ?? '');
@@ -37,3 +41,6 @@ export async function signOut() {
     redirectSignOut,
   );
 }
+
+export const signOut = () => leaveWith(() => real.signOut());
+export const deleteUser = () => leaveWith(() => real.deleteUser());

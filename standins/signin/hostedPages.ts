@@ -48,7 +48,7 @@ export function hostedPageRoutes(
 
   function sendBack(reply: FastifyReply, signIn: SignIn, asked: Fields) {
     const code = randomUUID();
-    codes.set(code, { signIn, asked });
+    codes.set(code, { signIn: { ...signIn, scope: asked.scope }, asked });
     const query = new URLSearchParams({ code, state: asked.state ?? '' });
     return reply.redirect(`${asked.redirect_uri}?${query}`);
   }

@@ -28,6 +28,10 @@ export function openRefreshTokens(folder: string) {
       const signIn = signIns.get(token);
       return signIn && nowSec() < signIn.authTime + LIFE_SEC ? signIn : undefined;
     },
+    revokeAllOf(sub: string) {
+      for (const [token, signIn] of signIns) if (signIn.sub === sub) signIns.delete(token);
+      save();
+    },
     revoke(token: string) {
       if (signIns.delete(token)) save();
     },

@@ -1,6 +1,14 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { calculateJwkThumbprint, exportJWK, generateKeyPair, importJWK, SignJWT } from 'jose';
+import {
+  calculateJwkThumbprint,
+  createLocalJWKSet,
+  exportJWK,
+  generateKeyPair,
+  importJWK,
+  jwtVerify,
+  SignJWT,
+} from 'jose';
 import type { JWK, JWTPayload } from 'jose';
 import { v4 as randomId, v5 as idFromName } from 'uuid';
 
@@ -15,6 +23,7 @@ export interface SignIn {
   email: string;
   emailVerified: boolean;
   authTime: number;
+  scope?: string;
 }
 
 export const nowSec = () => Math.floor(Date.now() / 1000);
@@ -47,6 +56,7 @@ export async function openTokenIssuer(folder: string, issuer: string) {
   const jwk = await loadKey(join(folder, 'key.json'));
   const key = await importJWK(jwk, 'RS256');
   const kid = await calculateJwkThumbprint(jwk);
+  const jwks = { keys: [{ kty: jwk.kty, n: jwk.n, e: jwk.e, alg: 'RS256', use: 'sig', kid }] };
 
   const sign = (signIn: SignIn, claims: JWTPayload) =>
     new SignJWT({
@@ -63,7 +73,7 @@ export async function openTokenIssuer(folder: string, issuer: string) {
       .sign(key);
 
   return {
-    jwks: { keys: [{ kty: jwk.kty, n: jwk.n, e: jwk.e, alg: 'RS256', use: 'sig', kid }] },
+    jwks,
     idToken: (signIn: SignIn, overrides: JWTPayload = {}) =>
       sign(signIn, {
         token_use: 'id',
@@ -73,12 +83,18 @@ export async function openTokenIssuer(folder: string, issuer: string) {
         email_verified: signIn.emailVerified,
         ...overrides,
       }),
+    /** The claims of an access token of ours that is still good. */
+    readAccessToken: (token: string) =>
+      jwtVerify(token, createLocalJWKSet(jwks), { issuer }).then(
+        ({ payload }) => (payload.token_use === 'access' ? payload : undefined),
+        () => undefined,
+      ),
     accessToken: (signIn: SignIn) =>
       sign(signIn, {
         token_use: 'access',
         client_id: CLIENT_ID,
         username: signIn.sub,
-        scope: 'openid email profile',
+        scope: signIn.scope,
       }),
   };
 }

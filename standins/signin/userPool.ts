@@ -8,9 +8,10 @@ interface Call {
   ClientId?: string;
   RefreshToken?: string;
   Token?: string;
+  AccessToken?: string;
 }
 
-/** The user pool's keys, and the two calls of Cognito's API that Amplify makes after sign-in. */
+/** The user pool's keys, and the calls of Cognito's API that Amplify makes after sign-in. */
 export function userPoolRoutes(
   app: FastifyInstance,
   tokens: TokenIssuer,
@@ -29,11 +30,21 @@ export function userPoolRoutes(
       reply.code(status).type(AWS_JSON).send(JSON.stringify(body));
     const refuse = (type: string, message: string) => answer(400, { __type: type, message });
     const call = request.body ?? {};
+    const target = request.headers['x-amz-target'];
 
+    if (target === 'AWSCognitoIdentityProviderService.DeleteUser') {
+      const claims = await tokens.readAccessToken(call.AccessToken ?? '');
+      if (!claims?.sub) return refuse('NotAuthorizedException', 'Invalid Access Token');
+      if (!String(claims.scope).includes('aws.cognito.signin.user.admin')) {
+        return refuse('NotAuthorizedException', 'Access Token does not have required scopes');
+      }
+      refreshTokens.revokeAllOf(claims.sub);
+      return answer(200, {});
+    }
     if (call.ClientId !== CLIENT_ID) {
       return refuse('ResourceNotFoundException', 'User pool client does not exist.');
     }
-    switch (request.headers['x-amz-target']) {
+    switch (target) {
       case 'AWSCognitoIdentityProviderService.GetTokensFromRefreshToken': {
         const signIn = refreshTokens.find(call.RefreshToken ?? '');
         if (!signIn) return refuse('NotAuthorizedException', 'Refresh Token has been revoked');

@@ -1,5 +1,7 @@
 import type { Context } from '../../context';
 import type { Db } from '../../db';
+import { enqueue } from '../../outbox';
+import { memberJoined, memberRemoved } from '../live';
 
 // What else follows when someone joins or leaves, in the transaction that makes the change.
 
@@ -8,9 +10,13 @@ interface Membership {
   userId: string;
 }
 
-export async function afterJoining(_ctx: Context, _tx: Db, _member: Membership) {}
+export async function afterJoining(ctx: Context, tx: Db, member: Membership) {
+  await enqueue(ctx, tx, [memberJoined.task(member)]);
+}
 
-export async function afterLeaving(_ctx: Context, _tx: Db, _member: Membership) {}
+export async function afterLeaving(ctx: Context, tx: Db, member: Membership) {
+  await enqueue(ctx, tx, [memberRemoved.task(member)]);
+}
 
 /** The person has already left every store. */
 export async function afterDeletion(_ctx: Context, _tx: Db, _userId: string) {}

@@ -15,7 +15,10 @@ describe('members', () => {
     const shop = await world.openStore();
     const staff = await shop.addStaff();
     const second = await buildServer({ db: world.db, settings: world.settings });
-    const elsewhere = clientOf(await second.app.listen({ host: '127.0.0.1', port: 0 }), staff.token);
+    const elsewhere = clientOf(
+      await second.app.listen({ host: '127.0.0.1', port: 0 }),
+      staff.token,
+    );
     expect(await status(elsewhere, 'GET', shop.path)).toBe(200);
 
     await shop.owner.delete(`${shop.path}/members/${staff.user.id}`);
@@ -31,6 +34,19 @@ describe('members', () => {
     expect(await status(staff, 'GET', shop.path)).toBe(200);
   });
 
+  test("joining puts them in the store's chat group, and removal takes them out", async () => {
+    const shop = await world.openStore();
+    const staff = await shop.addStaff();
+    const account = staff.user.id.replaceAll('-', '');
+    async function inGroup() {
+      await world.advance(0);
+      return (await world.standIns.get(`/chat/groups/store_${shop.id}`)).members;
+    }
+    expect(await inGroup()).toContain(account);
+    await shop.owner.delete(`${shop.path}/members/${staff.user.id}`);
+    expect(await inGroup()).not.toContain(account);
+  });
+
   test('removal leaves their past orders and their other stores as they were', async () => {
     const [shop, other] = [await world.openStore(), await world.openStore()];
     const staff = await shop.addStaff();
@@ -39,25 +55,34 @@ describe('members', () => {
     await shop.owner.delete(`${shop.path}/members/${staff.user.id}`);
 
     expect((await shop.owner.get(`/v1/orders/${accepted.id}`)).acceptedBy).toBe(staff.user.id);
-    expect((await staff.post('/v1/session')).memberships).toEqual([{ storeId: other.id, role: 'staff' }]);
+    expect((await staff.post('/v1/session')).memberships).toEqual([
+      { storeId: other.id, role: 'staff' },
+    ]);
   });
 
   test('the owner cannot be removed, and a stranger is not found', async () => {
     const [shop, other] = [await world.openStore(), await world.openStore()];
-    expect(await status(shop.owner, 'DELETE', `${shop.path}/members/${shop.owner.user.id}`)).toBe(409);
-    expect(await status(shop.owner, 'DELETE', `${shop.path}/members/${other.owner.user.id}`)).toBe(404);
+    expect(await status(shop.owner, 'DELETE', `${shop.path}/members/${shop.owner.user.id}`)).toBe(
+      409,
+    );
+    expect(await status(shop.owner, 'DELETE', `${shop.path}/members/${other.owner.user.id}`)).toBe(
+      404,
+    );
   });
 
   test('the database itself keeps exactly one owner', async () => {
     const shop = await world.openStore();
     const staff = await shop.addStaff();
-    const row = (query, who) => query.where('storeId', '=', shop.id).where('userId', '=', who.user.id).execute();
+    const row = (query, who) =>
+      query.where('storeId', '=', shop.id).where('userId', '=', who.user.id).execute();
     const update = (fields) => world.db.updateTable('memberships').set(fields);
 
     await expect(row(update({ role: 'owner' }), staff)).rejects.toThrow(/unique/);
     await expect(row(update({ role: 'staff' }), shop.owner)).rejects.toThrow(/store_has_its_owner/);
     await expect(row(update({ removedAt: new Date() }), shop.owner)).rejects.toThrow(/check/);
-    await expect(row(world.db.deleteFrom('memberships'), shop.owner)).rejects.toThrow(/store_has_its_owner/);
+    await expect(row(world.db.deleteFrom('memberships'), shop.owner)).rejects.toThrow(
+      /store_has_its_owner/,
+    );
   });
 
   test('a store closes only with no order open; its staff and invites go, and its owner stays', async () => {
@@ -76,10 +101,15 @@ describe('members', () => {
     for (const action of ['resume', 'go-live']) {
       expect(await status(shop.owner, 'POST', `${shop.path}/${action}`)).toBe(409);
     }
-    expect((await shop.owner.send('POST', `${shop.path}/invites`, { email: invitee })).status).toBe(409);
+    expect((await shop.owner.send('POST', `${shop.path}/invites`, { email: invitee })).status).toBe(
+      409,
+    );
     expect(await status(staff, 'GET', shop.path)).toBe(403);
     for (const email of [staff.email, invitee]) {
-      expect(await world.signIn(email)).toMatchObject({ memberships: [], notices: [{ kind: 'storeClosed' }] });
+      expect(await world.signIn(email)).toMatchObject({
+        memberships: [],
+        notices: [{ kind: 'storeClosed' }],
+      });
     }
   });
 
@@ -87,7 +117,9 @@ describe('members', () => {
     const shop = await world.openStore();
     const { email } = await shop.addStaff();
     const staff = await world.signIn(email, { signedInSecAgo: 60 });
-    const replies = await Promise.all(Array.from({ length: 20 }, () => status(staff, 'DELETE', '/v1/account')));
+    const replies = await Promise.all(
+      Array.from({ length: 20 }, () => status(staff, 'DELETE', '/v1/account')),
+    );
     expect(replies).toContain(204);
     expect(replies.filter((each) => each !== 204 && each !== 401)).toEqual([]);
 
@@ -117,7 +149,11 @@ describe.each([
       const theirs = await world.openStore({ name: 'Theirs' });
       await world.openStore({ name: 'Unrelated' });
       const me = await theirs.addStaff(mine.owner.email);
-      const [first] = [await theirs.placeOrder(), await theirs.placeOrder(), await theirs.placeOrder()];
+      const [first] = [
+        await theirs.placeOrder(),
+        await theirs.placeOrder(),
+        await theirs.placeOrder(),
+      ];
       await theirs.advance(first, 'accept');
 
       const { data } = await me.get('/v1/stores');
@@ -126,7 +162,9 @@ describe.each([
         ['Theirs', 'staff', 2],
       ]);
 
-      expect((await me.send('DELETE', '/v1/account')).body.message).toBe('Close Mine before deleting your account');
+      expect((await me.send('DELETE', '/v1/account')).body.message).toBe(
+        'Close Mine before deleting your account',
+      );
       expect((await me.post('/v1/session')).user).toEqual(me.user);
       await me.post(`${mine.path}/close`);
       expect(await status(me, 'DELETE', '/v1/account')).toBe(204);

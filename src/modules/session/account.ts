@@ -19,6 +19,9 @@ const initialState: Account = {
   storeId: null,
 };
 
+/** After sign-in the app opens a store that takes orders, if the person has one. */
+const OPENS_FIRST = { live: 0, paused: 0, draft: 1, suspended: 2, closed: 3 };
+
 function keepNewer(state: Account, store: Store) {
   if (store.version > (state.stores[store.id]?.version ?? -1)) state.stores[store.id] = store;
 }
@@ -32,7 +35,8 @@ const slice = createSlice({
       Object.assign(state, { user, memberships, notices });
       for (const store of stores) keepNewer(state, store);
       if (!stores.some(({ id }) => id === state.storeId)) {
-        state.storeId = (stores.find((store) => store.state !== 'closed') ?? stores[0])?.id ?? null;
+        const [first] = [...stores].sort((a, b) => OPENS_FIRST[a.state] - OPENS_FIRST[b.state]);
+        state.storeId = first?.id ?? null;
       }
     },
     /** Any reply that holds a store. The higher version wins. */

@@ -1,5 +1,5 @@
 import { Amplify } from 'aws-amplify';
-import { fetchAuthSession, signInWithRedirect, signOut } from 'aws-amplify/auth';
+import { deleteUser, fetchAuthSession, signInWithRedirect, signOut } from 'aws-amplify/auth';
 import { cognitoUserPoolsTokenProvider as tokenProvider } from 'aws-amplify/auth/cognito';
 import type { AppConfig } from '../../../domain/appConfig';
 import { redirect } from './redirect';
@@ -26,7 +26,8 @@ export function openCognito({ userPoolId, clientId, domain, endpoint }: AppConfi
       loginWith: {
         oauth: {
           domain,
-          scopes: ['openid', 'email', 'profile'],
+          // The last one lets a person delete their own sign-in.
+          scopes: ['openid', 'email', 'profile', 'aws.cognito.signin.user.admin'],
           redirectSignIn: [redirect.signInUrl],
           redirectSignOut: [redirect.signOutUrl],
           responseType: 'code' as const,
@@ -74,5 +75,8 @@ export function openCognito({ userPoolId, clientId, domain, endpoint }: AppConfi
 
     /** Revokes the refresh token and ends Cognito's own session. */
     signOut: () => signOut(),
+
+    /** Removes the person from the user pool, and signs out. */
+    deleteUser: () => deleteUser(),
   };
 }

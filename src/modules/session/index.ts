@@ -14,5 +14,5 @@ export { openScreen, screenOpened, selectGate } from './gate';
 export { useCurrentStore, useMay, useRole, useUser } from './hooks';
 export { refreshSession } from './refresh';
 export { signIn, signInAgain, startSession } from './signIn';
-export { beforeSignOut, endSession, signOut, signOutWarnings } from './signOut';
+export { beforeSignOut, endSession, signOut, signOutForGood, signOutWarnings } from './signOut';
 export { useFreshSession } from './useFreshSession';

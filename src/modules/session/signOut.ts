@@ -27,11 +27,11 @@ export const signOutWarnings = (state: RootState) =>
   steps.flatMap((step) => step.warning?.(state) ?? []);
 
 /** Ends Cognito's session if it can be reached. The tokens are gone afterwards either way. */
-export async function leaveCognito() {
+export async function leaveCognito(how: 'signOut' | 'deleteUser' = 'signOut') {
   try {
     const auth = await cognito();
     await auth.probe();
-    await within(COGNITO_TIMEOUT_MS, auth.signOut());
+    await within(COGNITO_TIMEOUT_MS, auth[how]());
     // The page is being replaced. A button shown now would be gone before its tap took effect.
     if (redirect.leavesApp) await new Promise<void>((done) => setTimeout(done, PAGE_UNLOAD_MS));
   } catch {
@@ -57,5 +57,17 @@ const endOnce = (...how: Parameters<typeof end>) =>
 export const signOut = () =>
   endOnce(null, selectOnline(store.getState()) ? leaveCognito : tokenStorage.clear);
 
+let erasing = false;
+
+/** Has our server erase the account, then Cognito. Rejects, still signed in, if the server refuses. */
+export async function signOutForGood(eraseOnServer: () => Promise<void>) {
+  // The server refuses the tokens from that moment, and Cognito still needs to be shown them.
+  erasing = true;
+  await eraseOnServer().finally(() => (erasing = false));
+  await endOnce(null, () => leaveCognito('deleteUser'));
+}
+
 /** Returns to Sign in against the person's wish, saying why. No browser opens. */
-export const endSession = (reason: string) => endOnce(reason, tokenStorage.clear);
+export async function endSession(reason: string) {
+  if (!erasing) await endOnce(reason, tokenStorage.clear);
+}

@@ -6,6 +6,7 @@ import {
   selectRole,
   selectStore,
   signOut,
+  signOutForGood,
   signOutWarnings,
   storeReceived,
   useUser,
@@ -16,7 +17,10 @@ import { closeStore, deleteAccount } from './settingsApi';
 async function askThenSignOut() {
   const warnings = signOutWarnings(app.getState());
   const message = [...warnings, 'This device will stop ringing for new orders.'].join(' ');
-  if (warnings.length === 0 || (await confirm({ title: 'Sign out?', message, action: 'Sign out anyway', tone: 'danger' }))) {
+  if (
+    warnings.length === 0 ||
+    (await confirm({ title: 'Sign out?', message, action: 'Sign out anyway', tone: 'danger' }))
+  ) {
     await signOut();
   }
 }
@@ -36,19 +40,20 @@ async function askThenClose({ id, name }: { id: string; name: string }) {
 
 async function askThenDelete() {
   const { user, stores } = selectAccount(app.getState());
-  const open = Object.values(stores).find((each) => each.ownerId === user?.id && each.state !== 'closed');
+  const open = Object.values(stores).find(
+    (each) => each.ownerId === user?.id && each.state !== 'closed',
+  );
   if (open) return toast(`Close ${open.name} before deleting your account.`, { tone: 'danger' });
 
   const sure = await confirm({
     title: 'Delete your account?',
     message:
-      'Your name and email are erased, and you lose access to every store, its statements included. This cannot be undone.',
+      'Your sign-in and email are erased, and you lose every store, statements included. Past orders still say who handled them. This cannot be undone.',
     action: 'Delete my account',
     tone: 'danger',
   });
   if (!sure) return;
-  await deleteAccount();
-  await signOut();
+  await signOutForGood(deleteAccount);
 }
 
 export function AccountSettings() {

@@ -8,6 +8,9 @@ interface Team {
 
 type Target = { storeId: string; id: string };
 
+const ownerThenByName = (a: Member, b: Member) =>
+  a.role.localeCompare(b.role) || a.displayName.localeCompare(b.displayName);
+
 const invalidatesTags = ['Team' as const];
 
 export const {
@@ -24,7 +27,7 @@ export const {
           requestAll<Member>(`/v1/stores/${storeId}/members`),
           requestAll<Invite>(`/v1/stores/${storeId}/invites`),
         ]).then(
-          ([members, invites]) => ({ data: { members, invites } }),
+          ([members, invites]) => ({ data: { members: members.sort(ownerThenByName), invites } }),
           (error) => ({ error: toFailure(error) }),
         ),
       providesTags: ['Team'],
@@ -45,11 +48,17 @@ export const {
       invalidatesTags,
     }),
     revokeInvite: build.mutation<void, Target>({
-      query: ({ storeId, id }) => ({ method: 'DELETE', url: `/v1/stores/${storeId}/invites/${id}` }),
+      query: ({ storeId, id }) => ({
+        method: 'DELETE',
+        url: `/v1/stores/${storeId}/invites/${id}`,
+      }),
       invalidatesTags,
     }),
     removeMember: build.mutation<void, Target>({
-      query: ({ storeId, id }) => ({ method: 'DELETE', url: `/v1/stores/${storeId}/members/${id}` }),
+      query: ({ storeId, id }) => ({
+        method: 'DELETE',
+        url: `/v1/stores/${storeId}/members/${id}`,
+      }),
       invalidatesTags,
     }),
   }),
