@@ -1,11 +1,20 @@
 import type { Store } from './store';
 
-/** What Go live depends on beyond the store's own fields. */
+/** How far a store has come, beyond what its own fields say. */
 export interface Readiness {
   hasItem: boolean;
   /** At any hour: a breakfast menu counts in the evening too. */
   hasItemInActiveMenu: boolean;
   hasBankAccount: boolean;
+  hasOrders: boolean;
+}
+
+/** Why the country or the currency can no longer be changed. */
+export function regionLocks({ hasBankAccount, hasOrders }: Readiness) {
+  return {
+    country: hasBankAccount ? 'The country is fixed once a bank account is on file' : undefined,
+    currency: hasOrders ? 'The currency is fixed after the first order' : undefined,
+  };
 }
 
 export type Need = 'item' | 'bank';

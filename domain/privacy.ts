@@ -23,3 +23,11 @@ export function maskPlate(plate: string, customerPhone: string): string {
     return digits.length > 8 || digitsOf(customerPhone).endsWith(digits) ? HIDDEN : run;
   });
 }
+
+/** An address is full of digits, such as a ZIP+4, so the bar is ten of them, or the store's own number. */
+export function maskBusinessText(text: string, storePhone: string): string {
+  return text.replace(PHONE_LIKE, (run) => {
+    const digits = digitsOf(run);
+    return digits.length > 9 || digitsOf(storePhone).endsWith(digits.slice(-7)) ? HIDDEN : run;
+  });
+}

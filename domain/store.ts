@@ -58,8 +58,31 @@ export interface Store extends Schedule {
 
 /** What the numeric settings may be, for the schema and for the steppers that change them. */
 export const SETTING_RANGES = {
+  lastOrdersMin: { min: 0, max: 120 },
   autoDeclineMin: { min: 2, max: 10 },
   prepBufferMin: { min: 0, max: 60 },
   maxOpenOrders: { min: 1, max: 500 },
   kitchenSlots: { min: 1, max: 50 },
 };
+
+type Public =
+  | 'id'
+  | 'name'
+  | 'address'
+  | 'lat'
+  | 'lng'
+  | 'photoUrl'
+  | 'tags'
+  | 'state'
+  | 'timezone'
+  | 'country'
+  | 'currency'
+  | 'hours';
+
+/** A store as customers find it. It has no phone number. */
+export interface Listing extends Pick<Store, Public> {
+  /** Taking orders now. */
+  open: boolean;
+  /** Null if the search has no position or the store has no pin. */
+  distanceKm: number | null;
+}

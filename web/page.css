@@ -66,3 +66,12 @@ input.when {
     system-ui,
     sans-serif;
 }
+
+.map {
+  flex: 1;
+}
+
+.map .maplibregl-ctrl-group button {
+  width: 48px;
+  height: 48px;
+}

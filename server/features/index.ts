@@ -1,11 +1,13 @@
 import type { Feature } from '../feature';
 import { live } from './live';
+import { discovery } from './discovery';
 import { mail } from './mail';
 import { menus } from './menus';
 import { ordering } from './ordering';
 import { orders } from './orders';
 import { people } from './people';
 import { retention } from './retention';
+import { photos } from './photos';
 import { stores } from './stores';
 import { system } from './system';
 
@@ -15,6 +17,8 @@ export const features: Feature[] = [
   people,
   mail,
   stores,
+  photos,
+  discovery,
   menus,
   orders,
   ordering,

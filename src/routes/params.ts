@@ -13,6 +13,11 @@ export type StackParams = {
   Welcome: undefined;
   NewStore: undefined;
   StoreSetup: undefined;
+  StoreDetails: undefined;
+  StoreHours: undefined;
+  SpecialHours: undefined;
+  StoreTax: undefined;
+  StoreRegion: undefined;
 
   OrderDetail: { orderId: string };
 

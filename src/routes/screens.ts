@@ -20,6 +20,13 @@ export const tabs = [
 export const stackScreens = [
   // Getting a store
   stackScreen('Welcome', 'welcome', 'noStore', async () => (await import('../screens/WelcomeScreen')).WelcomeScreen),
+  stackScreen('NewStore', 'new-store', 'signedIn', async () => (await import('../screens/NewStoreScreen')).NewStoreScreen),
+  stackScreen('StoreSetup', 'store', 'store.edit', async () => (await import('../screens/StoreSetupScreen')).StoreSetupScreen),
+  stackScreen('StoreDetails', 'store/details', 'store.edit', async () => (await import('../screens/StoreDetailsScreen')).StoreDetailsScreen),
+  stackScreen('StoreHours', 'store/hours', 'store.edit', async () => (await import('../screens/StoreHoursScreen')).StoreHoursScreen),
+  stackScreen('SpecialHours', 'store/special-hours', 'store.edit', async () => (await import('../screens/SpecialHoursScreen')).SpecialHoursScreen),
+  stackScreen('StoreTax', 'store/tax', 'store.edit', async () => (await import('../screens/StoreTaxScreen')).StoreTaxScreen),
+  stackScreen('StoreRegion', 'store/region', 'store.edit', async () => (await import('../screens/StoreRegionScreen')).StoreRegionScreen),
 
   // Orders
 

@@ -6,6 +6,7 @@ import { money } from './0005-money';
 import { chat } from './0006-chat';
 import { staff } from './0008-staff';
 import { production } from './0011-production';
+import { listings } from './0009-listings';
 
 /** Lists of SQL statements. A released migration never changes; add another. */
 export const migrations: Record<string, string[]> = {
@@ -17,4 +18,5 @@ export const migrations: Record<string, string[]> = {
   '0006-chat': chat,
   '0008-staff': staff,
   '0011-production': production,
+  '0009-listings': listings,
 };

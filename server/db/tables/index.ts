@@ -4,6 +4,7 @@ import type { MoneyTables } from './money';
 import type { OrderTables } from './orders';
 import type { PeopleTables } from './people';
 import type { ProductionTables } from './production';
+import type { PhotoTables } from './photos';
 import type { StoreTables } from './stores';
 
 export interface Tables
@@ -12,6 +13,7 @@ export interface Tables
     PeopleTables,
     ProductionTables,
     StoreTables,
+    PhotoTables,
     MenuTables,
     OrderTables,
     ChatTables,

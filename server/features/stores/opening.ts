@@ -1,12 +1,12 @@
-import { sql } from 'kysely';
+import { goLiveNeeds } from '../../../domain/goLive';
 import { Refusal } from '../../../domain/refusal';
 import { pauseSchema, type PauseInput } from '../../../domain/schemas/store';
 import type { Store } from '../../../domain/store';
 import { endOfBusinessDay } from '../../../domain/storeTime';
 import { iso, MINUTE } from '../../../domain/time';
-import type { Db } from '../../db';
 import { route } from '../../http';
 import type { Sweep } from '../../outbox';
+import { readReadiness } from './readiness';
 import { editStore, updateStore } from './store';
 
 const LIVE = { state: 'live', pausedUntil: null, pauseReason: null } as const;
@@ -21,15 +21,7 @@ function refuseUnlessLiveOrPaused({ state }: Store) {
   if (state !== 'live' && state !== 'paused') throw new Refusal(`store_${state}`, NOT_LIVE[state]);
 }
 
-async function refuseUnlessReady(tx: Db, storeId: string) {
-  const { rows } = await sql<{ hasItem: boolean; hasBank: boolean }>`
-    select
-      exists (select from items join menus on menus.id = any(menu_ids)
-        where items.store_id = ${storeId} and menus.store_id = ${storeId} and active) as has_item,
-      exists (select from bank_accounts where store_id = ${storeId}) as has_bank`.execute(tx);
-  if (!rows[0]?.hasItem) throw new Refusal('needs_item', 'Add an item to an active menu first');
-  if (!rows[0].hasBank) throw new Refusal('needs_bank', 'Add a bank account first');
-}
+const NEEDED = { item: 'Add an item to an active menu first', bank: 'Add a bank account first' };
 
 function pauseEnd(store: Store, { minutes, restOfDay }: PauseInput, now: number) {
   if (restOfDay) return iso(endOfBusinessDay(store, now));
@@ -37,6 +29,13 @@ function pauseEnd(store: Store, { minutes, restOfDay }: PauseInput, now: number)
 }
 
 export const openingRoutes = [
+  route({
+    method: 'GET',
+    url: '/v1/stores/:storeId/readiness',
+    summary: 'Whether the store has what Go live needs',
+    access: 'store.edit',
+    handle: ({ ctx, params }) => readReadiness(ctx.db, params.storeId),
+  }),
   route({
     method: 'POST',
     url: '/v1/stores/:storeId/go-live',
@@ -48,7 +47,8 @@ export const openingRoutes = [
           refuseUnlessLiveOrPaused(store);
           return store;
         }
-        await refuseUnlessReady(tx, store.id);
+        const [need] = goLiveNeeds(await readReadiness(tx, store.id));
+        if (need) throw new Refusal(`needs_${need}`, NEEDED[need]);
         return updateStore(ctx, tx, store.id, LIVE);
       }),
   }),

@@ -9,6 +9,7 @@ interface Props extends FieldLook {
   text: string | undefined;
   placeholder: string;
   icon: IconName;
+  accessibilityLabel?: string;
   onPress: () => void;
 }
 
@@ -17,7 +18,7 @@ export function PickerBox({ text, placeholder, icon, onPress, ...look }: Props) 
   return (
     <FieldFrame {...look}>
       <Touchable
-        label={`${look.label}: ${text || placeholder}`}
+        label={`${look.accessibilityLabel ?? look.label}: ${text || placeholder}`}
         accessibilityHint={look.error ?? look.hint}
         disabled={look.disabled}
         onPress={onPress}

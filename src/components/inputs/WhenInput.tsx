@@ -13,6 +13,8 @@ export interface WhenProps extends FieldLook {
   /** The first and last dates on offer. */
   min?: string;
   max?: string;
+  /** Where the label alone is ambiguous. Start it with the label. */
+  accessibilityLabel?: string;
 }
 
 // The pickers work in UTC, where no clock change can move or skip a wall-clock value.

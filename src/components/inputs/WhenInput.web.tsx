@@ -16,7 +16,7 @@ function WhenInput(props: WhenProps & { type: 'time' | 'date' }) {
         <input
           className="when"
           {...{ type, value, min, max }}
-          aria-label={look.label}
+          aria-label={look.accessibilityLabel ?? look.label}
           aria-invalid={Boolean(look.error)}
           aria-describedby={look.error || look.hint ? noteId : undefined}
           disabled={look.disabled}

@@ -1,0 +1,53 @@
+import { photoSides, type PhotoSize } from '../../../domain/photo';
+import { badInput } from '../../../domain/refusal';
+
+const JPEG = /^\xff\xd8\xff/;
+const OTHER_PHOTOS = /^(\x89PNG\r\n|GIF8[79]a|RIFF.{4}WEBP|.{4}ftypavi[fs])/s;
+const HEIC = /^.{4}ftyp(hei[cx]|hev[cx]|m[is]f1)/s;
+
+const refuse = (problem: string) => badInput({ photo: problem });
+
+/** By the first bytes, whatever the file is called. It keeps SVG and the like from the decoder. */
+function mostPixels(bytes: Buffer): number {
+  const start = bytes.toString('latin1', 0, 12);
+  // A JPEG is shrunk while it is decoded, so it may be larger than the rest.
+  if (JPEG.test(start)) return 120_000_000;
+  if (OTHER_PHOTOS.test(start)) return 50_000_000;
+  if (HEIC.test(start)) throw refuse("HEIC photos can't be read. Save it as a JPEG first");
+  throw refuse('That is not a photo. Use a JPEG, PNG or WebP');
+}
+
+async function resize(bytes: Buffer, limitInputPixels: number) {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  // sharp writes no metadata unless asked to, so EXIF and its GPS position are left behind.
+  const fitted = (source: Buffer, side: number) =>
+    sharp(source, { limitInputPixels, failOn: 'truncated' })
+      .timeout({ seconds: 20 })
+      .autoOrient()
+      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 82 })
+      .toBuffer();
+  try {
+    const large = await fitted(bytes, photoSides.large);
+    return { large, small: await fitted(large, photoSides.small) };
+  } catch (error) {
+    const tooLarge = String(error).includes('pixel limit');
+    throw refuse(
+      tooLarge
+        ? 'That photo has too many pixels. Use a smaller one'
+        : 'That photo is damaged. Try another',
+    );
+  }
+}
+
+let turn: Promise<unknown> = Promise.resolve();
+
+/** Upright JPEGs of each size. One at a time, since a decoded photo can take 200 MB. */
+export function convertPhoto(bytes: Buffer): Promise<Record<PhotoSize, Buffer>> {
+  const limit = mostPixels(bytes);
+  const converted = turn.then(() => resize(bytes, limit));
+  turn = converted.catch(() => {});
+  return converted;
+}

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { goLiveNeeds, storeWarnings, type Readiness } from '../../../domain/goLive';
+import {
+  Badge,
+  Column,
+  Heading,
+  Icon,
+  ListCard,
+  ListRow,
+  ProgressBar,
+  space,
+  Text,
+} from '../../components';
+import { useCurrentStore } from '../session';
+import { useSteps } from './useSteps';
+
+const DONE = { item: 'Something to sell', bank: 'Bank account on file' };
+
+const doneRow = (title: string) => (
+  <ListRow
+    key={title}
+    title={title}
+    leading={<Icon name="check-circle" color="success" />}
+    trailing={<Badge tone="success" label="Done" />}
+  />
+);
+
+export function Checklist({ readiness }: { readiness: Readiness }) {
+  const steps = useSteps(readiness);
+  const needs = goLiveNeeds(readiness);
+  const left = needs.length;
+  return (
+    <ListCard>
+      <Column style={styles.head}>
+        <Column gap="xxs">
+          <Heading preset="timer">
+            {left === 0
+              ? 'Ready to go live'
+              : `${left} ${left === 1 ? 'step' : 'steps'} to go live`}
+          </Heading>
+          <Text color="quiet">Customers can't see your store until you go live.</Text>
+        </Column>
+        <ProgressBar label="Set-up done" tone="success" value={(3 - left) / 3} />
+      </Column>
+      {doneRow('Store created')}
+      {(['item', 'bank'] as const).map((need) =>
+        needs.includes(need) ? (
+          <ListRow
+            key={need}
+            title={steps[need].title}
+            subtitle={steps[need].hint}
+            leading={<Icon name="circle-outline" color="quiet" />}
+            trailing={need === needs[0] && <Badge filled tone="info" label="Next" />}
+            onPress={steps[need].open}
+          />
+        ) : (
+          doneRow(DONE[need])
+        ),
+      )}
+    </ListCard>
+  );
+}
+
+const WARNINGS = {
+  hours: {
+    title: 'No opening hours',
+    subtitle: 'Nobody can order until you set them.',
+    screen: 'StoreHours',
+  },
+  pin: {
+    title: 'No map pin',
+    subtitle: 'You are listed last, and not in searches nearby.',
+    screen: 'StoreDetails',
+  },
+  address: {
+    title: 'No address',
+    subtitle: "Customers won't know where to drive.",
+    screen: 'StoreDetails',
+  },
+} as const;
+
+export function Warnings() {
+  const navigation = useNavigation();
+  const warnings = storeWarnings(useCurrentStore());
+  if (warnings.length === 0) return null;
+  return (
+    <ListCard>
+      {warnings.map((warning) => {
+        const { screen, ...words } = WARNINGS[warning];
+        return (
+          <ListRow
+            key={warning}
+            {...words}
+            icon="alert"
+            color="warning"
+            onPress={() => navigation.navigate(screen)}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({ head: { padding: space.lg } });

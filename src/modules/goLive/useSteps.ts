@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Readiness } from '../../../domain/goLive';
+
+/** The words for each thing that Go live needs, and the way to where it is done. */
+export function useSteps({ hasItem }: Pick<Readiness, 'hasItem'>) {
+  const navigation = useNavigation();
+  const item = hasItem
+    ? {
+        title: 'Put an item in an active menu',
+        hint: 'None of your items is in one yet.',
+        open: () => navigation.navigate('Tabs', { screen: 'Menus' }, { pop: true }),
+      }
+    : {
+        title: 'Add your first item',
+        hint: 'A name and a price are enough.',
+        open: () => navigation.navigate('Tabs', { screen: 'Menus' }, { pop: true }),
+      };
+  const bank = {
+    title: 'Add your bank account',
+    hint: 'Your earnings are paid into it every week.',
+    open: () => navigation.navigate('BankAccount'),
+  };
+  return { item, bank };
+}

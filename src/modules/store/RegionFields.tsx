@@ -1,0 +1,96 @@
+import { currencies } from 'countries-list/currencies';
+import { useFormikContext } from 'formik';
+import { useMemo } from 'react';
+import { getCountry, getTimeZone } from 'react-native-localize';
+import {
+  cityOf,
+  countryCodes,
+  countryName,
+  currencyCodes,
+  regionFor,
+  suggestRegion,
+  zonesOf,
+  type Region,
+} from '../../../domain/region';
+import { wallClock } from '../../../domain/storeTime';
+import { Card, Select, SelectField, useFormField } from '../../components';
+import { serverNow, useAppConfig } from '../api';
+
+export function useSuggestedRegion(): Region {
+  const { countries } = useAppConfig();
+  return useMemo(
+    () => suggestRegion({ timezone: getTimeZone(), country: getCountry() }, countries),
+    [countries],
+  );
+}
+
+const currencyNames = new Map(Object.entries(currencies).map(([code, { name }]) => [code, name]));
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+function timeThere(timezone: string): string {
+  const { minute } = wallClock(timezone, serverNow());
+  return `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
+}
+
+/** The country's own zones lead, but a store near a border may keep its neighbour's time. */
+function zoneOptions({ country, timezone }: Pick<Region, 'country' | 'timezone'>) {
+  const zones = new Set([timezone, ...zonesOf(country), ...countryCodes.flatMap(zonesOf).sort()]);
+  return [...zones].map((zone) => ({ value: zone, label: cityOf(zone), detail: zone }));
+}
+
+interface Props {
+  /** Why a field can no longer be changed. */
+  locked?: { country?: string; currency?: string };
+}
+
+export function RegionFields({ locked = {} }: Props) {
+  const { values, initialValues, setValues } = useFormikContext<Region>();
+  const { country, timezone } = values;
+  const { error } = useFormField('country');
+  const allowed = useAppConfig().countries;
+
+  const countries = useMemo(
+    () =>
+      [...new Set([initialValues.country, ...(allowed ?? countryCodes)])]
+        .map((code) => ({ value: code, label: countryName(code) }))
+        .sort((a, b) => a.label.localeCompare(b.label)),
+    [allowed, initialValues.country],
+  );
+  const zones = useMemo(() => zoneOptions({ country, timezone }), [country, timezone]);
+
+  function changeCountry(code: string) {
+    if (code === country) return;
+    const region = regionFor(code, timezone);
+    setValues({ ...values, ...region, ...(locked.currency && { currency: values.currency }) });
+  }
+
+  return (
+    <Card>
+      <Select
+        label="Country"
+        options={countries}
+        value={country}
+        onChange={changeCountry}
+        error={error}
+        disabled={Boolean(locked.country)}
+        hint={locked.country}
+      />
+      <SelectField
+        name="timezone"
+        label="Time zone"
+        options={zones}
+        hint={`It is ${timeThere(timezone)} there now. Hours and menus follow this clock.`}
+      />
+      <SelectField
+        name="currency"
+        label="Currency"
+        options={currencyCodes.map((code) => ({
+          value: code,
+          label: `${currencyNames.get(code) ?? code} (${code})`,
+        }))}
+        disabled={Boolean(locked.currency)}
+        hint={locked.currency ?? 'It cannot be changed after the first order.'}
+      />
+    </Card>
+  );
+}

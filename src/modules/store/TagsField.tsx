@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { MAX_TAG_LENGTH, MAX_TAGS, tidyTags } from '../../../domain/schemas/store';
+import { Button, Chip, FieldFrame, Row, TextBox, useFormField } from '../../components';
+
+const COMMON = [
+  'coffee',
+  'breakfast',
+  'bakery',
+  'burgers',
+  'chicken',
+  'pizza',
+  'tacos',
+  'ice cream',
+];
+
+const titled = (tag: string) => tag.charAt(0).toUpperCase() + tag.slice(1);
+const same = (a: string, b: string) => a.toLowerCase() === b.toLowerCase();
+
+export function TagsField() {
+  const { value: tags, error, onChange } = useFormField<string[]>('tags');
+  const [typed, setTyped] = useState<string | null>(null);
+  // A tag that was just turned off keeps its chip, so that a slip is one tap to undo.
+  const [own, setOwn] = useState(tags);
+  const full = tags.length >= MAX_TAGS;
+
+  function addTyped() {
+    const added = (typed ?? '').split(',');
+    if (!typed?.trim()) return;
+    setOwn(tidyTags([...own, ...added]));
+    onChange(tidyTags([...tags, ...added]));
+    setTyped('');
+  }
+
+  return (
+    <FieldFrame
+      label="Cuisine"
+      optional
+      error={error}
+      hint={full ? `Up to ${MAX_TAGS} tags.` : undefined}
+    >
+      <Row wrap role="group" aria-label="Cuisine">
+        {tidyTags([...COMMON, ...own]).map((tag) => {
+          const others = tags.filter((each) => !same(each, tag));
+          const selected = others.length < tags.length;
+          return (
+            <Chip
+              key={tag}
+              label={titled(tag)}
+              selected={selected}
+              disabled={full && !selected}
+              onPress={() => onChange(selected ? others : [...tags, tag])}
+            />
+          );
+        })}
+        {typed === null && (
+          <Chip label="Other" icon="plus" disabled={full} onPress={() => setTyped('')} />
+        )}
+      </Row>
+      {typed !== null && (
+        <Row align="flex-end">
+          <TextBox
+            label="Another cuisine"
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={addTyped}
+            onBlur={addTyped}
+            submitBehavior="submit"
+            autoCapitalize="none"
+            autoFocus
+            maxLength={MAX_TAG_LENGTH}
+            style={grow}
+          />
+          <Button label="Add" variant="outline" onPress={addTyped} />
+        </Row>
+      )}
+    </FieldFrame>
+  );
+}
+
+const grow = { flex: 1 };

@@ -1,0 +1,66 @@
+import { useFormikContext } from 'formik';
+import { decimalsOf, formatMoney } from '../../../domain/money';
+import { priceLines, type TaxTerms } from '../../../domain/pricing';
+import { taxSchema } from '../../../domain/schemas/store';
+import { Banner, Card, ListCard, RadioRow, TextField } from '../../components';
+
+interface TaxValues {
+  tax: TaxTerms;
+}
+
+/** "8,875" and "8.875 %" are 8.875, and nothing is no tax. */
+export function readTax({ percent = '', included }: TaxTerms): TaxTerms {
+  const rate = percent.replace(/%/g, '').trim().replace(',', '.').replace(/^\./, '0.');
+  return { percent: rate || '0', included };
+}
+
+function example(tax: TaxTerms, currency: string): string {
+  const unitCents = decimalsOf(currency) === 0 ? 1000 : 10 * 10 ** decimalsOf(currency);
+  const line = { qty: 1, unitCents, optionDeltaCents: [], taxExempt: false };
+  const { chargedCents, taxCents } = priceLines([line], tax, 0);
+  const money = (cents: number) => formatMoney(cents, currency);
+  const part = taxCents === 0 ? 'with no tax' : `of which ${money(taxCents)} is tax`;
+  return `For an item priced ${money(unitCents)} the customer pays ${money(chargedCents)}, ${part}.`;
+}
+
+export function TaxFields({ currency }: { currency: string }) {
+  const { values, setFieldValue } = useFormikContext<TaxValues>();
+  const tax = readTax(values.tax);
+  return (
+    <>
+      <Card>
+        <TextField
+          name="tax.percent"
+          label="Tax rate"
+          suffix="%"
+          placeholder="0"
+          inputMode="decimal"
+          hint="It applies to new orders only."
+        />
+      </Card>
+      <ListCard>
+        <RadioRow
+          label="Added to my prices"
+          hint="As with sales tax in the US and Canada"
+          checked={!tax.included}
+          onPress={() => setFieldValue('tax.included', false)}
+        />
+        <RadioRow
+          label="Included in my prices"
+          hint="As with VAT or GST in most other countries"
+          checked={tax.included}
+          onPress={() => setFieldValue('tax.included', true)}
+        />
+      </ListCard>
+      {taxSchema.isValidSync(tax) && (
+        <Banner
+          soft
+          tone="muted"
+          icon="calculator"
+          title="Example"
+          message={example(tax, currency)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { FormikProvider, useFormik } from 'formik';
+import { specialRunSchema } from '../../../../domain/schemas/store';
+import type { Shift } from '../../../../domain/store';
+import {
+  Button,
+  confirmDiscard,
+  DateField,
+  FieldError,
+  Segmented,
+  Sheet,
+} from '../../../components';
+import { toFailure, useOnline } from '../../api';
+import { ShiftList } from './ShiftList';
+import type { SpecialRun } from './specialDays';
+
+interface Props {
+  /** Left out for new dates. */
+  run?: SpecialRun;
+  today: string;
+  usual: Shift[];
+  onSave: (run: SpecialRun) => Promise<void>;
+  onClose: () => void;
+}
+
+const kinds = [
+  { value: 'closed', label: 'Closed' },
+  { value: 'open', label: 'Other hours' },
+] as const;
+
+export function SpecialRunSheet({ run, today, usual, onSave, onClose }: Props) {
+  const online = useOnline();
+  const form = useFormik({
+    initialValues: {
+      from: run?.from ?? '',
+      to: run && run.to !== run.from ? run.to : '',
+      shifts: run?.shifts ?? [],
+    },
+    validationSchema: specialRunSchema(today),
+    onSubmit: ({ from, to, shifts }, { setStatus }) =>
+      onSave({ from, to: to || from, shifts }).then(onClose, (error) =>
+        setStatus(toFailure(error).message),
+      ),
+  });
+  const { from, shifts } = form.values;
+  const setShifts = (changed: Shift[]) => form.setFieldValue('shifts', changed);
+
+  async function close() {
+    if (!form.dirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={run ? 'Change dates' : 'Add dates'}
+      onClose={close}
+      footer={
+        <>
+          {form.status ? <FieldError message={form.status} /> : null}
+          <Button
+            label={online ? 'Save' : 'Offline'}
+            size="main"
+            busy={form.isSubmitting}
+            disabled={!online}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <FormikProvider value={form}>
+        <DateField name="from" label="Date" min={today} />
+        <DateField
+          name="to"
+          label="Until"
+          optional
+          min={from || today}
+          hint="The last day, if it is more than one."
+        />
+        <Segmented
+          role="radio"
+          label="On these dates"
+          options={kinds}
+          value={shifts.length > 0 ? 'open' : 'closed'}
+          onChange={(kind) =>
+            setShifts(kind === 'closed' ? [] : shifts.length > 0 ? shifts : usual)
+          }
+        />
+        <ShiftList shifts={shifts} onChange={setShifts} />
+      </FormikProvider>
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { NewStore, StoreEdit } from '../../../domain/schemas/store';
+import type { Store } from '../../../domain/store';
+import { toast } from '../../components';
+import { request } from '../api';
+import { openScreen, storeCreated, storeReceived, useCurrentStore } from '../session';
+import { useAppDispatch, type AppThunk } from '../state';
+
+export const saveStore =
+  (storeId: string, body: StoreEdit): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    const store = await request<Store>({ method: 'PATCH', url: `/v1/stores/${storeId}`, body });
+    dispatch(storeReceived(store));
+  };
+
+/** Resolves to a function that moves on to the new store's checklist. */
+export function useCreateStore() {
+  const dispatch = useAppDispatch();
+  return async (body: NewStore) => {
+    const store = await request<Store>({ method: 'POST', url: '/v1/stores', body });
+    return () => {
+      dispatch(storeCreated(store));
+      dispatch(openScreen({ path: '/store' }));
+    };
+  };
+}
+
+function changesFrom(before: Store, edit: StoreEdit): StoreEdit {
+  const changes: StoreEdit = Object.fromEntries(
+    Object.entries(edit).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field as keyof Store]),
+    ),
+  );
+  const pinMoved = 'lat' in changes || 'lng' in changes;
+  return pinMoved ? { ...changes, lat: edit.lat, lng: edit.lng } : changes;
+}
+
+/**
+ * The store as it was when the form opened, and a save that sends only what was changed since,
+ * so that it cannot undo what was done to other fields on another device meanwhile.
+ */
+export function useStoreEdit() {
+  const [store] = useState(useCurrentStore());
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+
+  async function save(edit: StoreEdit) {
+    const changes = changesFrom(store, edit);
+    if (Object.keys(changes).length > 0) await dispatch(saveStore(store.id, changes));
+    toast('Saved', { tone: 'success' });
+    return navigation.goBack;
+  }
+
+  return { store, save };
+}

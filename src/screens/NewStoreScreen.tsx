@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { newStoreSchema } from '../../domain/schemas/store';
+import { Section } from '../components';
+import { AccountButton } from '../modules/settings';
+import {
+  DetailsFields,
+  everyDay,
+  noDetails,
+  RegionFields,
+  StoreForm,
+  useCreateStore,
+  useSuggestedRegion,
+  USUAL_SHIFT,
+  WeekField,
+} from '../modules/store';
+
+export function NewStoreScreen() {
+  const region = useSuggestedRegion();
+  const create = useCreateStore();
+  const [uploading, setUploading] = useState(false);
+  return (
+    <StoreForm
+      title="Store setup"
+      subtitle="A name is enough to start."
+      actions={<AccountButton />}
+      initialValues={{ ...noDetails, ...region, hours: everyDay([USUAL_SHIFT]) }}
+      schema={newStoreSchema}
+      submitLabel="Create store"
+      uploading={uploading}
+      onSubmit={create}
+    >
+      <DetailsFields onUploading={setUploading} />
+      <Section title="Opening hours" hint="Customers can order only while you are open.">
+        <WeekField />
+      </Section>
+      <Section title="Region" hint="Suggested from this device.">
+        <RegionFields />
+      </Section>
+    </StoreForm>
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import {
+  Button,
+  confirm,
+  EmptyState,
+  IconButton,
+  ListCard,
+  ListRow,
+  Screen,
+  toast,
+} from '../components';
+import { toFailure, useOnline } from '../modules/api';
+import {
+  describeDates,
+  describeShifts,
+  SpecialRunSheet,
+  useSpecialDays,
+  type SpecialRun,
+} from '../modules/store';
+
+export function SpecialHoursScreen() {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { runs, today, usual, change } = useSpecialDays();
+  const [editing, setEditing] = useState<{ run?: SpecialRun } | null>(null);
+
+  async function remove(run: SpecialRun) {
+    const title = `Remove ${describeDates(run, today)}?`;
+    const message = 'Your usual hours will apply again.';
+    if (!(await confirm({ title, message, action: 'Remove', tone: 'danger' }))) return;
+    await change({ remove: run }).catch((error) =>
+      toast(toFailure(error).message, { tone: 'danger' }),
+    );
+  }
+
+  return (
+    <Screen
+      title="Special hours"
+      subtitle="They replace your usual hours on those dates."
+      onBack={navigation.goBack}
+      width="form"
+      footer={
+        <Button
+          label="Add dates"
+          icon="plus"
+          size="main"
+          disabled={!online}
+          onPress={() => setEditing({})}
+        />
+      }
+    >
+      {runs.length === 0 ? (
+        <EmptyState
+          icon="calendar-star"
+          title="No special dates"
+          message="Add a holiday when you are closed, or a day when you open late or close early."
+        />
+      ) : (
+        <ListCard>
+          {runs.map((run) => (
+            <ListRow
+              key={run.from}
+              icon={run.shifts.length > 0 ? 'clock-outline' : 'calendar-remove-outline'}
+              title={describeDates(run, today)}
+              subtitle={describeShifts(run.shifts)}
+              onPress={() => setEditing({ run })}
+              action={
+                <IconButton
+                  icon="trash-can-outline"
+                  label={`Remove ${describeDates(run, today)}`}
+                  disabled={!online}
+                  onPress={() => remove(run)}
+                />
+              }
+            />
+          ))}
+        </ListCard>
+      )}
+      {editing && (
+        <SpecialRunSheet
+          {...{ ...editing, today, usual }}
+          onSave={(add) => change({ remove: editing.run, add })}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Screen>
+  );
+}

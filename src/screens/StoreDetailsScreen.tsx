@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import { newStoreSchema } from '../../domain/schemas/store';
+import { DetailsFields, StoreForm, useStoreEdit } from '../modules/store';
+
+const schema = newStoreSchema.pick(['name', 'address', 'lat', 'lng', 'phone', 'tags', 'photoUrl']);
+
+export function StoreDetailsScreen() {
+  const { store, save } = useStoreEdit();
+  const [uploading, setUploading] = useState(false);
+  const { name, address, lat, lng, phone, tags, photoUrl } = store;
+  return (
+    <StoreForm
+      title="Store details"
+      initialValues={{ name, address, lat, lng, phone, tags, photoUrl }}
+      schema={schema}
+      uploading={uploading}
+      onSubmit={save}
+    >
+      <DetailsFields onUploading={setUploading} />
+    </StoreForm>
+  );
+}

@@ -1,0 +1,31 @@
+import { storeEditSchema } from '../../domain/schemas/store';
+import { SETTING_RANGES } from '../../domain/store';
+import { cityOf } from '../../domain/region';
+import { Card, StepperField } from '../components';
+import { StoreForm, useStoreEdit, WeekField } from '../modules/store';
+
+export function StoreHoursScreen() {
+  const { store, save } = useStoreEdit();
+  const { hours, lastOrdersMin, timezone } = store;
+  return (
+    <StoreForm
+      title="Opening hours"
+      subtitle={`${cityOf(timezone)} time`}
+      initialValues={{ hours, lastOrdersMin }}
+      schema={storeEditSchema}
+      onSubmit={save}
+    >
+      <WeekField />
+      <Card>
+        <StepperField
+          name="lastOrdersMin"
+          label="Last orders"
+          hint="New orders stop this long before you close."
+          unit="min"
+          step={5}
+          {...SETTING_RANGES.lastOrdersMin}
+        />
+      </Card>
+    </StoreForm>
+  );
+}

@@ -1,0 +1,33 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { Banner, Loaded, Screen, Section } from '../components';
+import { Checklist, GoLiveButton, useReadiness, Warnings } from '../modules/goLive';
+import { useCurrentStore } from '../modules/session';
+import { StoreSummary } from '../modules/store';
+
+export function StoreSetupScreen() {
+  const navigation = useNavigation();
+  const { state } = useCurrentStore();
+  const readiness = useReadiness(useIsFocused());
+  const draft = state === 'draft';
+  return (
+    <Screen
+      title="Store setup"
+      onBack={navigation.goBack}
+      width="form"
+      footer={draft && <GoLiveButton readiness={readiness.data} onRefused={readiness.onRetry} />}
+    >
+      {state === 'suspended' && (
+        <Banner
+          tone="danger"
+          title="This store is suspended"
+          message="Customers can't find it or order from it. Contact support to have it listed again."
+        />
+      )}
+      {draft && <Loaded {...readiness}>{(data) => <Checklist readiness={data} />}</Loaded>}
+      <Warnings />
+      <Section title="Your store">
+        <StoreSummary />
+      </Section>
+    </Screen>
+  );
+}

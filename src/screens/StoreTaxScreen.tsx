@@ -1,0 +1,20 @@
+import { object } from 'yup';
+import { taxSchema } from '../../domain/schemas/store';
+import { readTax, StoreForm, TaxFields, useStoreEdit } from '../modules/store';
+
+const schema = object({ tax: taxSchema.transform(readTax) });
+
+export function StoreTaxScreen() {
+  const { store, save } = useStoreEdit();
+  const { percent, included } = store.tax;
+  return (
+    <StoreForm
+      title="Tax"
+      initialValues={{ tax: { percent: percent === '0' ? '' : percent, included } }}
+      schema={schema}
+      onSubmit={({ tax }) => save({ tax: readTax(tax) })}
+    >
+      <TaxFields currency={store.currency} />
+    </StoreForm>
+  );
+}
