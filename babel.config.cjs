@@ -8,7 +8,7 @@ module.exports = (api) => {
   return {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
-      ...(api.env('test') ? [] : [buildSettings]),
+      ...(api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [buildSettings]),
       '@babel/plugin-transform-export-namespace-from',
       // This one must stay last.
       'react-native-worklets/plugin',

@@ -6,6 +6,7 @@ import { cognito, currentIdentity } from './identity';
 import { redirect } from './redirect';
 import { refreshSession } from './refresh';
 import { endSession, leaveCognito } from './signOut';
+import { tokenStorage } from './tokenStorage';
 
 const UNREACHABLE = failure('signInUnreachable').message;
 
@@ -82,15 +83,20 @@ export async function startSession() {
   await stateRestored();
   loadAppConfig().catch(() => {});
   const { trip } = gate();
+  const cameBack = redirect.hasCode();
   if (trip === 'signOutThenIn') {
     await signIn();
-  } else if (trip === 'signIn') {
-    const cameBack = redirect.hasCode();
-    await enter().then((entered) => entered || showSignIn(cameBack ? UNREACHABLE : null), showProblem);
+  } else if (trip === 'signIn' || cameBack) {
+    await enter().then(
+      (entered) => entered || showSignIn(cameBack ? UNREACHABLE : null),
+      showProblem,
+    );
   } else if (selectUser(store.getState())) {
     change({ status: 'signedIn' });
     refreshSession().catch(() => {});
   } else {
+    // iOS keeps an app's keychain entries when the app is deleted.
+    if (!redirect.leavesApp) await tokenStorage.clear().catch(() => {});
     showSignIn(null);
   }
 }

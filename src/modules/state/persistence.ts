@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
+import { restartWhenChangedElsewhere } from './otherTabs';
 import { signedOut, sliceRestored, store } from './store';
 
 export interface Persistence<State> {
@@ -46,10 +47,11 @@ async function read(slice: KeptSlice) {
     const { version, data } = JSON.parse(text) as { version: number; data: Fields };
     const saved = version === slice.version ? data : slice.migrate?.(data, version);
     if (saved) store.dispatch(sliceRestored({ name: slice.name, saved }));
+    if (version === slice.version) slice.stored = data;
   } catch {
     // A damaged record is replaced at the next save.
   } finally {
-    slice.stored = {};
+    slice.stored ??= {};
   }
 }
 
@@ -86,6 +88,7 @@ store.subscribe(() => {
   saveTimer ??= setTimeout(saveInBackground, SAVE_DELAY_MS);
 });
 AppState.addEventListener('change', saveInBackground);
+restartWhenChangedElsewhere(OWNER_KEY);
 
 /** Aborts when the present person signs out. Whatever arrives for them after that is dropped. */
 export const sessionSignal = () => session.signal;

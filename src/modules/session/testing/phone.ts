@@ -8,7 +8,7 @@ const config = {
     userPoolId: 'eu-west-1_x',
     clientId: 'app',
     domain: 'auth.test',
-    endpoint: 'https://idp.test',
+    endpoint: null,
   },
 };
 
@@ -81,7 +81,10 @@ export async function newPhone() {
 
   async function launch() {
     jest.resetModules();
-    jest.doMock('@react-native-async-storage/async-storage', () => disk);
+    jest.doMock('@react-native-async-storage/async-storage', () => ({
+      __esModule: true,
+      default: disk,
+    }));
     jest.doMock('react-native-keychain', () => ({
       ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only' },
       STORAGE_TYPE: { AES_GCM_NO_AUTH: 'keystore' },
@@ -90,7 +93,7 @@ export async function newPhone() {
         Object.assign(phone, { keychain, keychainOptions }),
       resetGenericPassword: async () => (phone.keychain = null),
     }));
-    jest.doMock('@aws-amplify/rtn-web-browser', () => ({ openAuthSessionAsync }));
+    jest.doMock('@aws-amplify/rtn-web-browser', () => ({ module: { openAuthSessionAsync } }));
     jest.doMock('react-native-get-random-values', () => ({}));
     require('react-native').NativeModules.RNGetRandomValues = {
       getRandomBase64: (length) => randomBytes(length).toString('base64'),

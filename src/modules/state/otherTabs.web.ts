@@ -1,0 +1,8 @@
+/// <reference lib="dom" />
+
+/** Reloads this tab when another one changes `key`, so that all of them show the same person. */
+export function restartWhenChangedElsewhere(key: string) {
+  window.addEventListener('storage', (event) => {
+    if (event.key === key) window.location.replace('/');
+  });
+}
