@@ -42,6 +42,8 @@ export interface Settings {
   };
   fcm: {
     url: string;
+    /** Where the service account's signature is exchanged for an access token. */
+    tokenUrl: string;
     projectId: string;
     clientEmail: string;
     privateKey: string;

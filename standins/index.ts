@@ -6,6 +6,8 @@ import { chatStandIn } from './chat';
 import { clockControl } from './clock';
 import { mailStandIn } from './mail';
 import type { StandInOptions } from './options';
+import { orderingServiceStandIn } from './orderingService';
+import { pushStandIn } from './push';
 import { signInStandIn } from './signin';
 import { simulator } from './simulator';
 
@@ -20,6 +22,8 @@ export async function buildStandIns(options: StandInOptions) {
   await app.register(clockControl, options);
   await app.register(signInStandIn, options);
   await app.register(chatStandIn, options);
+  await app.register(pushStandIn, options);
+  await app.register(orderingServiceStandIn, options);
   await app.register(mailStandIn, options);
   return app;
 }

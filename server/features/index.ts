@@ -6,10 +6,12 @@ import { menus } from './menus';
 import { ordering } from './ordering';
 import { orders } from './orders';
 import { people } from './people';
+import { push } from './push';
 import { retention } from './retention';
 import { photos } from './photos';
 import { stores } from './stores';
 import { system } from './system';
+import { webhooks } from './webhooks';
 
 export const features: Feature[] = [
   // When the clock jumps, sweeps run in this order.
@@ -23,5 +25,7 @@ export const features: Feature[] = [
   orders,
   ordering,
   live,
+  push,
+  webhooks,
   retention,
 ];

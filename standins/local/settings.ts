@@ -1,3 +1,4 @@
+import { generateKeyPairSync } from 'node:crypto';
 import type { Settings } from '../../server/settings';
 import { CLIENT_ID, USER_POOL_ID } from '../signin';
 
@@ -10,6 +11,12 @@ export interface Addresses {
   webDir: string | null;
   replySchemas?: string;
 }
+
+// It guards nothing, and a short one is made quickly.
+const throwawayKey = () =>
+  generateKeyPairSync('rsa', { modulusLength: 1024 })
+    .privateKey.export({ type: 'pkcs8', format: 'pem' })
+    .toString();
 
 /** Every provider points at the stand-ins, with dummy credentials and no telemetry. */
 export function localSettings(addresses: Addresses): Settings {
@@ -49,9 +56,10 @@ export function localSettings(addresses: Addresses): Settings {
 
     fcm: {
       url: standInsUrl,
+      tokenUrl: `${standInsUrl}/oauth2/google/token`,
       projectId: 'local',
       clientEmail: 'push@local.invalid',
-      privateKey: '',
+      privateKey: throwawayKey(),
       web: { apiKey: 'local', appId: 'local', messagingSenderId: '0', vapidKey: 'local' },
     },
 

@@ -2,3 +2,4 @@ export { clientOf, newKey } from './client';
 export { createTestDatabase } from './database';
 export { ALWAYS_OPEN, CUSTOMER_PHONE, EVERY_DAY, newEmail } from './shop';
 export { startWorld } from './world';
+export { addDevice } from './devices';

@@ -4,6 +4,7 @@ import { menus } from './0003-menus';
 import { orders } from './0004-orders';
 import { money } from './0005-money';
 import { chat } from './0006-chat';
+import { alerts } from './0007-alerts';
 import { staff } from './0008-staff';
 import { production } from './0011-production';
 import { listings } from './0009-listings';
@@ -16,6 +17,7 @@ export const migrations: Record<string, string[]> = {
   '0004-orders': orders,
   '0005-money': money,
   '0006-chat': chat,
+  '0007-alerts': alerts,
   '0008-staff': staff,
   '0011-production': production,
   '0009-listings': listings,

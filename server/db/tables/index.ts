@@ -1,3 +1,4 @@
+import type { AlertTables } from './alerts';
 import type { ChatTables } from './chat';
 import type { MenuTables } from './menus';
 import type { MoneyTables } from './money';
@@ -17,4 +18,5 @@ export interface Tables
     MenuTables,
     OrderTables,
     ChatTables,
+    AlertTables,
     MoneyTables {}

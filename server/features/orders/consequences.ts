@@ -3,16 +3,22 @@ import type { Context } from '../../context';
 import type { Db } from '../../db';
 import type { NewTask } from '../../outbox';
 import { orderEventTask } from '../live';
+import { orderPushes } from '../push';
+import { pauseIfUnattended } from '../unattended';
+import { orderWebhooks } from '../webhooks';
 
 /** Who is told of a change. The tasks are saved with it, so a crash loses no alert. */
 export function announcements(change: OrderChange): NewTask[] {
   return [
     // The store group, push, then the ordering service.
     orderEventTask(change),
+    ...orderPushes(change),
+    ...orderWebhooks(change),
   ];
 }
 
 /** What else a change to a placed order writes, in its transaction. */
 export async function recordConsequences(ctx: Context, tx: Db, change: OrderChange) {
   // The ledger, then the count of missed orders.
+  await pauseIfUnattended(ctx, tx, change);
 }

@@ -1,0 +1,32 @@
+import { Webhook } from 'standardwebhooks';
+import { HOUR, SECOND } from '../../domain/time';
+import { perServer, type Context } from '../context';
+import { RetryLater } from '../outbox';
+
+const TIMEOUT_MS = 10 * SECOND;
+
+const signerOf = perServer(({ settings }) => new Webhook(settings.orderingWebhook.secret));
+
+/** Posts one Standard Webhook, and throws unless the answer is a 2xx. */
+export async function sendWebhook(ctx: Context, id: string, event: object): Promise<void> {
+  const body = JSON.stringify(event);
+  // The receiver checks this against the real time, whatever the business time is.
+  const sentAt = new Date();
+  const reply = await fetch(ctx.settings.orderingWebhook.url, {
+    method: 'POST',
+    headers: {
+      'content-type': 'application/json',
+      'webhook-id': id,
+      'webhook-timestamp': String(Math.floor(sentAt.getTime() / SECOND)),
+      'webhook-signature': signerOf(ctx).sign(id, sentAt, body),
+    },
+    body,
+    redirect: 'manual',
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+  });
+  await reply.body?.cancel();
+  if (reply.ok) return;
+  const problem = `The ordering service answered ${reply.status}`;
+  const asked = Number(reply.headers.get('retry-after')) * SECOND;
+  throw asked > 0 ? new RetryLater(problem, Math.min(asked, HOUR)) : new Error(problem);
+}
