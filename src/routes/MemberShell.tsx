@@ -1,3 +1,4 @@
+import { SetupStrip } from '../modules/goLive';
 import { useLiveLink } from '../modules/live';
 import { useOrderPolling } from '../modules/orders';
 import { useFreshSession } from '../modules/session';
@@ -14,6 +15,10 @@ export function Workers() {
 }
 
 /** What shows above every screen: banners and the arrival strip. `screen` is the one in front. */
-export function Strips(_props: { screen: string | undefined }) {
-  return <></>;
+export function Strips({ screen }: { screen: string | undefined }) {
+  return (
+    <>
+      <SetupStrip screen={screen} />
+    </>
+  );
 }

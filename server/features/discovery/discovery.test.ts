@@ -125,7 +125,7 @@ describe.each([
       );
     const place = fc.record({ lat: degrees(90), lng: degrees(180) });
     const stores = [];
-    for (const pin of fc.sample(place, { seed: 1, numRuns: 40 })) {
+    for (const pin of await fc.sample(place, { seed: 1, numRuns: 40 })) {
       stores.push(await addStore('Anywhere', { ...pin, tags: ['earth'] }));
     }
     const radius = fc.constantFrom(0.5, 30, 2500, 9000, 30_000);
