@@ -1,7 +1,7 @@
 import type { CatalogParts } from '../../../domain/menu';
 import { api, request, toFailure } from '../api';
 import { storeChanged } from '../session';
-import { startListening, store } from '../state';
+import { startListening, store, type AppThunk } from '../state';
 
 const { endpoints, util, useCatalogQuery } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -41,7 +41,7 @@ export async function refreshCatalog(storeId: string): Promise<void> {
 
 /** Shows a change that the server has confirmed, without waiting for the whole catalog. */
 export function amendCatalog(storeId: string, amend: (parts: CatalogParts) => void): void {
-  store.dispatch(util.updateQueryData('catalog', storeId, amend));
+  store.dispatch(util.updateQueryData('catalog', storeId, amend) as unknown as AppThunk);
   void refreshCatalog(storeId);
 }
 
