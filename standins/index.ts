@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import formbody from '@fastify/formbody';
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
+import { bankStandIn } from './bank';
 import { chatStandIn } from './chat';
 import { clockControl } from './clock';
 import { mailStandIn } from './mail';
@@ -25,5 +26,6 @@ export async function buildStandIns(options: StandInOptions) {
   await app.register(pushStandIn, options);
   await app.register(orderingServiceStandIn, options);
   await app.register(mailStandIn, options);
+  await app.register(bankStandIn, options);
   return app;
 }

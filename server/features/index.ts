@@ -1,4 +1,5 @@
 import type { Feature } from '../feature';
+import { bank } from './bank';
 import { live } from './live';
 import { discovery } from './discovery';
 import { mail } from './mail';
@@ -24,6 +25,7 @@ export const features: Feature[] = [
   menus,
   orders,
   ordering,
+  bank,
   live,
   push,
   webhooks,

@@ -1,3 +1,4 @@
+export { bankDetailsIn } from './bankDetails';
 export { clientOf, newKey } from './client';
 export { createTestDatabase } from './database';
 export { ALWAYS_OPEN, CUSTOMER_PHONE, EVERY_DAY, newEmail } from './shop';

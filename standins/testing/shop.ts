@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { bankDetailsIn } from './bankDetails';
 import { newKey } from './client';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
@@ -26,17 +27,7 @@ export async function openStore(world, fields = {}, ownerEmail = newEmail()) {
   const burger = await addItem({ name: 'Smash burger', priceCents: 900, prepMin: 4, options });
   const shake = await addItem({ name: 'Shake', priceCents: 500 });
   const soda = await addItem({ name: 'Soda', priceCents: 300, prepMin: 1 });
-  await world.db
-    .insertInto('bankAccounts')
-    .values({
-      storeId: id,
-      holder: 'x',
-      bankName: 'x',
-      accountLast4: '6789',
-      tokenRef: 'x',
-      verified: false,
-    })
-    .execute();
+  await owner.put(`${path}/bank-account`, bankDetailsIn(fields.country));
   const store = await owner.post(`${path}/go-live`);
 
   const orderBody = (order = {}) => ({

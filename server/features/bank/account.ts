@@ -1,0 +1,63 @@
+import type { BankAccount } from '../../../domain/bank';
+import { iso } from '../../../domain/time';
+import type { Context } from '../../context';
+import { transact, type Db } from '../../db';
+import { readIdentityCheck } from '../../providers/stripe';
+
+/** What may leave the server. Stripe's ids are in columns that are not listed. */
+export const accountColumns = [
+  'storeId',
+  'holder',
+  'bankName',
+  'accountLast4',
+  'currency',
+  'verified',
+  'identityCheck',
+  'failureCode',
+] as const satisfies (keyof BankAccount)[];
+
+export const readAccount = (db: Db, storeId: string): Promise<BankAccount | undefined> =>
+  db
+    .selectFrom('bankAccounts')
+    .select(accountColumns)
+    .where('storeId', '=', storeId)
+    .executeTakeFirst();
+
+/** The account with Stripe's ids, for the server's own use. */
+export const readAccountRow = (db: Db, storeId: string) =>
+  db.selectFrom('bankAccounts').selectAll().where('storeId', '=', storeId).executeTakeFirst();
+
+export type AccountRow = NonNullable<Awaited<ReturnType<typeof readAccountRow>>>;
+
+/** Has the store's payouts that were held up looked at now. */
+export async function releasePayouts(ctx: Context, tx: Db, storeId: string) {
+  await tx
+    .updateTable('payouts')
+    .set({ checkAt: iso(ctx.now()) })
+    .where('storeId', '=', storeId)
+    .where('state', '<>', 'paid')
+    .execute();
+}
+
+/** Asks Stripe how the identity check stands. Of two answers, the one asked for later is kept. */
+export async function refreshIdentityCheck(ctx: Context, { storeId, accountRef }: AccountRow) {
+  const checkedAt = iso(Date.now());
+  const identityCheck = await readIdentityCheck(ctx, accountRef);
+  await transact(ctx.db, async (tx) => {
+    const before = await tx
+      .selectFrom('bankAccounts')
+      .select('verified')
+      .where('accountRef', '=', accountRef)
+      .where('checkedAt', '<=', checkedAt)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!before) return;
+    const { verified } = await tx
+      .updateTable('bankAccounts')
+      .set({ identityCheck, checkedAt })
+      .where('accountRef', '=', accountRef)
+      .returning('verified')
+      .executeTakeFirstOrThrow();
+    if (verified && !before.verified) await releasePayouts(ctx, tx, storeId);
+  });
+}

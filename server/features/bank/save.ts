@@ -1,0 +1,93 @@
+import { describeAccount, FRESH_SIGN_IN_MIN, type BankAccount } from '../../../domain/bank';
+import { bare, routingNumberOf } from '../../../domain/bankNumbers';
+import { Refusal } from '../../../domain/refusal';
+import type { BankDetails } from '../../../domain/schemas/bank';
+import type { Store } from '../../../domain/store';
+import { iso, MINUTE } from '../../../domain/time';
+import type { Context } from '../../context';
+import { transact } from '../../db';
+import type { Member } from '../../http';
+import { enqueue } from '../../outbox';
+import { attachBankAccount, createAccount, createBankToken } from '../../providers/stripe';
+import { mailJob } from '../mail';
+import {
+  accountColumns,
+  readAccount,
+  readAccountRow,
+  releasePayouts,
+  type AccountRow,
+} from './account';
+import { removeOldAccountJob } from './jobs';
+import { inTurn } from './turn';
+
+const signInAgain = () =>
+  new Refusal('sign_in_again', 'Sign in again to change the bank account', 428);
+
+function changeMail(to: string, store: Store, before: BankAccount, after: BankAccount) {
+  return mailJob.task({
+    to,
+    subject: `The bank account of ${store.name} was changed`,
+    text: [
+      `Payouts for ${store.name} now go to ${describeAccount(after)}, held by ${after.holder}.`,
+      `Before, they went to ${describeAccount(before)}.`,
+      'If you did not do this, change your password now, put the right account back under Payouts, and contact support.',
+    ].join('\n\n'),
+  });
+}
+
+async function attach(ctx: Context, store: Store, token: string, before?: AccountRow) {
+  if (!before) return createAccount(ctx, store, token);
+  const { accountRef, identityCheck } = before;
+  return { accountRef, identityCheck, tokenRef: await attachBankAccount(ctx, accountRef, token) };
+}
+
+/**
+ * Payouts name their bank account, so one that was attached by a save that then died gets nothing:
+ * money follows only what is committed here, together with the owner's email.
+ */
+export async function saveAccount(ctx: Context, store: Store, owner: Member, details: BankDetails) {
+  const { id: storeId, country, currency } = store;
+  const { signedInAt, email } = owner.identity;
+  const isFresh = Date.now() - signedInAt < FRESH_SIGN_IN_MIN * MINUTE;
+  const savedBySignIn = iso(signedInAt);
+  const holder = details.holder.trim();
+  const bankName = details.bankName.trim();
+  const accountNumber = bare(details.accountNumber);
+  const routingNumber = routingNumberOf(country, details.routingCode ?? '');
+
+  // An old sign-in may only repeat its own save, so it cannot try out numbers either.
+  const known = await readAccountRow(ctx.db, storeId);
+  if (known && !isFresh && known.savedBySignIn !== savedBySignIn) throw signInAgain();
+  const numbers = { country, currency, holder, accountNumber, routingNumber };
+  const { id: token, fingerprint } = await createBankToken(ctx, numbers);
+  const given = { holder, bankName, currency, fingerprint, failureCode: null };
+
+  return inTurn(ctx, storeId, async () => {
+    const before = await readAccountRow(ctx.db, storeId);
+    const isRepeat =
+      before &&
+      fingerprint &&
+      Object.entries(given).every(([field, value]) => before[field as keyof AccountRow] === value);
+    if (isRepeat) return readAccount(ctx.db, storeId);
+    if (before && !isFresh) throw signInAgain();
+
+    const checkedAt = iso(Date.now());
+    const { identityCheck, ...refs } = await attach(ctx, store, token, before);
+    const row = { ...given, ...refs, accountLast4: accountNumber.slice(-4), savedBySignIn };
+    return transact(ctx.db, async (tx) => {
+      const saved = await tx
+        .insertInto('bankAccounts')
+        .values({ ...row, storeId, identityCheck, checkedAt })
+        .onConflict((clash) => clash.column('storeId').doUpdateSet(row))
+        .returning(accountColumns)
+        .executeTakeFirstOrThrow();
+      await releasePayouts(ctx, tx, storeId);
+      if (!before) return saved;
+      await enqueue(ctx, tx, [
+        changeMail(email, store, before, saved),
+        removeOldAccountJob.task({ storeId, tokenRef: before.tokenRef }),
+      ]);
+      return saved;
+    });
+  });
+}

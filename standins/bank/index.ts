@@ -1,0 +1,31 @@
+import type { FastifyInstance } from 'fastify';
+import type { StandInOptions } from '../options';
+import { accountRoutes } from './accounts';
+import { openBank } from './bank';
+import { controlRoutes } from './controls';
+import { onboardingRoutes } from './onboarding';
+import { paymentRoutes } from './payments';
+import { stripeApi } from './wire';
+
+const RESEND_MS = 5000;
+
+/** Stands in for Stripe Connect. */
+export async function bankStandIn(app: FastifyInstance, options: StandInOptions) {
+  const bank = openBank(options);
+  const api = stripeApi(app, bank.records, options.settings.stripe.secretKey);
+  accountRoutes(api, bank, options.url);
+  paymentRoutes(api, bank);
+  onboardingRoutes(app, bank);
+  controlRoutes(app, bank);
+
+  let resending: Promise<unknown> = Promise.resolve();
+  const timer = setInterval(() => {
+    if (!bank.mode.sendsWebhooks) return;
+    const untaken = bank.records.events.where((event) => !event.delivered);
+    resending = Promise.all(untaken.slice(0, 20).map((event) => bank.deliver(event.id)));
+  }, RESEND_MS).unref();
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await resending;
+  });
+}

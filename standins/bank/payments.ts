@@ -1,0 +1,84 @@
+import { paysOut, type Bank } from './bank';
+import { newId, unixNow } from './records';
+import { invalid, listOf, metadataOf, missing, required, type StripeApi } from './wire';
+
+function amountOf(fields: Record<string, string | undefined>) {
+  if (!/^[1-9]\d*$/.test(required(fields, 'amount'))) {
+    throw invalid('amount', 'parameter_invalid_integer', 'Invalid positive integer');
+  }
+  const currency = required(fields, 'currency');
+  return { amount: Number(fields.amount), currency, created: unixNow() };
+}
+
+const tooLittle = () => invalid('amount', 'balance_insufficient', 'Insufficient available funds.');
+
+/** Transfers fund a connected account's balance; payouts take it to the bank. */
+export function paymentRoutes(api: StripeApi, bank: Bank) {
+  const { accounts, transfers, payouts } = bank.records;
+
+  api('POST', '/v1/transfers', ({ fields }) => {
+    const destination = required(fields, 'destination');
+    const account = accounts.get(destination) ?? missing('account', destination, 'destination');
+    if (!paysOut(account)) {
+      const code = 'insufficient_capabilities_for_transfer';
+      throw invalid('destination', code, 'The account cannot receive transfers yet.');
+    }
+    if (!bank.mode.hasFunds) throw tooLittle();
+    return transfers.put({
+      id: newId('tr'),
+      object: 'transfer',
+      ...amountOf(fields),
+      destination,
+      transfer_group: fields.transfer_group ?? null,
+    });
+  });
+
+  api('GET', '/v1/transfers', ({ fields }) => {
+    const group = fields.transfer_group;
+    return listOf(
+      transfers.where((each) => !group || each.transfer_group === group),
+      fields,
+    );
+  });
+
+  api('POST', '/v1/payouts', async ({ fields, account: id }) => {
+    const account = accounts.get(id) ?? missing('account', id);
+    const money = amountOf(fields);
+    const destination =
+      bank
+        .bankAccountsOf(account.id)
+        .filter((each) => each.currency === money.currency)
+        .find((each) =>
+          fields.destination ? each.id === fields.destination : each.default_for_currency,
+        ) ?? missing('external account', fields.destination, 'destination');
+    if (!paysOut(account) || destination.status === 'errored') {
+      throw invalid('destination', 'payouts_not_allowed', 'Payouts to this account are stopped.');
+    }
+    if (bank.balanceOf(account.id, money.currency) < money.amount) throw tooLittle();
+    const payout = payouts.put({
+      id: newId('po'),
+      object: 'payout',
+      ...money,
+      account: account.id,
+      destination: destination.id,
+      status: 'pending',
+      failure_code: null,
+      metadata: metadataOf(fields),
+    });
+    // So `payout.paid` overtakes this answer, which still says pending.
+    if (bank.mode.paysAtOnce) await bank.pay(payout);
+    return payout;
+  });
+
+  api('GET', '/v1/payouts', ({ fields, account }) =>
+    listOf(
+      payouts.where((each) => each.account === account),
+      fields,
+    ),
+  );
+
+  api('GET', '/v1/payouts/:id', ({ params, account }) => {
+    const payout = payouts.get(params.id);
+    return payout && payout.account === account ? payout : missing('payout', params.id);
+  });
+}
