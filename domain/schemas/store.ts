@@ -73,7 +73,7 @@ const storeFields = {
     .max(MAX_SPECIAL_DAYS, 'At most ${max} dates')
     .test('dates', 'Lists the same date twice', (days) => hasNoRepeats(days?.map((d) => d?.date))),
   lastOrdersMin: within(SETTING_RANGES.lastOrdersMin),
-  tax: taxSchema.optional(),
+  tax: taxSchema.default(undefined).optional(),
   autoDeclineMin: within(SETTING_RANGES.autoDeclineMin),
   prepBufferMin: within(SETTING_RANGES.prepBufferMin),
   autoAccept: flag(),

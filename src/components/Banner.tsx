@@ -41,7 +41,7 @@ export function Banner(props: Props) {
     <>
       <Row>
         <Row wrap grow justify="flex-end">
-          <Row gap="md" align="flex-start" style={styles.words}>
+          <Row gap="md" align={message ? 'flex-start' : 'center'} style={styles.words}>
             <Icon name={props.icon ?? toneIcons[tone]} size={22} color={tone} />
             <Column gap="xs" grow>
               <Text preset="strong">{title}</Text>

@@ -39,7 +39,7 @@ export function Checklist({ readiness }: { readiness: Readiness }) {
               ? 'Ready to go live'
               : `${left} ${left === 1 ? 'step' : 'steps'} to go live`}
           </Heading>
-          <Text color="quiet">Customers can't see your store until you go live.</Text>
+          <Text color="quiet">Until then, customers can't see you.</Text>
         </Column>
         <ProgressBar label="Set-up done" tone="success" value={(3 - left) / 3} />
       </Column>
@@ -75,7 +75,7 @@ const WARNINGS = {
   },
   address: {
     title: 'No address',
-    subtitle: "Customers won't know where to drive.",
+    subtitle: 'Customers need it to get to you.',
     screen: 'StoreDetails',
   },
 } as const;

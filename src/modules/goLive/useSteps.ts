@@ -7,17 +7,17 @@ export function useSteps({ hasItem }: Pick<Readiness, 'hasItem'>) {
   const item = hasItem
     ? {
         title: 'Put an item in an active menu',
-        hint: 'None of your items is in one yet.',
+        hint: 'None is in one yet',
         open: () => navigation.navigate('Tabs', { screen: 'Menus' }, { pop: true }),
       }
     : {
         title: 'Add your first item',
-        hint: 'A name and a price are enough.',
+        hint: 'Just a name and a price',
         open: () => navigation.navigate('Tabs', { screen: 'Menus' }, { pop: true }),
       };
   const bank = {
     title: 'Add your bank account',
-    hint: 'Your earnings are paid into it every week.',
+    hint: 'For your weekly payouts',
     open: () => navigation.navigate('BankAccount'),
   };
   return { item, bank };
