@@ -23,6 +23,12 @@ export type StackParams = {
 
   Chat: { orderId: string };
 
+  ItemEditor: { itemId?: string } | undefined;
+  MenuEditor: { menuId?: string } | undefined;
+  OptionGroupEditor: { groupId?: string } | undefined;
+  ItemOrder: undefined;
+  MenuPreview: undefined;
+
   MenuImport: undefined;
   Insights: undefined;
 

@@ -7,7 +7,7 @@ import { stackScreen, tab } from './entry';
 export const tabs = [
   // Orders: path '', 'orders.handle', icon 'receipt-text'
 
-  // Menus: path 'menus', 'menus.view', icon 'silverware-fork-knife'
+  tab('Menus', 'menus', 'menus.view', 'silverware-fork-knife', async () => (await import('../screens/MenusScreen')).MenusScreen),
 
   tab('Staff', 'staff', 'staff.manage', 'account-group', async () => (await import('../screens/StaffScreen')).StaffScreen),
 
@@ -33,6 +33,11 @@ export const stackScreens = [
   // Chat and alerts
 
   // Menus
+  stackScreen('ItemEditor', 'menus/item/:itemId?', 'menus.edit', async () => (await import('../screens/ItemEditorScreen')).ItemEditorScreen),
+  stackScreen('MenuEditor', 'menus/menu/:menuId?', 'menus.edit', async () => (await import('../screens/MenuEditorScreen')).MenuEditorScreen),
+  stackScreen('OptionGroupEditor', 'menus/option-group/:groupId?', 'menus.edit', async () => (await import('../screens/OptionGroupEditorScreen')).OptionGroupEditorScreen),
+  stackScreen('ItemOrder', 'menus/order', 'menus.edit', async () => (await import('../screens/ItemOrderScreen')).ItemOrderScreen),
+  stackScreen('MenuPreview', 'menus/preview', 'menus.view', async () => (await import('../screens/MenuPreviewScreen')).MenuPreviewScreen),
 
   // Import and insights
 

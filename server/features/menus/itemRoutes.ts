@@ -7,6 +7,7 @@ import { businessDay } from '../../../domain/storeTime';
 import type { Context } from '../../context';
 import type { Db } from '../../db';
 import { route } from '../../http';
+import { checkPhoto } from '../photos';
 import { editCatalog } from './catalog';
 import { readGroup } from './groupRoutes';
 import { changesAnything, isNew, lowerCase, refuseUnknown } from './guards';
@@ -45,6 +46,7 @@ function columnsOf<Input extends Partial<ItemInput>>(ctx: Context, store: Store,
 async function refuseUnknownLinks(tx: Db, storeId: string, input: Partial<ItemInput>) {
   await refuseUnknown(tx, 'menus', storeId, 'menuIds', input.menuIds);
   await refuseUnknown(tx, 'optionGroups', storeId, 'optionGroupIds', input.optionGroupIds);
+  await checkPhoto(tx, input.photoUrl);
 }
 
 export const itemRoutes = [

@@ -1,3 +1,3 @@
 export { heldCatalog, refreshCatalog } from './catalogApi';
-export { setSoldOut, type SoldOutTarget } from './soldOut';
+export { setSoldOut } from './soldOut';
 export { useAvailability, useCatalog, useCurrentMenuLabel, useMinute } from './useCatalog';

@@ -3,7 +3,7 @@ import { request } from '../api';
 import { amendCatalog } from './catalogApi';
 
 /** `everywhere` takes in the plain option of the same name on every other item. */
-export type SoldOutTarget = { itemId: string } | { optionId: string; everywhere?: boolean };
+type SoldOutTarget = { itemId: string } | { optionId: string; everywhere?: boolean };
 
 /** Marks an item or option sold out for today, or back on sale. It rejects with a `Failure`. */
 export async function setSoldOut(storeId: string, target: SoldOutTarget, soldOut: boolean) {

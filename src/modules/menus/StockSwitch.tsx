@@ -1,0 +1,45 @@
+import { maySellOut } from '../../../domain/roles';
+import { Badge, Switch } from '../../components';
+import { useOnline } from '../api';
+import { setSoldOut } from '../catalog';
+import { useCurrentStore, useRole } from '../session';
+import { useBusy } from './useBusy';
+import { useRunningOut, type Thing } from './useRunningOut';
+
+interface Props {
+  name: string;
+  thing: Thing;
+  soldOut: boolean;
+}
+
+/** Give it a key in a recycled list, so that its spinner stays with its row. */
+export function StockSwitch({ name, thing, soldOut }: Props) {
+  const store = useCurrentStore();
+  const role = useRole();
+  const online = useOnline();
+  const [busy, run] = useBusy();
+  const runningOut = useRunningOut();
+  if (!maySellOut(role, store)) return null;
+  const target =
+    'itemId' in thing
+      ? thing
+      : { optionId: thing.optionIds[0] ?? '', everywhere: thing.optionIds.length > 1 };
+  return (
+    <Switch
+      label={`${name} in stock`}
+      value={!soldOut}
+      busy={busy}
+      disabled={!online}
+      onChange={(inStock) =>
+        run(async () => {
+          await setSoldOut(store.id, target, !inStock);
+          if (!inStock) runningOut(name, thing);
+        })
+      }
+    />
+  );
+}
+
+export const SoldOutBadge = ({ label = 'Sold out today' }: { label?: string }) => (
+  <Badge label={label} tone="danger" icon="cancel" />
+);

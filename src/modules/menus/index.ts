@@ -1,0 +1,9 @@
+export { ItemEditor } from './items/ItemEditor';
+export { ItemList } from './items/ItemList';
+export { ItemOrder } from './items/ItemOrder';
+export { MenuEditor } from './menus/MenuEditor';
+export { MenuList } from './menus/MenuList';
+export { MenuPreview } from './menus/MenuPreview';
+export { GroupEditor } from './options/GroupEditor';
+export { OptionList } from './options/OptionList';
+export { WithCatalog } from './WithCatalog';

@@ -1,0 +1,144 @@
+import { useRef, useState } from 'react';
+import type { Catalog } from '../../../../domain/menu';
+import { itemSchema, MAX_PREP_MIN } from '../../../../domain/schemas/menu';
+import {
+  Card,
+  Section,
+  StepperField,
+  SwitchField,
+  TextField,
+  toast,
+  type TextBoxHandle,
+} from '../../../components';
+import { useAvailability } from '../../catalog';
+import { MoneyField } from '../../money';
+import { PhotoField } from '../../photos';
+import { useCurrentStore } from '../../session';
+import { EditorScreen } from '../editing/EditorScreen';
+import { OptionsField } from '../editing/OptionsField';
+import { useEditor } from '../editing/useEditor';
+import { useRunningOut } from '../useRunningOut';
+import { addAllDayMenu } from '../writes';
+import { CategoryChips } from './CategoryChips';
+import {
+  blankItem,
+  itemBody,
+  itemWords,
+  NEW_MENU_ID,
+  readItem,
+  type ItemValues,
+} from './itemValues';
+import { GroupsField, MenusField } from './LinkFields';
+
+interface Props {
+  catalog: Catalog;
+  itemId?: string;
+  onClose: () => void;
+}
+
+export function ItemEditor({ catalog, itemId, onClose }: Props) {
+  const runningOut = useRunningOut();
+  const store = useCurrentStore();
+  const { businessDay } = useAvailability(catalog.menus);
+  const [uploading, setUploading] = useState(false);
+  const nameInput = useRef<TextBoxHandle>(null);
+  const addAnother = useRef(false);
+  const madeMenuId = useRef<string | null>(null);
+  const withMadeMenu = (ids: string[]) =>
+    ids.map((id) => (id === NEW_MENU_ID ? (madeMenuId.current ?? id) : id));
+
+  const editor = useEditor<ItemValues>({
+    kind: 'items',
+    catalog,
+    id: itemId,
+    blank: blankItem(catalog),
+    read: (from, id) => readItem(from, id, businessDay),
+    schema: itemSchema,
+    async bodyOf(values, id) {
+      const body = itemBody(catalog, values, id);
+      if (!values.menuIds?.includes(NEW_MENU_ID)) return body;
+      madeMenuId.current ??= (await addAllDayMenu(store.id)).id;
+      return { ...body, menuIds: [...new Set([...(body.menuIds ?? []), madeMenuId.current])] };
+    },
+    onSaved(saved, before) {
+      const name = saved.name.trim();
+      toast(`Saved ${name}`, { tone: 'success' });
+      if (addAnother.current) {
+        const alike = { category: saved.category, menuIds: withMadeMenu(saved.menuIds) };
+        editor.startOver({ ...blankItem(catalog), ...alike });
+        nameInput.current?.focus();
+        return;
+      }
+      onClose();
+      if (editor.id && saved.soldOut && !before.soldOut) runningOut(name, { itemId: editor.id });
+    },
+  });
+  const { values, setFieldValue, submitForm } = editor.form;
+
+  function save(another: boolean) {
+    addAnother.current = another;
+    void submitForm();
+  }
+
+  return (
+    <EditorScreen
+      editor={editor}
+      noun="item"
+      words={itemWords(catalog, store.currency)}
+      deleting="It leaves every menu. Orders already placed do not change."
+      waiting={uploading}
+      secondAction={
+        editor.id ? undefined : { label: 'Save and add another', onPress: () => save(true) }
+      }
+      onSave={() => save(false)}
+      onClose={onClose}
+    >
+      <Card>
+        <TextField
+          ref={nameInput}
+          name="name"
+          label="Name"
+          placeholder="Latte"
+          autoFocus={!itemId}
+        />
+        <MoneyField name="priceCents" label="Price" currency={store.currency} />
+        <SwitchField name="soldOut" label="Sold out today" hint="It sells again tomorrow." />
+      </Card>
+      <Section title="Menus" hint="It sells while one of these is running.">
+        <MenusField catalog={catalog} />
+      </Section>
+      <Section title="Details">
+        <Card>
+          <TextField name="description" label="Description" optional multiline lines={2} />
+          <TextField name="category" label="Category" optional placeholder="Coffee" />
+          <CategoryChips
+            catalog={catalog}
+            typed={values.category}
+            onPick={(category) => void setFieldValue('category', category)}
+          />
+          <PhotoField name="photoUrl" onBusyChange={setUploading} />
+          <StepperField
+            name="prepMin"
+            label="Prep time"
+            hint="Decides when you are told to start"
+            unit="min"
+            min={0}
+            max={MAX_PREP_MIN}
+          />
+          <SwitchField name="taxExempt" label="Tax exempt" />
+        </Card>
+      </Section>
+      <Section title="Option groups" hint="Choices that items share, such as Size.">
+        <GroupsField catalog={catalog} />
+      </Section>
+      <Section
+        title="Its own options"
+        hint="Extras for this item only. Customers tick any of them."
+      >
+        <Card>
+          <OptionsField example="Extra shot" />
+        </Card>
+      </Section>
+    </EditorScreen>
+  );
+}

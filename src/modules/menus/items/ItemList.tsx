@@ -1,0 +1,167 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import type { Catalog, Item } from '../../../../domain/menu';
+import { Button, Column, EmptyState, Row, SearchBox } from '../../../components';
+import { useAvailability } from '../../catalog';
+import { useCurrentStore, useMay } from '../../session';
+import { endsOf, listContent, ListHeading, type Ends } from '../ListCell';
+import { byCategory, searchItems } from '../search';
+import { categoryText, counted, menuNames } from '../wording';
+import { BulkBar } from './BulkBar';
+import { ALL_ITEMS, itemFilters, stockOf } from './itemFilters';
+import { ItemListHeader } from './ItemListHeader';
+import { ItemRow } from './ItemRow';
+import { ItemSheet } from './ItemSheet';
+import { useSelection } from './useSelection';
+
+type Line = { category: string; items: Item[] } | (Ends & { item: Item });
+
+function linesOf(found: Item[]): Line[] {
+  const sections = byCategory(found);
+  return sections.flatMap(([category, items]) => [
+    ...(category === '' && sections.length === 1 ? [] : [{ category, items }]),
+    ...items.map((item, index) => ({ item, ...endsOf(index, items) })),
+  ]);
+}
+
+interface Props {
+  catalog: Catalog;
+  /** A menu's id shows that menu's items. */
+  filterId: string | undefined;
+  onFilter: (id: string) => void;
+}
+
+export function ItemList({ catalog, filterId = ALL_ITEMS.id, onFilter }: Props) {
+  const navigation = useNavigation();
+  const { currency } = useCurrentStore();
+  const mayEdit = useMay('menus.edit');
+  const { businessDay } = useAvailability(catalog.menus);
+  const [query, setQuery] = useState('');
+  const [shownId, setShownId] = useState('');
+  const { selecting, start, stop, has, hasAll, toggle } = useSelection();
+
+  const items = useMemo(() => [...catalog.items.values()], [catalog]);
+  const withPhotos = useMemo(() => items.some((item) => item.photoUrl), [items]);
+  const search = useMemo(() => searchItems(items), [items]);
+  const filters = useMemo(
+    () => itemFilters(catalog, businessDay, filterId),
+    [catalog, businessDay, filterId],
+  );
+  const filter = filters.find(({ id }) => id === filterId) ?? ALL_ITEMS;
+  const settled = useDeferredValue(query);
+  const found = useMemo(() => search(settled).filter(filter.has), [search, settled, filter]);
+  const lines = useMemo(() => linesOf(found), [found]);
+
+  const list = useRef<FlashListRef<Line>>(null);
+  useEffect(() => list.current?.scrollToTop(), [settled]);
+
+  const press = useCallback(
+    (item: Item) => {
+      if (selecting) toggle([item]);
+      else if (mayEdit) navigation.navigate('ItemEditor', { itemId: item.id });
+      else setShownId(item.id);
+    },
+    [selecting, toggle, mayEdit, navigation],
+  );
+
+  if (items.length === 0) {
+    const add = { label: 'Add your first item', onPress: () => navigation.navigate('ItemEditor') };
+    return (
+      <EmptyState
+        icon="food-outline"
+        title="No items yet"
+        message={
+          mayEdit ? 'A name and a price are all that it takes.' : 'The owner has not added any.'
+        }
+        action={mayEdit ? add : undefined}
+      />
+    );
+  }
+
+  const selected = selecting ? items.filter(has) : [];
+  const shown = catalog.items.get(shownId);
+  const allOf = (some: Item[]) => ({
+    label: hasAll(some) ? 'Clear' : 'Select all',
+    onPress: () => toggle(some),
+  });
+  const ownerActions = selecting
+    ? [allOf(found)]
+    : [
+        { label: 'Reorder', onPress: () => navigation.navigate('ItemOrder') },
+        { label: 'Select', onPress: start },
+      ];
+
+  return (
+    <Column grow>
+      <Row>
+        <Column grow>
+          <SearchBox label="Search items" value={query} onChangeText={setQuery} />
+        </Column>
+        {selecting && <Button label="Cancel" variant="plain" onPress={stop} />}
+      </Row>
+      <FlashList
+        ref={list}
+        data={lines}
+        keyExtractor={(line) => ('item' in line ? line.item.id : `category ${line.category}`)}
+        getItemType={(line) => ('item' in line ? 'item' : 'heading')}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={listContent}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <ItemListHeader
+            filters={filters}
+            filterId={filter.id}
+            onFilter={onFilter}
+            summary={
+              selecting
+                ? `${selected.length.toLocaleString()} selected`
+                : counted(found.length, 'item')
+            }
+            actions={mayEdit && found.length > 0 ? ownerActions : []}
+          />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title="Nothing matches"
+            message={query ? 'Try fewer letters.' : 'Choose All to see every item.'}
+          />
+        }
+        renderItem={({ item: line }) =>
+          'item' in line ? (
+            <ItemRow
+              {...line}
+              currency={currency}
+              menus={menuNames(catalog, line.item.menuIds)}
+              stock={stockOf(catalog, line.item, businessDay)}
+              selected={selecting ? has(line.item) : undefined}
+              withPhoto={withPhotos}
+              onPress={press}
+            />
+          ) : (
+            <ListHeading title={categoryText(line.category)} count={line.items.length}>
+              {selecting && (
+                <Button
+                  variant="plain"
+                  {...allOf(line.items)}
+                  accessibilityLabel={`${allOf(line.items).label} in ${categoryText(line.category)}`}
+                />
+              )}
+            </ListHeading>
+          )
+        }
+      />
+      {selecting && <BulkBar catalog={catalog} items={selected} onDone={stop} />}
+      {shown && (
+        <ItemSheet
+          catalog={catalog}
+          item={shown}
+          businessDay={businessDay}
+          onClose={() => setShownId('')}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,88 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Item } from '../../../../domain/menu';
+import { formatMoney } from '../../../../domain/money';
+import { Badge, Column, Icon, Row, space, Text, Touchable } from '../../../components';
+import { Photo } from '../../photos';
+import { ListCell, type Ends } from '../ListCell';
+import { SoldOutBadge, StockSwitch } from '../StockSwitch';
+import type { Stock } from './itemFilters';
+
+interface Props extends Ends {
+  item: Item;
+  currency: string;
+  menus: string;
+  stock: Stock;
+  /** Leave out unless items are being selected. */
+  selected?: boolean;
+  /** False in a store with no photos, whose list would be a column of empty frames. */
+  withPhoto: boolean;
+  onPress: (item: Item) => void;
+}
+
+export const ItemRow = memo(function Cell(props: Props) {
+  const { item, menus, stock, selected } = props;
+  const selecting = selected !== undefined;
+  return (
+    <ListCell first={props.first} last={props.last}>
+      <Row gap="none" style={styles.line}>
+        <Touchable
+          label={null}
+          role={selecting ? 'checkbox' : 'button'}
+          aria-checked={selected}
+          onPress={() => props.onPress(item)}
+          style={styles.main}
+        >
+          {selecting && (
+            <Icon
+              name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+              color={selected ? 'text' : 'quiet'}
+            />
+          )}
+          {props.withPhoto && <Photo url={item.photoUrl} size={48} icon="food-outline" />}
+          <Column gap="xxs" grow>
+            <Text preset="strong" color={stock === 'in' ? undefined : 'quiet'} numberOfLines={2}>
+              {item.name}
+            </Text>
+            <Row wrap style={styles.facts}>
+              <Text preset="label">{formatMoney(item.priceCents, props.currency)}</Text>
+              {stock === 'out' && <SoldOutBadge />}
+              {stock === 'choice_out' && <SoldOutBadge label="A required option is sold out" />}
+              {!menus && <Badge label="On no menu" tone="warning" icon="alert" />}
+              {stock === 'in' && menus ? (
+                <Text preset="caption" color="quiet" numberOfLines={1} style={styles.menus}>
+                  {menus}
+                </Text>
+              ) : null}
+            </Row>
+          </Column>
+        </Touchable>
+        {!selecting && (
+          <StockSwitch
+            key={item.id}
+            name={item.name}
+            thing={{ itemId: item.id }}
+            soldOut={stock === 'out'}
+          />
+        )}
+      </Row>
+    </ListCell>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { paddingRight: space.md },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingVertical: space.sm,
+    outlineOffset: -3,
+  },
+  // As tall as a badge, so that rows keep their places when one sells out.
+  facts: { minHeight: 24 },
+  menus: { flex: 1 },
+});

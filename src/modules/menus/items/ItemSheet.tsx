@@ -1,0 +1,59 @@
+import { isSoldOut } from '../../../../domain/availability';
+import { ownOptions, type Catalog, type Item } from '../../../../domain/menu';
+import { formatMoney } from '../../../../domain/money';
+import { Column, Divider, Heading, Row, Sheet, Text } from '../../../components';
+import { Photo } from '../../photos';
+import { useCurrentStore } from '../../session';
+import { SoldOutBadge } from '../StockSwitch';
+import { choiceText, deltaText, menuNames } from '../wording';
+
+interface Props {
+  catalog: Catalog;
+  item: Item;
+  businessDay: string;
+  onClose: () => void;
+}
+
+/** An item to read: for staff, and in the preview. */
+export function ItemSheet({ catalog, item, businessDay, onClose }: Props) {
+  const { currency } = useCurrentStore();
+  const groups = item.optionGroupIds.flatMap((id) => catalog.optionGroups.get(id) ?? []);
+  const choices = [
+    ...groups.map((group) => ({ ...group, name: `${group.name} · ${choiceText(group)}` })),
+    { id: 'own', name: 'Options', options: ownOptions(item) },
+  ].filter(({ options }) => options.length > 0);
+  const facts = [
+    menuNames(catalog, item.menuIds) || 'On no menu',
+    `${item.prepMin} min to prepare`,
+  ];
+  return (
+    <Sheet visible title={item.name} onClose={onClose}>
+      <Row gap="md">
+        {item.photoUrl && <Photo url={item.photoUrl} size={96} />}
+        <Column gap="xs" align="flex-start" grow>
+          <Text preset="timer">{formatMoney(item.priceCents, currency)}</Text>
+          <Text color="quiet">{facts.join(' · ')}</Text>
+          {isSoldOut(item, businessDay) && <SoldOutBadge />}
+        </Column>
+      </Row>
+      {item.description ? <Text>{item.description}</Text> : null}
+      {choices.map(({ id, name, options }) => (
+        <Column key={id} gap="sm">
+          <Divider />
+          <Heading level={3} preset="strong">
+            {name}
+          </Heading>
+          {options.map((option) => (
+            <Row key={option.id}>
+              <Row wrap grow>
+                <Text>{option.name}</Text>
+                {isSoldOut(option, businessDay) && <SoldOutBadge />}
+              </Row>
+              <Text color="quiet">{deltaText(option.priceDeltaCents, currency)}</Text>
+            </Row>
+          ))}
+        </Column>
+      ))}
+    </Sheet>
+  );
+}

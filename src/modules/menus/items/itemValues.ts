@@ -1,0 +1,78 @@
+import { isSoldOut } from '../../../../domain/availability';
+import { ownOptions, type Catalog, type Item } from '../../../../domain/menu';
+import { formatMoney } from '../../../../domain/money';
+import { DEFAULT_PREP_MIN } from '../../../../domain/schemas/menu';
+import type { FieldWords } from '../editing/ClashSheet';
+import { optionRows, optionsBody, type OptionRow } from '../editing/OptionsField';
+import { menuNames, optionsText } from '../wording';
+
+/** Stands in the form for the all-day menu that is made along with a store's first item. */
+export const NEW_MENU_ID = '00000000-0000-0000-0000-000000000000';
+
+type Plain = 'name' | 'description' | 'photoUrl' | 'category' | 'prepMin' | 'taxExempt';
+
+export interface ItemValues extends Pick<Item, Plain | 'menuIds' | 'optionGroupIds'> {
+  priceCents: number | null;
+  soldOut: boolean;
+  options: OptionRow[];
+}
+
+export function blankItem({ menus }: Catalog): ItemValues {
+  return {
+    name: '',
+    priceCents: null,
+    description: '',
+    photoUrl: null,
+    category: '',
+    prepMin: DEFAULT_PREP_MIN,
+    taxExempt: false,
+    soldOut: false,
+    menuIds: menus.length > 0 ? menus.filter((m) => m.active).map((m) => m.id) : [NEW_MENU_ID],
+    optionGroupIds: [],
+    options: [],
+  };
+}
+
+export function readItem(catalog: Catalog, id: string, businessDay: string) {
+  const item = catalog.items.get(id);
+  if (!item) return undefined;
+  const { name, priceCents, description, photoUrl, category, prepMin, taxExempt } = item;
+  const values: ItemValues = {
+    ...{ name, priceCents, description, photoUrl, category, prepMin, taxExempt },
+    soldOut: isSoldOut(item, businessDay),
+    menuIds: item.menuIds,
+    optionGroupIds: item.optionGroupIds,
+    options: optionRows(ownOptions(item)),
+  };
+  return { id, version: item.version, values };
+}
+
+/** Menus and groups that were deleted while the form was open are left out. */
+export const itemBody = (catalog: Catalog, values: Partial<ItemValues>, itemId = '') => ({
+  ...values,
+  name: values.name?.trim(),
+  description: values.description?.trim(),
+  category: values.category?.trim(),
+  menuIds: values.menuIds?.filter((id) => catalog.menus.some((menu) => menu.id === id)),
+  optionGroupIds: values.optionGroupIds?.filter((id) => catalog.optionGroups.has(id)),
+  options: optionsBody(values.options, catalog.items.get(itemId)?.options),
+});
+
+const yesOrNo = (on: boolean) => (on ? 'Yes' : 'No');
+
+export const itemWords = (catalog: Catalog, currency: string): FieldWords<ItemValues> => ({
+  name: ['Name', String],
+  priceCents: ['Price', (cents) => formatMoney(cents ?? 0, currency)],
+  description: ['Description', String],
+  photoUrl: ['Photo', (url) => (url ? 'A photo' : '')],
+  category: ['Category', String],
+  prepMin: ['Prep time', (minutes) => `${minutes} min`],
+  taxExempt: ['Tax exempt', yesOrNo],
+  soldOut: ['Sold out today', yesOrNo],
+  menuIds: ['Menus', (ids) => menuNames(catalog, ids)],
+  optionGroupIds: [
+    'Option groups',
+    (ids) => ids.flatMap((id) => catalog.optionGroups.get(id)?.name ?? []).join(', '),
+  ],
+  options: ['Options', (options) => optionsText(options, currency)],
+});

@@ -1,0 +1,127 @@
+import type { Catalog, MenuWindow } from '../../../../domain/menu';
+import { cityOf } from '../../../../domain/region';
+import { menuSchema } from '../../../../domain/schemas/menu';
+import {
+  Card,
+  Chip,
+  Column,
+  DaysField,
+  Row,
+  SwitchField,
+  Text,
+  TextField,
+  TimeField,
+  toast,
+} from '../../../components';
+import { useCurrentStore } from '../../session';
+import type { FieldWords } from '../editing/ClashSheet';
+import { EditorScreen } from '../editing/EditorScreen';
+import { idsOfItems, itemMoves, ItemsField } from '../editing/ItemsField';
+import { useEditor } from '../editing/useEditor';
+import { counted, daysText } from '../wording';
+import { ALL_DAY_MENU, editItems } from '../writes';
+
+interface Values extends MenuWindow {
+  name: string;
+  active: boolean;
+  itemIds: string[];
+}
+
+const BLANK: Values = { ...ALL_DAY_MENU, name: '', active: true, itemIds: [] };
+
+const READY_MADE = [
+  { name: 'Breakfast', start: '06:00', end: '11:00' },
+  { name: 'Lunch', start: '11:00', end: '16:00' },
+  { name: 'Dinner', start: '16:00', end: '22:00' },
+  { name: 'All day', start: '00:00', end: '00:00' },
+];
+
+const WORDS: FieldWords<Values> = {
+  name: ['Name', String],
+  days: ['Days', daysText],
+  start: ['Starts', String],
+  end: ['Ends', String],
+  active: ['Active', (active) => (active ? 'Yes' : 'No')],
+  itemIds: ['Items', (ids) => counted(ids.length, 'item')],
+};
+
+function read(catalog: Catalog, id: string) {
+  const menu = catalog.menus.find((each) => each.id === id);
+  if (!menu) return undefined;
+  const { name, days, start, end, active, version } = menu;
+  const itemIds = idsOfItems(catalog, (item) => item.menuIds.includes(id));
+  return { id, version, values: { name, days, start, end, active, itemIds } };
+}
+
+function windowNote({ start, end }: MenuWindow): string {
+  if (!start || !end) return '';
+  if (start === end) return 'Runs for 24 hours, whenever the store is open. ';
+  return end < start && end !== '00:00' ? `Runs past midnight, to ${end} the next day. ` : '';
+}
+
+export function MenuEditor(props: { catalog: Catalog; menuId?: string; onClose: () => void }) {
+  const { catalog, onClose } = props;
+  const store = useCurrentStore();
+  const editor = useEditor<Values>({
+    kind: 'menus',
+    catalog,
+    id: props.menuId,
+    blank: BLANK,
+    read,
+    schema: menuSchema,
+    bodyOf: ({ itemIds: _, name, ...rest }) => ({ ...rest, name: name?.trim() }),
+    async saveLinks(id, before, after) {
+      const { added, removed } = itemMoves(catalog, before.itemIds, after.itemIds);
+      await editItems(store.id, { itemIds: added, addMenuIds: [id] });
+      await editItems(store.id, { itemIds: removed, removeMenuIds: [id] });
+    },
+    onSaved({ name }) {
+      toast(`Saved ${name.trim()}`, { tone: 'success' });
+      onClose();
+    },
+  });
+  const { values, setValues } = editor.form;
+
+  return (
+    <EditorScreen
+      editor={editor}
+      noun="menu"
+      words={WORDS}
+      deleting="Its items are kept. Those on no other menu stop selling."
+      onClose={onClose}
+    >
+      <Card>
+        <TextField name="name" label="Name" placeholder="Breakfast" />
+        {!editor.id && (
+          <Row wrap>
+            {READY_MADE.map((menu) => (
+              <Chip
+                key={menu.name}
+                label={menu.name}
+                onPress={() => void setValues({ ...values, ...menu })}
+              />
+            ))}
+          </Row>
+        )}
+      </Card>
+      <Card>
+        <DaysField name="days" label="Days" />
+        <Row wrap gap="md" align="flex-start">
+          <Column style={half}>
+            <TimeField name="start" label="Starts" />
+          </Column>
+          <Column style={half}>
+            <TimeField name="end" label="Ends" />
+          </Column>
+        </Row>
+        <Text preset="caption" color="quiet">
+          {`${windowNote(values)}Times are the store's (${cityOf(store.timezone)}).`}
+        </Text>
+        <SwitchField name="active" label="Active" hint="Switch off to keep it for later." />
+      </Card>
+      <ItemsField catalog={catalog} empty="None yet, so this menu sells nothing" />
+    </EditorScreen>
+  );
+}
+
+const half = { flexGrow: 1, flexBasis: 130 };

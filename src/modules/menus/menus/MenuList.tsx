@@ -1,0 +1,179 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Catalog, Menu } from '../../../../domain/menu';
+import { menuWeek } from '../../../../domain/menuWeek';
+import { cityOf } from '../../../../domain/region';
+import {
+  Banner,
+  Button,
+  Column,
+  EmptyState,
+  ListCard,
+  ListRow,
+  radius,
+  Section,
+  space,
+  Switch,
+  useTheme,
+} from '../../../components';
+import { useOnline } from '../../api';
+import { useAvailability } from '../../catalog';
+import { useCurrentStore, useMay } from '../../session';
+import { useBusy } from '../useBusy';
+import { counted, daysText, hoursText } from '../wording';
+import { addAllDayMenu, change, editItems } from '../writes';
+import { gapLines, toneOf } from './chartLayout';
+import { WeekChart } from './WeekChart';
+
+const GAPS_LISTED = 4;
+
+function MenuRow(props: { catalog: Catalog; menu: Menu; running: boolean; onPress: () => void }) {
+  const { catalog, menu } = props;
+  const store = useCurrentStore();
+  const mayEdit = useMay('menus.edit');
+  const online = useOnline();
+  const { tones, colors } = useTheme();
+  const [busy, run] = useBusy();
+  const count = useMemo(
+    () => [...catalog.items.values()].filter((item) => item.menuIds.includes(menu.id)).length,
+    [catalog, menu.id],
+  );
+  const state = menu.active ? (props.running ? ' · On now' : '') : ' · Switched off';
+  const backgroundColor = menu.active ? tones[toneOf(catalog.menus, menu)].fill : colors.border;
+  return (
+    <ListRow
+      title={menu.name}
+      subtitle={`${daysText(menu.days)} · ${hoursText(menu)}\n${counted(count, 'item')}${state}`}
+      leading={<View style={[styles.swatch, { backgroundColor }]} />}
+      onPress={props.onPress}
+      action={
+        mayEdit && (
+          <Switch
+            label={`${menu.name} active`}
+            value={menu.active}
+            busy={busy}
+            disabled={!online}
+            onChange={(active) => run(() => change(store.id, 'menus', menu.id, { active }))}
+          />
+        )
+      }
+    />
+  );
+}
+
+function NoMenus({ catalog }: { catalog: Catalog }) {
+  const navigation = useNavigation();
+  const store = useCurrentStore();
+  const mayEdit = useMay('menus.edit');
+  const online = useOnline();
+  const [busy, run] = useBusy();
+  async function sellAllDay() {
+    const menu = await addAllDayMenu(store.id);
+    await editItems(store.id, { itemIds: [...catalog.items.keys()], addMenuIds: [menu.id] });
+  }
+  return (
+    <EmptyState
+      icon="silverware-fork-knife"
+      title="No menus yet"
+      message={
+        mayEdit
+          ? 'A menu says when its items sell. One for the whole day is enough to start.'
+          : 'The owner has not added any.'
+      }
+    >
+      {mayEdit && (
+        <Column gap="sm">
+          <Button
+            label={catalog.items.size > 0 ? 'Sell everything all day' : 'Add an all-day menu'}
+            busy={busy}
+            disabled={!online}
+            onPress={() => run(sellAllDay)}
+          />
+          <Button
+            label="Add menu"
+            variant="outline"
+            onPress={() => navigation.navigate('MenuEditor')}
+          />
+        </Column>
+      )}
+    </EmptyState>
+  );
+}
+
+/** `onShowItems` is where a tap on a menu leads someone who may not edit it. */
+export function MenuList(props: { catalog: Catalog; onShowItems: (menuId: string) => void }) {
+  const { catalog } = props;
+  const navigation = useNavigation();
+  const store = useCurrentStore();
+  const mayEdit = useMay('menus.edit');
+  const { runningMenuIds } = useAvailability(catalog.menus);
+  const week = useMemo(() => menuWeek(store, catalog), [store, catalog]);
+  const gaps = gapLines(week);
+  const more = gaps.length > GAPS_LISTED ? [`and ${gaps.length - GAPS_LISTED} more`] : [];
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {catalog.menus.length === 0 ? (
+        <NoMenus catalog={catalog} />
+      ) : (
+        <>
+          {gaps.length > 0 && (
+            <Banner
+              soft
+              tone="warning"
+              title="Open with nothing to sell"
+              message={
+                catalog.items.size === 0
+                  ? 'There are no items yet.'
+                  : [...gaps.slice(0, GAPS_LISTED), ...more].join('\n')
+              }
+            />
+          )}
+          <ListCard>
+            {catalog.menus.map((menu) => (
+              <MenuRow
+                key={menu.id}
+                catalog={catalog}
+                menu={menu}
+                running={runningMenuIds.includes(menu.id)}
+                onPress={() =>
+                  mayEdit
+                    ? navigation.navigate('MenuEditor', { menuId: menu.id })
+                    : props.onShowItems(menu.id)
+                }
+              />
+            ))}
+          </ListCard>
+          {mayEdit && (
+            <Button
+              label="Add menu"
+              icon="plus"
+              variant="outline"
+              onPress={() => navigation.navigate('MenuEditor')}
+            />
+          )}
+          <Section
+            title="The week"
+            hint={`In the store's time (${cityOf(store.timezone)})`}
+            action={
+              <Button
+                label="Preview"
+                icon="eye-outline"
+                variant="plain"
+                onPress={() => navigation.navigate('MenuPreview')}
+              />
+            }
+          >
+            <WeekChart week={week} menus={catalog.menus} />
+          </Section>
+        </>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.md, paddingBottom: space.xl },
+  swatch: { alignSelf: 'stretch', width: 6, borderRadius: radius.pill },
+});

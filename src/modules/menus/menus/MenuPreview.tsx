@@ -1,0 +1,154 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { availabilityAt, whyUnavailable } from '../../../../domain/availability';
+import type { Catalog, Item } from '../../../../domain/menu';
+import { timeOf } from '../../../../domain/menuWeek';
+import { formatMoney } from '../../../../domain/money';
+import { cityOf } from '../../../../domain/region';
+import { date as dateSchema } from '../../../../domain/schemas/fields';
+import { instantOf, wallClock } from '../../../../domain/storeTime';
+import { minuteOf, weekdayOf } from '../../../../domain/time';
+import {
+  Banner,
+  Button,
+  Column,
+  DateInput,
+  ListRow,
+  Row,
+  Screen,
+  space,
+  TimeInput,
+  weekdays,
+} from '../../../components';
+import { useMinute } from '../../catalog';
+import { Photo } from '../../photos';
+import { useCurrentStore } from '../../session';
+import { ItemSheet } from '../items/ItemSheet';
+import { endsOf, ListCell, listContent, ListHeading } from '../ListCell';
+import { byCategory } from '../search';
+import { categoryText, counted, menuNames } from '../wording';
+
+const REASONS = { sold_out: 'Sold out', off_menu: 'Not on a menu at this time' };
+
+/** What a customer can order at any day and time, by the rule that orders are checked with. */
+export function MenuPreview({ catalog, onClose }: { catalog: Catalog; onClose: () => void }) {
+  const store = useCurrentStore();
+  const now = useMinute();
+  const clock = wallClock(store.timezone, now);
+  const [picked, setPicked] = useState<{ date: string; time: string } | null>(null);
+  const [shown, setShown] = useState<Item | null>(null);
+  const { date, time } = picked ?? { date: clock.date, time: timeOf(clock.minute) };
+  const complete = time !== '' && dateSchema().isValidSync(date);
+  const at = picked && complete ? instantOf(store.timezone, date, minuteOf(time)) : now;
+
+  const { availability, onSale, rows } = useMemo(() => {
+    const then = availabilityAt({ ...store, state: 'live' }, catalog.menus, at);
+    const items = [...catalog.items.values()];
+    const those = (why: string | null) =>
+      items.filter((item) => whyUnavailable(item, catalog.optionGroups, then) === why);
+    const selling = those(null);
+    const sections = [
+      ...byCategory(selling).map(([name, list]) => ({
+        title: categoryText(name),
+        list,
+        sells: true,
+      })),
+      ...Object.entries(REASONS).map(([why, title]) => ({ title, list: those(why), sells: false })),
+    ].filter(({ list }) => list.length > 0);
+    return {
+      availability: then,
+      onSale: selling.length,
+      rows: sections.flatMap(({ title, list, sells }) => [
+        { title, count: list.length },
+        ...list.map((item, index) => ({ item, sells, ...endsOf(index, list) })),
+      ]),
+    };
+  }, [store, catalog, at]);
+
+  const when = `${weekdays.find(({ day }) => day === weekdayOf(date))?.name} at ${time}`;
+  const running = menuNames(catalog, availability.runningMenuIds) || 'No menu is running';
+  const notLive = store.state === 'live' ? '' : ' Shown as if the store were taking orders.';
+  const status = availability.open ? (
+    <Banner
+      soft
+      tone={onSale > 0 ? 'success' : 'warning'}
+      title={`${when}: ${counted(onSale, 'item')} on sale`}
+      message={`${running}.${notLive}`}
+    />
+  ) : (
+    <Banner
+      soft
+      tone="muted"
+      icon="store-off-outline"
+      title={`${when}: closed`}
+      message="This is outside the opening hours, or after last orders."
+    />
+  );
+
+  return (
+    <Screen
+      title="Preview"
+      subtitle={`What customers can order, in the store's time (${cityOf(store.timezone)})`}
+      width="form"
+      scroll={false}
+      onBack={onClose}
+    >
+      <FlashList
+        data={complete ? rows : []}
+        getItemType={(row) => ('item' in row ? 'item' : 'heading')}
+        contentContainerStyle={listContent}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <Column style={styles.top}>
+            <Row wrap align="flex-end">
+              <DateInput
+                label="Day"
+                value={date}
+                onChange={(next) => setPicked({ date: next, time })}
+                style={styles.date}
+              />
+              <TimeInput
+                label="Time"
+                value={time}
+                onChange={(next) => setPicked({ date, time: next })}
+                style={styles.time}
+              />
+              {picked && <Button label="Now" variant="outline" onPress={() => setPicked(null)} />}
+            </Row>
+            {complete ? status : <Banner soft tone="muted" title="Choose a day and a time" />}
+          </Column>
+        }
+        renderItem={({ item: row }) =>
+          'item' in row ? (
+            <ListCell {...row}>
+              <ListRow
+                title={row.item.name}
+                color={row.sells ? undefined : 'quiet'}
+                leading={row.item.photoUrl && <Photo url={row.item.photoUrl} size={40} />}
+                value={formatMoney(row.item.priceCents, store.currency)}
+                onPress={() => setShown(row.item)}
+              />
+            </ListCell>
+          ) : (
+            <ListHeading {...row} />
+          )
+        }
+      />
+      {shown && (
+        <ItemSheet
+          catalog={catalog}
+          item={shown}
+          businessDay={availability.businessDay}
+          onClose={() => setShown(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingBottom: space.md },
+  date: { flexGrow: 3, flexBasis: 160 },
+  time: { flexGrow: 2, flexBasis: 130 },
+});

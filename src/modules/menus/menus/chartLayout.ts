@@ -1,0 +1,42 @@
+import type { Menu } from '../../../../domain/menu';
+import { DAY_MIN, type MenuDay, type Span } from '../../../../domain/menuWeek';
+import type { Tone } from '../../../components';
+import { groupBy } from '../search';
+import { daysText, spanText } from '../wording';
+
+const TONES: Tone[] = ['info', 'success', 'accent', 'primary'];
+
+export const toneOf = (menus: Menu[], menu: Menu) =>
+  TONES[menus.indexOf(menu) % TONES.length] ?? 'primary';
+
+/** The hours worth drawing, in whole steps: the opening hours, and menus that do not run all day. */
+export function axisOf(week: MenuDay[], step: number): Span {
+  const spans = week.flatMap((day) => [
+    ...day.open,
+    ...day.menus.filter(({ from, to }) => to - from < DAY_MIN),
+  ]);
+  if (spans.length === 0) return { from: 0, to: DAY_MIN };
+  return {
+    from: Math.floor(Math.min(...spans.map((each) => each.from)) / step) * step,
+    to: Math.ceil(Math.max(...spans.map((each) => each.to)) / step) * step,
+  };
+}
+
+/** Packs spans into as few lanes as keep them from covering each other. */
+export function lanesOf<Bar extends Span>(bars: Bar[]): Bar[][] {
+  const lanes: Bar[][] = [];
+  for (const bar of [...bars].sort((a, b) => a.from - b.from)) {
+    const lane = lanes.find((each) => each.every((other) => other.to <= bar.from));
+    if (lane) lane.push(bar);
+    else lanes.push([bar]);
+  }
+  return lanes;
+}
+
+/** Such as "Mon–Fri 14:00–17:00": a line for each stretch, with the days that have it. */
+export function gapLines(week: MenuDay[]): string[] {
+  const gaps = week.flatMap(({ weekday, gaps: spans }) => spans.map((gap) => ({ weekday, gap })));
+  return groupBy(gaps, ({ gap }) => spanText(gap)).map(
+    ([hours, days]) => `${daysText(days.map((each) => each.weekday))} · ${hours}`,
+  );
+}

@@ -1,0 +1,106 @@
+import type { Catalog } from '../../../../domain/menu';
+import { choiceFaults, MAX_OPTIONS, optionGroupSchema } from '../../../../domain/schemas/menu';
+import { Card, Section, StepperField, TextField, toast } from '../../../components';
+import { useCurrentStore } from '../../session';
+import type { FieldWords } from '../editing/ClashSheet';
+import { EditorScreen } from '../editing/EditorScreen';
+import { idsOfItems, itemMoves, ItemsField } from '../editing/ItemsField';
+import {
+  blankOption,
+  optionRows,
+  optionsBody,
+  OptionsField,
+  type OptionRow,
+} from '../editing/OptionsField';
+import { useEditor } from '../editing/useEditor';
+import { choiceText, counted, optionsText } from '../wording';
+import { editItems } from '../writes';
+
+interface Values {
+  name: string;
+  min: number;
+  max: number;
+  options: OptionRow[];
+  itemIds: string[];
+}
+
+const BLANK: Values = { name: '', min: 1, max: 1, options: [blankOption()], itemIds: [] };
+
+function read(catalog: Catalog, id: string) {
+  const group = catalog.optionGroups.get(id);
+  if (!group) return undefined;
+  const { name, min, max, version } = group;
+  const itemIds = idsOfItems(catalog, (item) => item.optionGroupIds.includes(id));
+  return { id, version, values: { name, min, max, options: optionRows(group.options), itemIds } };
+}
+
+export function GroupEditor(props: { catalog: Catalog; groupId?: string; onClose: () => void }) {
+  const { catalog, groupId, onClose } = props;
+  const store = useCurrentStore();
+  const editor = useEditor<Values>({
+    kind: 'option-groups',
+    catalog,
+    id: groupId,
+    blank: BLANK,
+    read,
+    schema: optionGroupSchema,
+    validate: choiceFaults,
+    bodyOf: ({ itemIds: _, name, options, ...rest }, id) => ({
+      ...rest,
+      name: name?.trim(),
+      options: optionsBody(options, catalog.optionGroups.get(id ?? '')?.options),
+    }),
+    async saveLinks(id, before, after) {
+      const { added, removed } = itemMoves(catalog, before.itemIds, after.itemIds);
+      await editItems(store.id, { itemIds: added, addOptionGroupIds: [id] });
+      await editItems(store.id, { itemIds: removed, removeOptionGroupIds: [id] });
+    },
+    onSaved({ name }) {
+      toast(`Saved ${name.trim()}`, { tone: 'success' });
+      onClose();
+    },
+  });
+  const { values } = editor.form;
+  const words: FieldWords<Values> = {
+    name: ['Name', String],
+    min: ['At least', String],
+    max: ['At most', String],
+    options: ['Options', (options) => optionsText(options, store.currency)],
+    itemIds: ['Items', (ids) => counted(ids.length, 'item')],
+  };
+
+  return (
+    <EditorScreen
+      editor={editor}
+      noun="option group"
+      words={words}
+      deleting="It is taken off every item that has it. Orders already placed do not change."
+      onClose={onClose}
+    >
+      <Card>
+        <TextField name="name" label="Name" placeholder="Size" />
+      </Card>
+      <Section title="Options">
+        <Card>
+          <OptionsField example="Small" />
+        </Card>
+      </Section>
+      <Section
+        title="How many to choose"
+        hint={values.max < values.min ? undefined : choiceText(values)}
+      >
+        <Card>
+          <StepperField
+            name="min"
+            label="At least"
+            hint="0 makes it optional"
+            min={0}
+            max={MAX_OPTIONS}
+          />
+          <StepperField name="max" label="At most" min={1} max={MAX_OPTIONS} />
+        </Card>
+      </Section>
+      <ItemsField catalog={catalog} empty="No item has this group yet" />
+    </EditorScreen>
+  );
+}

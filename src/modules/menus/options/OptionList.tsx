@@ -1,0 +1,157 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isSoldOut } from '../../../../domain/availability';
+import type { Catalog } from '../../../../domain/menu';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Icon,
+  ListRow,
+  Row,
+  SearchBox,
+  space,
+  Text,
+  touch,
+  Touchable,
+} from '../../../components';
+import { useAvailability } from '../../catalog';
+import { useCurrentStore, useMay } from '../../session';
+import { ListCell, listContent, ListHeading } from '../ListCell';
+import { SoldOutBadge, StockSwitch } from '../StockSwitch';
+import { choiceText, counted, deltaText } from '../wording';
+import { optionRowsOf, type OptionLine } from './optionLines';
+
+interface LineProps {
+  line: OptionLine;
+  businessDay: string;
+  open: boolean;
+  onToggle: () => void;
+}
+
+function Line({ line, businessDay, open, onToggle }: LineProps) {
+  const { currency } = useCurrentStore();
+  const { options, name } = line;
+  const many = options.length > 1;
+  const out = options.filter((option) => isSoldOut(option, businessDay)).length;
+  const soldOut = out === options.length;
+  const note = [!many && deltaText(options[0].priceDeltaCents, currency), line.note];
+  const words = (
+    <Row wrap grow>
+      <Text weight="medium" style={styles.shrink}>
+        {line.title}
+      </Text>
+      <Text preset="caption" color="quiet" style={styles.shrink}>
+        {note.filter(Boolean).join(' · ')}
+      </Text>
+      {many && <Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} color="quiet" />}
+      {out > 0 && <SoldOutBadge label={soldOut ? undefined : `Sold out on ${out}`} />}
+    </Row>
+  );
+  return (
+    <Row gap="none" style={styles.line}>
+      {many ? (
+        <Touchable label={null} aria-expanded={open} onPress={onToggle} style={styles.words}>
+          {words}
+        </Touchable>
+      ) : (
+        <View style={[styles.words, line.nested && styles.nested]}>{words}</View>
+      )}
+      <StockSwitch
+        key={line.key}
+        name={name}
+        thing={{ optionIds: options.map((option) => option.id) }}
+        soldOut={soldOut}
+      />
+    </Row>
+  );
+}
+
+export function OptionList({ catalog }: { catalog: Catalog }) {
+  const navigation = useNavigation();
+  const mayEdit = useMay('menus.edit');
+  const { businessDay } = useAvailability(catalog.menus);
+  const [query, setQuery] = useState('');
+  const [opened, setOpened] = useState<string | null>(null);
+  const settled = useDeferredValue(query);
+  const rowsFor = useMemo(() => optionRowsOf(catalog), [catalog]);
+  const rows = useMemo(() => rowsFor(settled, opened), [rowsFor, settled, opened]);
+  const add = {
+    label: 'Add option group',
+    icon: 'plus',
+    onPress: () => navigation.navigate('OptionGroupEditor'),
+  } as const;
+
+  if (rows.length === 0 && !query && !settled) {
+    return (
+      <EmptyState
+        icon="format-list-checks"
+        title="No options yet"
+        message="An option group is a choice that items share, such as “Size, choose 1” or “Extras, up to 3”."
+        action={mayEdit ? add : undefined}
+      />
+    );
+  }
+  return (
+    <Column grow>
+      <SearchBox label="Search options" value={query} onChangeText={setQuery} />
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => ('heading' in row ? 'heading' : 'group' in row ? 'group' : 'line')}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={listContent}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          mayEdit ? <Button {...add} variant="outline" style={styles.add} /> : null
+        }
+        ListEmptyComponent={
+          <EmptyState icon="magnify" title="Nothing matches" message="Try fewer letters." />
+        }
+        renderItem={({ item: row }) => {
+          if ('heading' in row) return <ListHeading title={row.heading} />;
+          return (
+            <ListCell first={row.first} last={row.last}>
+              {'group' in row ? (
+                <ListRow
+                  title={row.group.name}
+                  subtitle={`${choiceText(row.group)} · On ${counted(row.itemCount, 'item')}`}
+                  onPress={
+                    mayEdit
+                      ? () => navigation.navigate('OptionGroupEditor', { groupId: row.key })
+                      : undefined
+                  }
+                />
+              ) : (
+                <Line
+                  line={row}
+                  businessDay={businessDay}
+                  open={opened === row.name}
+                  onToggle={() => setOpened(opened === row.name ? null : row.name)}
+                />
+              )}
+            </ListCell>
+          );
+        }}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  add: { marginBottom: space.md },
+  line: { paddingRight: space.md },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: touch.min,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    outlineOffset: -3,
+  },
+  nested: { paddingLeft: space.xxl },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,51 @@
+import type { Catalog, ItemOption, MenuWindow } from '../../../domain/menu';
+import { timeOf, type Span } from '../../../domain/menuWeek';
+import { formatMoney } from '../../../domain/money';
+import { weekdays } from '../../components';
+
+export const counted = (count: number, noun: string) =>
+  `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "Every day", or such as "Mon–Wed, Sat". */
+export function daysText(days: readonly number[]): string {
+  if (days.length === 7) return 'Every day';
+  const runs: string[][] = [[]];
+  for (const { day, short } of weekdays) {
+    if (days.includes(day)) runs[runs.length - 1]?.push(short);
+    else runs.push([]);
+  }
+  return runs
+    .flatMap((run) => (run.length > 2 ? `${run[0]}–${run[run.length - 1]}` : run))
+    .join(', ');
+}
+
+/** Times are the store's wall clock as they were entered, so the device's zone plays no part. */
+export function hoursText({ start, end }: Omit<MenuWindow, 'days'>): string {
+  if (start === end) return start === '00:00' ? 'All day' : `24 hours from ${start}`;
+  return `${start}–${end}${end < start && end !== '00:00' ? ' next day' : ''}`;
+}
+
+export const spanText = ({ from, to }: Span) => hoursText({ start: timeOf(from), end: timeOf(to) });
+
+export function choiceText({ min, max }: { min: number; max: number }): string {
+  if (min === 0) return `Optional, up to ${max}`;
+  return min === max ? `Choose ${min}` : `Choose ${min} to ${max}`;
+}
+
+/** Empty for an option that costs nothing. */
+export const deltaText = (cents: number, currency: string) =>
+  cents === 0 ? '' : `${cents > 0 ? '+' : '−'}${formatMoney(Math.abs(cents), currency)}`;
+
+export const optionsText = (
+  options: { name: ItemOption['name']; priceDeltaCents: number | null }[],
+  currency: string,
+) =>
+  options.map((o) => `${o.name} ${deltaText(o.priceDeltaCents ?? 0, currency)}`.trim()).join(', ');
+
+export const menuNames = ({ menus }: Pick<Catalog, 'menus'>, ids: string[]) =>
+  menus
+    .filter((menu) => ids.includes(menu.id))
+    .map((menu) => menu.name)
+    .join(', ');
+
+export const categoryText = (category: string) => category || 'No category';

@@ -1,0 +1,14 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { ItemEditor, WithCatalog } from '../modules/menus';
+
+type Props = StaticScreenProps<ReactNavigation.RootParamList['ItemEditor']>;
+
+export function ItemEditorScreen({ route }: Props) {
+  const { goBack } = useNavigation();
+  const id = route.params?.itemId;
+  return (
+    <WithCatalog title="Item" onBack={goBack}>
+      {(catalog) => <ItemEditor key={id} catalog={catalog} itemId={id} onClose={goBack} />}
+    </WithCatalog>
+  );
+}

@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { ItemOrder, WithCatalog } from '../modules/menus';
+
+export function ItemOrderScreen() {
+  const { goBack } = useNavigation();
+  return (
+    <WithCatalog title="Reorder" onBack={goBack}>
+      {(catalog) => <ItemOrder catalog={catalog} onClose={goBack} />}
+    </WithCatalog>
+  );
+}

@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { MenuPreview, WithCatalog } from '../modules/menus';
+
+export function MenuPreviewScreen() {
+  const { goBack } = useNavigation();
+  return (
+    <WithCatalog title="Preview" onBack={goBack}>
+      {(catalog) => <MenuPreview catalog={catalog} onClose={goBack} />}
+    </WithCatalog>
+  );
+}

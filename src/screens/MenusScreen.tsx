@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { Catalog } from '../../domain/menu';
+import { Button, Column, Row, Screen, Segmented, useBreakpoint } from '../components';
+import { useCurrentMenuLabel } from '../modules/catalog';
+import { ItemList, MenuList, OptionList, WithCatalog } from '../modules/menus';
+import { useMay } from '../modules/session';
+
+const PANES = [
+  { value: 'menus', label: 'Menus' },
+  { value: 'items', label: 'Items' },
+  { value: 'options', label: 'Options' },
+] as const;
+
+type Pane = (typeof PANES)[number]['value'];
+
+function Menus({ catalog }: { catalog: Catalog }) {
+  const navigation = useNavigation();
+  const mayEdit = useMay('menus.edit');
+  const running = useCurrentMenuLabel();
+  // With room for two, menus stay in view beside the other pane.
+  const { desktop } = useBreakpoint();
+  const [chosen, setChosen] = useState<Pane>('menus');
+  const [filterId, setFilterId] = useState<string>();
+  const pane = desktop && chosen === 'menus' ? 'items' : chosen;
+
+  function showItems(menuId?: string) {
+    setFilterId(menuId);
+    setChosen('items');
+  }
+
+  function addItem() {
+    showItems();
+    navigation.navigate('ItemEditor');
+  }
+
+  const menus = <MenuList catalog={catalog} onShowItems={showItems} />;
+  return (
+    <Screen
+      title="Menus"
+      subtitle={running}
+      scroll={false}
+      width={desktop ? 'full' : 'page'}
+      actions={mayEdit && <Button label="Add item" icon="plus" onPress={addItem} />}
+    >
+      <Row grow gap="xl" align="stretch">
+        {desktop && <Column grow>{menus}</Column>}
+        <Column grow>
+          <Segmented
+            label="Part of the menus"
+            options={desktop ? PANES.slice(1) : PANES}
+            value={pane}
+            onChange={setChosen}
+          />
+          {pane === 'menus' && menus}
+          {pane === 'items' && (
+            <ItemList catalog={catalog} filterId={filterId} onFilter={setFilterId} />
+          )}
+          {pane === 'options' && <OptionList catalog={catalog} />}
+        </Column>
+      </Row>
+    </Screen>
+  );
+}
+
+export function MenusScreen() {
+  return <WithCatalog title="Menus">{(catalog) => <Menus catalog={catalog} />}</WithCatalog>;
+}

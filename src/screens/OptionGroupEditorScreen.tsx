@@ -1,0 +1,14 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { GroupEditor, WithCatalog } from '../modules/menus';
+
+type Props = StaticScreenProps<ReactNavigation.RootParamList['OptionGroupEditor']>;
+
+export function OptionGroupEditorScreen({ route }: Props) {
+  const { goBack } = useNavigation();
+  const id = route.params?.groupId;
+  return (
+    <WithCatalog title="Option group" onBack={goBack}>
+      {(catalog) => <GroupEditor key={id} catalog={catalog} groupId={id} onClose={goBack} />}
+    </WithCatalog>
+  );
+}
