@@ -1,5 +1,4 @@
 import type { Role } from './roles';
-import type { StoreState } from './store';
 
 export interface User {
   id: string;
@@ -26,15 +25,6 @@ export interface Session {
   memberships: Membership[];
   /** Empty for anyone who is in a store. */
   notices: AccessNotice[];
-}
-
-/** A row of the store switcher. */
-export interface StoreSummary {
-  id: string;
-  name: string;
-  state: StoreState;
-  role: Role;
-  newOrders: number;
 }
 
 export interface Member {

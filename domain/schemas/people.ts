@@ -11,5 +11,5 @@ export const inviteSchema = shape({
     .test('email', 'Enter an address like name@example.com', (value) => !value || isEmail(value.trim())),
 });
 
-/** Members, invites and a person's stores are paged by id. */
+/** Members and invites are paged by id. */
 export const listQuery = object({ ...paging, cursor: id() });

@@ -54,7 +54,7 @@ export function Navigator() {
     .filter(openTo(role))
     .filter(
       ({ name }) =>
-        name !== 'Welcome' || hasNotice || stackScreens.every((s) => s.name !== 'NewStore'),
+        name !== 'Welcome' || hasNotice,
     );
 
   return (

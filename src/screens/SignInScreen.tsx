@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   Button,
+  Card,
   Column,
   Fill,
   Heading,
@@ -13,30 +14,41 @@ import {
   space,
   Text,
   useBreakpoint,
+  useTheme,
 } from '../components';
 import { selectGate, signIn } from '../modules/session';
 import { useAppSelector } from '../modules/state';
 
 /** An order's three moments, in the colours that they have on the Orders screen. */
 const MOMENTS = [
-  { tone: 'info', icon: 'bell-ring', title: 'An order rings', text: 'Accept it with one tap' },
-  { tone: 'warning', icon: 'fire', title: 'Start now', text: 'Cook as the car gets close' },
-  { tone: 'accent', icon: 'car', title: 'They’re here', text: 'See the plate and hand it over' },
+  { tone: 'info', icon: 'bell-ring', title: 'An order rings', text: 'Accept it with one tap.' },
+  { tone: 'warning', icon: 'fire', title: 'Cook just in time', text: 'You are told when to start.' },
+  { tone: 'accent', icon: 'car', title: 'The car pulls in', text: 'See its plate and hand over.' },
 ] as const;
 
+/** The moments as stops along a lane. */
 function Moments() {
+  const { colors } = useTheme();
   return (
-    <Column gap="sm">
-      {MOMENTS.map(({ tone, icon, title, text }) => (
-        <Fill key={tone} tone={tone} style={styles.moment}>
-          <Icon name={icon} size={28} />
-          <Column gap="none" grow>
-            <Text preset="heading">{title}</Text>
-            <Text>{text}</Text>
-          </Column>
-        </Fill>
-      ))}
-    </Column>
+    <Card style={styles.moments}>
+      {MOMENTS.map(({ tone, icon, title, text }, index) => {
+        const last = index === MOMENTS.length - 1;
+        return (
+          <Row key={tone} gap="lg" align="stretch">
+            <Column gap="none" align="center">
+              <Fill tone={tone} style={styles.stop}>
+                <Icon name={icon} size={26} />
+              </Fill>
+              {!last && <View style={[styles.lane, { backgroundColor: colors.border }]} />}
+            </Column>
+            <Column gap="xxs" grow style={!last && styles.spaced}>
+              <Text preset="heading">{title}</Text>
+              <Text color="quiet">{text}</Text>
+            </Column>
+          </Row>
+        );
+      })}
+    </Card>
   );
 }
 
@@ -57,7 +69,7 @@ export function SignInScreen() {
         Drive-Thru
       </Heading>
       <Text preset="item" color="quiet">
-        Have the food ready as the car pulls in.
+        Orders for customers who stay in their cars.
       </Text>
     </Column>
   );
@@ -100,11 +112,8 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   wide: { flexGrow: 1, gap: space.xxl * 2, paddingHorizontal: space.lg },
   tall: { flexGrow: 1 },
-  moment: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.lg,
-    padding: space.lg,
-    borderRadius: radius.lg,
-  },
+  moments: { gap: 0, padding: space.xl },
+  stop: { padding: space.md, borderRadius: radius.pill },
+  lane: { flex: 1, width: space.xs },
+  spaced: { paddingBottom: space.xxl },
 });

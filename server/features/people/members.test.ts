@@ -142,24 +142,15 @@ describe.each([
   ['PostgreSQL', false],
   ['PGlite', true],
 ])('several stores on %s', (_, pglite) => {
-  test('each has its count of new orders, and those owned close before the account goes', async () => {
+  test('a person has a role in each, and those owned close before the account goes', async () => {
     const world = await startWorld({ pglite });
     try {
       const mine = await world.openStore({ name: 'Mine' });
       const theirs = await world.openStore({ name: 'Theirs' });
-      await world.openStore({ name: 'Unrelated' });
       const me = await theirs.addStaff(mine.owner.email);
-      const [first] = [
-        await theirs.placeOrder(),
-        await theirs.placeOrder(),
-        await theirs.placeOrder(),
-      ];
-      await theirs.advance(first, 'accept');
-
-      const { data } = await me.get('/v1/stores');
-      expect(data.map(({ name, role, newOrders }) => [name, role, newOrders]).sort()).toEqual([
-        ['Mine', 'owner', 0],
-        ['Theirs', 'staff', 2],
+      expect(me.memberships).toEqual([
+        { storeId: mine.id, role: 'owner' },
+        { storeId: theirs.id, role: 'staff' },
       ]);
 
       expect((await me.send('DELETE', '/v1/account')).body.message).toBe(

@@ -1,10 +1,8 @@
-import type { Page } from '../../../domain/page';
-import { emailKey, type Session, type StoreSummary } from '../../../domain/people';
-import { listQuery } from '../../../domain/schemas/people';
+import { emailKey, type Session } from '../../../domain/people';
 import { iso } from '../../../domain/time';
 import type { Context } from '../../context';
-import { transact, type Db } from '../../db';
-import { PAGE_SIZE, pageOf, route, type SignedIn } from '../../http';
+import { transact } from '../../db';
+import { route, type SignedIn } from '../../http';
 import { afterJoining } from './consequences';
 import { accessNotices } from './notices';
 
@@ -37,9 +35,6 @@ function redeemInvites(ctx: Context, { identity, user }: SignedIn) {
   });
 }
 
-const membershipsOf = (db: Db, userId: string) =>
-  db.selectFrom('memberships').where('userId', '=', userId).where('removedAt', 'is', null);
-
 export const sessionRoutes = [
   route({
     method: 'POST',
@@ -48,43 +43,11 @@ export const sessionRoutes = [
     access: 'signed-in',
     async handle({ ctx, caller }): Promise<Session> {
       if (caller.identity.emailVerified) await redeemInvites(ctx, caller);
-      const memberships = await membershipsOf(ctx.db, caller.user.id)
-        .select(['storeId', 'role'])
+      const memberships = await ctx.db.selectFrom('memberships').select(['storeId', 'role']).where('userId', '=', caller.user.id).where('removedAt', 'is', null)
         .orderBy('createdAt')
         .execute();
       const notices = memberships.length === 0 ? await accessNotices(ctx, caller) : [];
       return { user: caller.user, memberships, notices };
-    },
-  }),
-  route({
-    method: 'GET',
-    url: '/v1/stores',
-    summary: "The caller's stores, each with its count of new orders",
-    access: 'signed-in',
-    query: listQuery,
-    async handle({ ctx, caller, query }): Promise<Page<StoreSummary>> {
-      const { cursor, limit = PAGE_SIZE } = query;
-      const stores = await membershipsOf(ctx.db, caller.user.id)
-        .innerJoin('stores', 'stores.id', 'storeId')
-        .select(({ selectFrom }) => [
-          'stores.id',
-          'name',
-          'state',
-          'role',
-          selectFrom('orders')
-            .select(({ fn }) => fn.countAll<number>().as('count'))
-            .whereRef('orders.storeId', '=', 'stores.id')
-            .where('endedAt', 'is', null)
-            .where('stage', '=', 'pending')
-            .$asScalar()
-            .$notNull()
-            .as('newOrders'),
-        ])
-        .$if(cursor !== undefined, (select) => select.where('stores.id', '>', cursor ?? ''))
-        .orderBy('stores.id')
-        .limit(limit + 1)
-        .execute();
-      return pageOf(stores, limit, (last) => last.id);
     },
   }),
 ];

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Order } from '../../../domain/order';
 import type { StoreState } from '../../../domain/store';
 import {
   Badge,
@@ -15,11 +16,9 @@ import {
   Touchable,
   useTheme,
 } from '../../components';
+import { selectAllOpenOrders } from '../orders';
 import { selectAccount, selectMemberships, storeSwitched, useCurrentStore } from '../session';
 import { useAppDispatch, useAppSelector } from '../state';
-import { useMyStoresQuery } from './settingsApi';
-
-const POLL_MS = 10_000;
 
 const STATES: Record<StoreState, string> = {
   draft: 'Not live yet',
@@ -29,6 +28,8 @@ const STATES: Record<StoreState, string> = {
   closed: 'Closed for good',
 };
 
+const isNew = (order: Order) => order.stage === 'pending';
+
 function Switcher() {
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -36,17 +37,14 @@ function Switcher() {
   const current = useCurrentStore();
   const { memberships, stores } = useAppSelector(selectAccount);
   const [open, setOpen] = useState(false);
-  const { data = [], refetch } = useMyStoresQuery(undefined, { pollingInterval: POLL_MS });
-  const elsewhere = data.reduce((sum, { id, newOrders }) => sum + (id === current.id ? 0 : newOrders), 0);
+  const orders = useAppSelector(selectAllOpenOrders);
+  const elsewhere = orders.filter((order) => isNew(order) && order.storeId !== current.id).length;
 
   return (
     <>
       <Touchable
         label={`Switch store, now ${current.name}${elsewhere ? `, ${elsewhere} new elsewhere` : ''}`}
-        onPress={() => {
-          setOpen(true);
-          void refetch();
-        }}
+        onPress={() => setOpen(true)}
         style={[styles.pill, { backgroundColor: colors.card, borderColor: colors.border }]}
       >
         <Text preset="strong" numberOfLines={1} style={styles.name}>
@@ -73,10 +71,10 @@ function Switcher() {
       >
         <Column role="radiogroup" aria-label="Your stores" gap="none">
           {memberships.map(({ storeId, role }) => {
-            const summary = data.find(({ id }) => id === storeId);
-            const store = summary ?? stores[storeId];
+            const store = stores[storeId];
             if (!store) return null;
-            const waiting = summary?.newOrders ? `${summary.newOrders} new` : undefined;
+            const count = orders.filter((order) => isNew(order) && order.storeId === storeId).length;
+            const waiting = count > 0 ? `${count} new` : undefined;
             return (
               <RadioRow
                 key={storeId}

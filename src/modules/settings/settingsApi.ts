@@ -1,18 +1,5 @@
-import type { StoreSummary } from '../../../domain/people';
 import type { Store } from '../../../domain/store';
-import { api, request, requestAll, toFailure } from '../api';
-
-export const { useMyStoresQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    myStores: build.query<StoreSummary[], void>({
-      queryFn: () =>
-        requestAll<StoreSummary>('/v1/stores').then(
-          (data) => ({ data }),
-          (error) => ({ error: toFailure(error) }),
-        ),
-    }),
-  }),
-});
+import { request } from '../api';
 
 export const saveSettings = (storeId: string, body: Partial<Store>) =>
   request<Store>({ method: 'PATCH', url: `/v1/stores/${storeId}`, body });
