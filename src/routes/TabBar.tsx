@@ -57,10 +57,11 @@ export function TabBar({ state, navigation, insets, rail }: BottomTabBarProps & 
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
-  row: { flexDirection: 'row' },
+  // Very large text takes a second row, so that no name is cut short.
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   rail: { borderRightWidth: 1 },
   column: { minWidth: 80, gap: space.xs, paddingVertical: space.md, paddingHorizontal: space.xs },
   tab: { alignItems: 'center', gap: space.xxs, minHeight: touch.main, paddingVertical: space.sm },
-  share: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
+  share: { flexGrow: 1, minWidth: 64, paddingHorizontal: space.xs },
   mark: { paddingHorizontal: space.lg, paddingVertical: 3, borderRadius: radius.lg },
 });

@@ -69,7 +69,7 @@ export function SignInScreen() {
         Drive-Thru
       </Heading>
       <Text preset="item" color="quiet">
-        Orders for customers who stay in their cars.
+        Serve customers in their cars.
       </Text>
     </Column>
   );

@@ -1,37 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { AccessNotice } from '../../domain/people';
-import { Banner, Button, Screen, Text, toast } from '../components';
+import { Button, EmptyState, Screen, Text, toast } from '../components';
 import { toFailure } from '../modules/api';
 import { refreshSession, selectAccount, selectStoreId, useUser } from '../modules/session';
 import { AccountButton } from '../modules/settings';
 import { store, useAppSelector } from '../modules/state';
 
-const EXPLANATIONS: Record<AccessNotice['kind'], (store: string | null) => [string, string]> = {
-  removed: (name) => [
-    `You were removed from ${name}`,
-    'If that is a mistake, ask the owner to invite you again.',
-  ],
-  storeClosed: (name) => [`${name} has closed`, 'Its owner closed the store for good.'],
-  inviteExpired: (name) => [
-    `Your invite to ${name} has expired`,
-    'Invites last seven days. Ask the owner to send it again.',
-  ],
-  inviteRevoked: (name) => [
-    `Your invite to ${name} was revoked`,
-    'If that is a mistake, ask the owner to invite you again.',
-  ],
-  emailUnverified: () => [
-    'Verify your email to accept your invite',
-    'An invite is waiting for this address. Confirm the address, then sign in again.',
-  ],
-};
+const ASK_AGAIN = 'If that is a mistake, ask the owner to invite you again.';
+
+function explain({ kind, storeName }: AccessNotice) {
+  const [title, message] = {
+    removed: [`You were removed from ${storeName}`, ASK_AGAIN],
+    storeClosed: [`${storeName} has closed`, 'Its owner closed the store for good.'],
+    inviteRevoked: [`Your invite to ${storeName} was revoked`, ASK_AGAIN],
+    inviteExpired: [
+      `Your invite to ${storeName} has expired`,
+      'Invites last seven days. Ask the owner to send it again.',
+    ],
+    emailUnverified: [
+      'Verify your email to accept your invite',
+      'An invite is waiting for this address. Confirm the address, then sign in again.',
+    ],
+  }[kind] as [string, string];
+  return { title, message };
+}
 
 /** Tells someone why they are in no store, before offering them one of their own. */
 export function WelcomeScreen() {
   const navigation = useNavigation();
   const { email } = useUser();
   const notices = useAppSelector((state) => selectAccount(state).notices);
+  const [latest, ...earlier] = notices.map(explain);
   const [checking, setChecking] = useState(false);
 
   async function checkAgain() {
@@ -47,7 +47,7 @@ export function WelcomeScreen() {
 
   return (
     <Screen
-      title="You’re not in a store"
+      title="No store yet"
       subtitle={email}
       width="form"
       actions={<AccountButton />}
@@ -62,11 +62,15 @@ export function WelcomeScreen() {
         </>
       }
     >
-      {notices.map(({ kind, storeName }, index) => {
-        const [title, message] = EXPLANATIONS[kind](storeName);
-        return <Banner key={index} tone="warning" soft title={title} message={message} />;
-      })}
-      <Text color="quiet">You join a store as soon as its owner invites this address.</Text>
+      {latest && (
+        <EmptyState icon="email-alert-outline" tone="warning" {...latest}>
+          {earlier.map(({ title }) => (
+            <Text key={title} color="quiet" align="center">
+              {title}.
+            </Text>
+          ))}
+        </EmptyState>
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { Card, Section, Segmented } from '../../components';
+import { Section, Segmented } from '../../components';
 import { useAppDispatch, useAppSelector } from '../state';
 import { appearanceChosen, selectAppearance } from './appearance';
 
@@ -13,7 +13,6 @@ export function DeviceSettings() {
   const dispatch = useAppDispatch();
   return (
     <Section title="Appearance" hint="Auto follows this device's own setting.">
-      <Card>
         <Segmented
           label="Appearance"
           role="radio"
@@ -21,7 +20,6 @@ export function DeviceSettings() {
           value={useAppSelector(selectAppearance)}
           onChange={(choice) => dispatch(appearanceChosen(choice))}
         />
-      </Card>
     </Section>
   );
 }

@@ -47,11 +47,11 @@ export function InviteRow({ invite: { id, storeId, email, state, expiresAt } }: 
           <Badge tone="muted" icon="clock-outline" label={timeLeft(expiresAt)} />
         )}
       </Column>
-      <Row wrap style={styles.buttons}>
+      <Row wrap gap="none" style={styles.buttons}>
         <Button
           label="Resend"
           accessibilityLabel={`Resend invite to ${email}`}
-          variant="outline"
+          variant="plain"
           busy={resending.isLoading}
           disabled={!online}
           onPress={sendAgain}
@@ -71,8 +71,8 @@ export function InviteRow({ invite: { id, storeId, email, state, expiresAt } }: 
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  row: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   email: { maxWidth: '100%' },
   buttons: { flexShrink: 1 },
 });

@@ -1,21 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Member } from '../../../domain/people';
-import { Badge, confirm, IconButton, ListRow, radius, Text, toast, useTheme } from '../../components';
+import { Badge, Column, confirm, IconButton, Row, space, Text, toast } from '../../components';
 import { useOnline } from '../api';
 import { useUser } from '../session';
 import { report } from './report';
 import { useRemoveMemberMutation } from './staffApi';
-
-function Initial({ name }: { name: string }) {
-  const { colors } = useTheme();
-  return (
-    <View aria-hidden style={[styles.disc, { backgroundColor: colors.sunken }]}>
-      <Text preset="heading" maxFontSizeMultiplier={1}>
-        {[...name][0]?.toUpperCase()}
-      </Text>
-    </View>
-  );
-}
 
 export function MemberRow({ storeId, member }: { storeId: string; member: Member }) {
   const { userId, displayName, email, role } = member;
@@ -37,29 +26,33 @@ export function MemberRow({ storeId, member }: { storeId: string; member: Member
   }
 
   return (
-    <ListRow
-      leading={<Initial name={displayName} />}
-      title={isMe ? `${displayName} (you)` : displayName}
-      subtitle={email}
-      trailing={<Badge label={role === 'owner' ? 'Owner' : 'Staff'} filled={role === 'owner'} />}
-      action={
-        role !== 'owner' && (
-          <IconButton
-            icon="account-remove-outline"
-            tone="danger"
-            label={`Remove ${email}`}
-            busy={isLoading}
-            disabled={!online}
-            onPress={askThenRemove}
-            style={styles.remove}
-          />
-        )
-      }
-    />
+    <Row style={styles.row}>
+      <Column gap="xxs" grow>
+        <Row wrap>
+          <Text preset="strong" style={styles.name}>
+            {isMe ? `${displayName} (you)` : displayName}
+          </Text>
+          <Badge label={role === 'owner' ? 'Owner' : 'Staff'} filled={role === 'owner'} />
+        </Row>
+        <Text preset="caption" color="quiet">
+          {email}
+        </Text>
+      </Column>
+      {role !== 'owner' && (
+        <IconButton
+          icon="account-remove-outline"
+          tone="danger"
+          label={`Remove ${email}`}
+          busy={isLoading}
+          disabled={!online}
+          onPress={askThenRemove}
+        />
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  disc: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  remove: { marginLeft: -12 },
+  row: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.md },
+  name: { flexShrink: 1, maxWidth: '100%' },
 });
