@@ -22,6 +22,7 @@ export type VendorMessage = Message & { senderName: string | null };
 export interface ThreadSummary {
   orderId: string;
   messageCount: number;
+  readUpTo: number;
   /** The customer's messages that nobody at the store has seen. */
   unread: number;
 }

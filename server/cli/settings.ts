@@ -70,6 +70,7 @@ function readProviders(reader: Reader) {
       secretKey: required('TENCENT_SECRET_KEY'),
       adminUserId: optional('TENCENT_ADMIN_USER_ID') ?? 'administrator',
       webhookToken: required('TENCENT_WEBHOOK_TOKEN'),
+      callsPerSecond: Number(optional('TENCENT_CALLS_PER_SECOND', wholeFrom(5, 10_000)) ?? 200),
     },
     fcm: {
       url: withoutSlash(optional('FCM_API_URL', origin) ?? 'https://fcm.googleapis.com'),

@@ -1,4 +1,6 @@
 import type { Feature } from '../feature';
+import { calls } from './calls';
+import { chat } from './chat';
 import { bank } from './bank';
 import { live } from './live';
 import { discovery } from './discovery';
@@ -27,6 +29,8 @@ export const features: Feature[] = [
   ordering,
   bank,
   live,
+  chat,
+  calls,
   push,
   webhooks,
   retention,

@@ -1,3 +1,4 @@
+import { useChat } from '../modules/chat';
 import { SetupStrip } from '../modules/goLive';
 import { useLiveLink } from '../modules/live';
 import { useOrderPolling } from '../modules/orders';
@@ -10,6 +11,7 @@ export function Workers() {
   useFreshSession();
   useOrderPolling();
   useLiveLink();
+  useChat();
 
   return null;
 }

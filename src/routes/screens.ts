@@ -31,6 +31,7 @@ export const stackScreens = [
   // Orders
 
   // Chat and alerts
+  stackScreen('Chat', 'orders/:orderId/chat', 'orders.handle', async () => (await import('../screens/ChatScreen')).ChatScreen),
 
   // Menus
   stackScreen('ItemEditor', 'menus/item/:itemId?', 'menus.edit', async () => (await import('../screens/ItemEditorScreen')).ItemEditorScreen),

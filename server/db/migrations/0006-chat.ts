@@ -15,7 +15,8 @@ export const chat = [
     position integer not null,
     sender text not null check (sender in ('vendor', 'customer')),
     sender_user_id uuid references users on delete set null,
-    body text not null check (char_length(body) between 1 and 500),
+    -- 500 as typed. Hiding a phone number can lengthen it.
+    body text not null check (char_length(body) between 1 and 1100),
     sent_at timestamptz not null,
     primary key (order_id, id),
     unique (order_id, position),

@@ -1,0 +1,52 @@
+import { cloudDataOf, isThreadOpen, THREAD_OPEN_AFTER_END } from '../../../domain/chat';
+import { chatUserId, orderGroupId } from '../../../domain/live';
+import type { Context } from '../../context';
+import { defineJob, type Failure } from '../../outbox';
+import { postText, textElement } from '../../providers/tencent';
+import { customerAccount, ensureOrderGroup, orderOfThread } from './threads';
+
+interface Posting {
+  orderId: string;
+  id: string;
+}
+
+async function postAll(ctx: Context, orderId: string, ids: string[]) {
+  const order = await orderOfThread(ctx.db, orderId);
+  if (!isThreadOpen(order, ctx.now())) return;
+  await ensureOrderGroup(ctx, order);
+  const messages = await ctx.db
+    .selectFrom('messages')
+    .select(['id', 'sender', 'senderUserId', 'body'])
+    .where('orderId', '=', orderId)
+    .where((where) => where('id', '=', where.fn.any(where.val(ids))))
+    .orderBy('position')
+    .execute();
+  for (const { id, sender, senderUserId, body } of messages) {
+    const vendor = senderUserId ? chatUserId(senderUserId) : ctx.settings.tencent.adminUserId;
+    await postText(ctx, orderGroupId(orderId), id, {
+      From_Account: sender === 'customer' ? customerAccount(order) : vendor,
+      MsgBody: [textElement(body)],
+      CloudCustomData: cloudDataOf(id),
+    });
+  }
+}
+
+/** Copies a message that came to our server into the order's group. */
+export const postToGroup = defineJob<Posting>({
+  kind: 'chat-post',
+  batchSize: 20,
+  giveUpAfterMs: THREAD_OPEN_AFTER_END,
+  async run(ctx, tasks) {
+    const failures: Failure[] = [];
+    const threads = Map.groupBy(tasks, (task) => task.payload.orderId);
+    const posting = Array.from(threads, ([orderId, own]) =>
+      postAll(
+        ctx,
+        orderId,
+        own.map((task) => task.payload.id),
+      ).catch((error: unknown) => failures.push(...own.map((task) => ({ task, error })))),
+    );
+    await Promise.all(posting);
+    return failures;
+  },
+});

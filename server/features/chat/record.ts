@@ -1,0 +1,70 @@
+import type { Message } from '../../../domain/chat';
+import { maskPhones } from '../../../domain/privacy';
+import { Refusal } from '../../../domain/refusal';
+import { iso } from '../../../domain/time';
+import type { Context } from '../../context';
+import { transact, type Db } from '../../db';
+import { enqueue, type NewTask } from '../../outbox';
+import { storeEventTask } from '../live';
+import { messagePush } from '../push';
+import { messageWebhook } from '../webhooks';
+import { postToGroup } from './postToGroup';
+import { lockThread, orderOfThread, refuseIfReadOnly, type ThreadOrder } from './threads';
+
+export type Draft = Omit<Message, 'position' | 'sentAt'>;
+
+interface Arrival {
+  /** Tencent already has it. */
+  inGroup?: boolean;
+  /** For one that we learn of late, from Tencent's history. */
+  sentAt?: number;
+}
+
+export const cleanBody = (body: string) => maskPhones(body.trim());
+
+export const findMessage = (db: Db, { orderId, id }: Draft): Promise<Message | undefined> =>
+  db
+    .selectFrom('messages')
+    .selectAll()
+    .where('orderId', '=', orderId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+function announcements(order: ThreadOrder, message: Message, inGroup: boolean): NewTask[] {
+  const { orderId, id } = message;
+  return [
+    storeEventTask(order.storeId, { type: 'thread', orderId }),
+    message.sender === 'customer' ? messagePush(order.storeId, message) : messageWebhook(message),
+    ...(inGroup ? [] : [postToGroup.task({ orderId, id })]),
+  ];
+}
+
+/** Every message is stored through here, however it came. A repeat gives the first one back. */
+export function recordMessage(ctx: Context, draft: Draft, arrival: Arrival = {}): Promise<Message> {
+  const body = cleanBody(draft.body);
+  return transact(ctx.db, async (tx) => {
+    const order = await orderOfThread(tx, draft.orderId);
+    const { messageCount } = await lockThread(tx, order);
+    const earlier = await findMessage(tx, draft);
+    if (earlier) {
+      if (earlier.sender === draft.sender && earlier.body === body) return earlier;
+      throw new Refusal('id_reused', 'This id was used for a different message');
+    }
+    const sentAt = Math.max(arrival.sentAt ?? ctx.now(), Date.parse(order.createdAt));
+    refuseIfReadOnly(order, sentAt);
+
+    const position = messageCount + 1;
+    const message = await tx
+      .insertInto('messages')
+      .values({ ...draft, body, position, sentAt: iso(sentAt) })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await tx
+      .updateTable('threads')
+      .set({ messageCount: position })
+      .where('orderId', '=', order.id)
+      .execute();
+    await enqueue(ctx, tx, announcements(order, message, arrival.inGroup ?? false));
+    return message;
+  });
+}

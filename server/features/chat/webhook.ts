@@ -1,0 +1,63 @@
+import { cloudDataOf, isThreadOpen } from '../../../domain/chat';
+import { badInput, Refusal } from '../../../domain/refusal';
+import type { Context } from '../../context';
+import { route } from '../../http';
+import { isFromTencent, textElement, type GroupMessage } from '../../providers/tencent';
+import { adopt, draftOf } from './fromTencent';
+import { cleanBody, findMessage } from './record';
+import { orderOfThread } from './threads';
+
+type Callback = GroupMessage & {
+  CallbackCommand: string;
+  GroupId: string;
+  Operator_Account: string;
+};
+
+const answer = (ErrorCode: number) => ({ ActionStatus: 'OK', ErrorInfo: '', ErrorCode });
+const ALLOW = answer(0);
+const REFUSE = answer(1);
+/** The sender is told that it went well, and nobody receives it. */
+const DISCARD = answer(2);
+
+function readCallback(bytes: Buffer): Callback {
+  try {
+    return Object(JSON.parse(bytes.toString()));
+  } catch {
+    throw badInput({ body: 'Must be JSON' });
+  }
+}
+
+async function beforeSend(ctx: Context, callback: Callback) {
+  const draft = await draftOf(ctx, callback.GroupId, callback, ctx.now());
+  if (!draft) return REFUSE;
+  if (await findMessage(ctx.db, draft)) return DISCARD;
+  if (!isThreadOpen(await orderOfThread(ctx.db, draft.orderId), ctx.now())) return REFUSE;
+  const MsgBody = [textElement(cleanBody(draft.body))];
+  return { ...ALLOW, MsgBody, CloudCustomData: cloudDataOf(draft.id) };
+}
+
+export const tencentWebhook = route({
+  method: 'POST',
+  url: '/v1/webhooks/tencent',
+  summary: "Takes Tencent Chat's webhooks before and after a group message",
+  access: 'provider',
+  async handle({ ctx, request, bytes }) {
+    if (!isFromTencent(ctx, request.query as Record<string, unknown>)) {
+      throw new Refusal('unauthorized', 'The signature is not valid', 401);
+    }
+    const callback = readCallback(bytes);
+    if (callback.Operator_Account === ctx.settings.tencent.adminUserId) return ALLOW;
+    switch (callback.CallbackCommand) {
+      case 'Group.CallbackBeforeSendMsg':
+        return beforeSend(ctx, callback);
+      case 'Group.CallbackAfterSendMsg':
+        await adopt(ctx, callback.GroupId, callback, ctx.now());
+        return ALLOW;
+      // The app never sends one-to-one, and nothing would mask such a message.
+      case 'C2C.CallbackBeforeSendMsg':
+        return REFUSE;
+      default:
+        return ALLOW;
+    }
+  },
+});

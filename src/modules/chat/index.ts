@@ -1,0 +1,4 @@
+export { sendToOrders } from './queue/queue';
+export { ChatButton, useUnread } from './ui/ChatButton';
+export { Thread } from './ui/Thread';
+export { useChat } from './useChat';

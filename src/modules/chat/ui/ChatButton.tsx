@@ -1,0 +1,74 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Order } from '../../../../domain/order';
+import { Button, Fill, IconButton, radius, space, Text, useTheme } from '../../../components';
+import { useAppSelector } from '../../state';
+import { selectQueue } from '../queue/queueState';
+import { selectUnread } from '../threads/threadState';
+
+export const useUnread = (orderId: string) =>
+  useAppSelector((state) => selectUnread(state, orderId));
+
+interface Props {
+  order: Pick<Order, 'id' | 'customerName'>;
+  onPress: () => void;
+  /** `icon` is the square on a card, and `labelled` also says "Chat". */
+  variant?: 'icon' | 'labelled';
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Opens an order's chat. Its badge counts unread messages, or warns of one that failed. */
+export function ChatButton({ order, onPress, variant = 'icon', style }: Props) {
+  const { colors } = useTheme();
+  const unread = useUnread(order.id);
+  const failed = useAppSelector((state) =>
+    selectQueue(state).some(({ orderId, failure }) => failure && orderId === order.id),
+  );
+  const label = [
+    `Chat with ${order.customerName}`,
+    unread > 0 && `${unread} unread`,
+    failed && 'a message was not sent',
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const button = {
+    icon: 'message-text',
+    variant: 'outline',
+    onPress,
+    style: styles.button,
+  } as const;
+
+  return (
+    <View style={style}>
+      {variant === 'icon' ? (
+        <IconButton {...button} label={label} size="main" />
+      ) : (
+        <Button {...button} label="Chat" accessibilityLabel={label} />
+      )}
+      {(unread > 0 || failed) && (
+        <Fill
+          aria-hidden
+          tone={failed ? 'danger' : 'info'}
+          style={[styles.badge, { borderColor: colors.card }]}
+        >
+          <Text preset="label" align="center" maxFontSizeMultiplier={1.4}>
+            {failed ? '!' : unread > 9 ? '9+' : unread}
+          </Text>
+        </Fill>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+  badge: {
+    position: 'absolute',
+    top: -space.sm,
+    right: -space.xs,
+    minWidth: space.xl,
+    paddingHorizontal: space.xs,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+    pointerEvents: 'none',
+  },
+});

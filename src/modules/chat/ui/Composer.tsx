@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { MAX_MESSAGE_LENGTH } from '../../../../domain/chat';
+import { messageBody } from '../../../../domain/schemas/chat';
+import { IconButton, Row, TextBox, touch } from '../../../components';
+import { useAppDispatch, useAppSelector } from '../../state';
+import { draftChanged, selectThreads } from '../threads/threadState';
+
+const COUNT_FROM = MAX_MESSAGE_LENGTH - 50;
+const MAX_LINES = 4;
+/** What `TextBox` grows by for each of its `lines`. */
+const LINE_HEIGHT = 22;
+
+interface Props {
+  orderId: string;
+  customerName: string;
+  /** Resolves with whether the message was queued. */
+  onSend: (text: string) => Promise<boolean>;
+}
+
+/** What is typed is kept with the order, so leaving the screen loses nothing. */
+export function Composer({ orderId, customerName, onSend }: Props) {
+  const dispatch = useAppDispatch();
+  const draft = useAppSelector((state) => selectThreads(state).drafts[orderId] ?? '');
+  const [height, setHeight] = useState(0);
+  const setDraft = (text: string) => dispatch(draftChanged({ orderId, text }));
+  const left = MAX_MESSAGE_LENGTH - draft.length;
+  const sendable = messageBody.isValidSync(draft);
+  const lines = draft ? 1 + Math.round(Math.max(0, height - touch.min) / LINE_HEIGHT) : 1;
+
+  async function send() {
+    if (!sendable) return;
+    setDraft('');
+    if (!(await onSend(draft))) setDraft(draft);
+  }
+
+  return (
+    <Row align="flex-start">
+      <TextBox
+        label={`Message ${customerName}`}
+        hideLabel
+        placeholder="Message"
+        multiline
+        lines={Math.min(lines, MAX_LINES)}
+        value={draft}
+        onChangeText={setDraft}
+        onContentSizeChange={({ nativeEvent }) => setHeight(nativeEvent.contentSize.height)}
+        enterKeyHint="send"
+        submitBehavior="submit"
+        onSubmitEditing={send}
+        hint={draft.length >= COUNT_FROM ? `${left} characters left` : undefined}
+        error={left < 0 ? `Too long by ${-left}. The most is ${MAX_MESSAGE_LENGTH}` : undefined}
+        style={styles.box}
+      />
+      <IconButton icon="send" label="Send" variant="filled" disabled={!sendable} onPress={send} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ box: { flex: 1, minWidth: 0 } });

@@ -1,0 +1,97 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { READ_ONLY_REASON, type VendorMessage } from '../../../../domain/chat';
+import type { Order } from '../../../../domain/order';
+import { Banner, Column, EmptyState, ErrorState, LoadingState, space } from '../../../components';
+import { useOnline } from '../../api';
+import { useCurrentStore, useUser } from '../../session';
+import { useAppDispatch, useAppSelector } from '../../state';
+import { sendToOrders } from '../queue/queue';
+import { selectThreads } from '../threads/threadState';
+import { useThread } from '../threads/useThread';
+import { useThreadOpen } from '../threads/useThreadOpen';
+import { OutgoingBubble, SentBubble } from './Bubble';
+import { Composer } from './Composer';
+import { QuickReplies } from './QuickReplies';
+import { useScrollToNewest } from './useScrollToNewest';
+
+export function Conversation({ order }: { order: Order }) {
+  const { id: orderId, customerName } = order;
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const user = useUser();
+  const { timezone } = useCurrentStore();
+  const open = useThreadOpen(order);
+  const { messages, outgoing, failure, refetch } = useThread(orderId);
+  const typing = useAppSelector((state) => Boolean(selectThreads(state).drafts[orderId]));
+  const { scrolling, followAgain } = useScrollToNewest();
+  const clock = new Intl.DateTimeFormat(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: timezone,
+  });
+
+  function send(text: string) {
+    followAgain();
+    return dispatch(sendToOrders([orderId], text));
+  }
+
+  function authorOf({ sender, senderUserId, senderName }: VendorMessage) {
+    if (sender === 'customer') return customerName;
+    return senderUserId === user.id ? null : (senderName ?? 'a former colleague');
+  }
+
+  function placeholder() {
+    if (messages) {
+      const advice = `Tell ${customerName} about a delay, or ask a question.`;
+      const words = open ? { title: 'No messages yet', message: advice } : { title: 'No messages' };
+      return <EmptyState icon="message-text-outline" {...words} />;
+    }
+    if (!failure) return <LoadingState label="Loading messages" />;
+    if (online) return <ErrorState message={failure.message} onRetry={refetch} />;
+    const advice = open ? "You can still write. It is sent when you're back online." : undefined;
+    return (
+      <EmptyState icon="cloud-off-outline" title="Messages can't be loaded" message={advice} />
+    );
+  }
+
+  return (
+    <Column grow gap="none">
+      <ScrollView
+        {...scrolling}
+        style={styles.fill}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      >
+        {!messages?.length && outgoing.length === 0 && placeholder()}
+        <Column role="log" aria-live="polite" aria-label={`Messages with ${customerName}`}>
+          {messages?.map((message) => (
+            <SentBubble
+              key={message.id}
+              message={message}
+              author={authorOf(message)}
+              time={clock.format(new Date(message.sentAt))}
+            />
+          ))}
+          {outgoing.map((each) => (
+            <OutgoingBubble key={each.id} outgoing={each} online={online} threadOpen={open} />
+          ))}
+        </Column>
+        {open && !typing && <QuickReplies onSend={send} />}
+      </ScrollView>
+      <Column style={styles.bottom}>
+        {open ? (
+          <Composer orderId={orderId} customerName={customerName} onSend={send} />
+        ) : (
+          <Banner soft tone="muted" icon="lock" title="Read-only" message={READ_ONLY_REASON} />
+        )}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'flex-end', gap: space.lg },
+  bottom: { paddingVertical: space.md },
+});

@@ -1,0 +1,25 @@
+import { useRef } from 'react';
+import { Chip, Row } from '../../../components';
+
+const QUICK_REPLIES = ['Running 5 min late', 'Where are you?', 'Item unavailable — substitute?'];
+
+const DOUBLE_TAP_MS = 700;
+
+/** One tap sends. */
+export function QuickReplies({ onSend }: { onSend: (text: string) => void }) {
+  const lastTapAt = useRef(0);
+
+  function send(text: string) {
+    if (Date.now() - lastTapAt.current < DOUBLE_TAP_MS) return;
+    lastTapAt.current = Date.now();
+    onSend(text);
+  }
+
+  return (
+    <Row wrap role="group" aria-label="Quick replies">
+      {QUICK_REPLIES.map((text) => (
+        <Chip key={text} label={text} onPress={() => send(text)} />
+      ))}
+    </Row>
+  );
+}
