@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startWorld } from '../../../standins/testing';
 
@@ -58,6 +59,7 @@ describe.each([
       ['A pinless one', null],
     ]);
     expect(await names({ ...here, radiusKm: 10 })).toEqual(['Over the line']);
+    expect(await names({ ...here, tag: '', limit: 1 })).toEqual(['Over the line']);
     const byName = await everyPage({ tag: 'fiji', limit: 1 });
     expect(byName.map(({ name }) => name)).toEqual(['Over the line', 'Same side', 'A pinless one']);
   });
@@ -124,13 +126,13 @@ describe.each([
         fc.constantFrom(most, -most, most - 0.01, 0.02 - most),
       );
     const place = fc.record({ lat: degrees(90), lng: degrees(180) });
-    const stores = [];
-    for (const pin of await fc.sample(place, { seed: 1, numRuns: 40 })) {
-      stores.push(await addStore('Anywhere', { ...pin, tags: ['earth'] }));
-    }
+    for (const pin of await fc.sample(place, { seed: 1, numRuns: 40 }))
+      await addStore('Anywhere', pin);
+    const stores = (await everyPage({})).filter(({ lat }) => lat !== null);
+    expect(stores.length).toBeGreaterThanOrEqual(40);
     const radius = fc.constantFrom(0.5, 30, 2500, 9000, 30_000);
     const matchesMeasuring = fc.asyncProperty(place, radius, async (here, radiusKm) => {
-      const found = await everyPage({ ...here, radiusKm, tag: 'earth', limit: 9 });
+      const found = await everyPage({ ...here, radiusKm, limit: 9 });
       const within = stores.filter((store) => kmBetween(here, store) <= radiusKm);
       expect(found.map(({ id }) => id).sort()).toEqual(within.map(({ id }) => id).sort());
       const distances = within.map((store) => kmBetween(here, store)).sort((a, b) => a - b);
@@ -140,4 +142,18 @@ describe.each([
     });
     await fc.assert(matchesMeasuring, { seed: 2, numRuns: 30 });
   }, 30_000);
+
+  test('a word that hundreds of stores share is also found nearest first', async () => {
+    await sql`with made as (
+        insert into stores (id, owner_id, name, lat, lng, tags, state, timezone, country, currency, created_at)
+        select gen_random_uuid(), ${owner.user.id}, case n % 2 when 0 then 'Chain ' else 'Rival ' end || n,
+          50 + n / 100.0, 7, '{chain}', 'live', 'UTC', 'US', 'USD', now()
+        from generate_series(1, 700) as n returning id, owner_id)
+      insert into memberships (store_id, user_id, role, created_at)
+      select id, owner_id, 'owner', now() from made`.execute(world.db);
+    const here = { lat: 50, lng: 7, limit: 3 };
+    expect(await names({ ...here, q: 'rival' })).toEqual(['Rival 1', 'Rival 3', 'Rival 5']);
+    expect(await names({ ...here, tag: 'chain' })).toEqual(['Rival 1', 'Chain 2', 'Rival 3']);
+    expect(await everyPage({ ...here, q: 'rival', limit: 200 })).toHaveLength(350);
+  });
 });

@@ -20,35 +20,54 @@ export interface Search {
 const FIRST_RING_KM = 4;
 const RING_GROWTH = 4;
 
-function matching(db: Db, { q, tag }: Search) {
+// Written out, because a partial index is not used for a parameter.
+const listed = sql<boolean>`state in ('live', 'paused')`;
+
+/** Up to this many matches are simply all measured. */
+const FEW = 300;
+
+function wording({ q, tag }: Search) {
   // The trigrams let the index narrow the stores down, and the words themselves then decide.
-  const words = sql`(select regexp_split_to_array(folded(${q}), '\\s+'))`;
-  const hasWords = sql<boolean>`search_keys @> (select trigrams(folded(${q})))
-    and not exists (select from unnest(${words}) as word where strpos(search_text, word) = 0)`;
-  return (
-    db
-      .selectFrom('stores')
-      .select(['id', 'name', 'address', 'lat', 'lng', 'photoUrl', 'tags', 'state', 'country'])
-      .select(['currency', 'timezone', 'hours', 'specialHours', 'lastOrdersMin', 'phone'])
-      // Written out, because a partial index is not used for a parameter.
-      .where(sql<boolean>`state in ('live', 'paused')`)
-      .$if(Boolean(q), (query) => query.where(hasWords))
-      .$if(Boolean(tag), (query) =>
-        query.where(sql<boolean>`search_keys @> (select tag_keys(array[${tag}]))`),
-      )
-  );
+  const hasWords = sql`search_keys @> (select trigrams(folded(${q})))
+    and not exists (
+      select from unnest((select regexp_split_to_array(folded(${q}), '\\s+'))) as word
+      where strpos(search_text, word) = 0)`;
+  const hasTag = sql`search_keys @> (select tag_keys(array[${tag}]))`;
+  const tests = [listed, ...(q ? [hasWords] : []), ...(tag ? [hasTag] : [])];
+  return sql<boolean>`${sql.join(tests, sql` and `)}`;
 }
 
+/**
+ * The stores that a rare word or tag names. The planner cannot tell a rare one from a common one,
+ * and would walk outwards past every store to find it.
+ */
+async function fewMatches(db: Db, search: Search): Promise<string[] | undefined> {
+  if (!search.q && !search.tag) return undefined;
+  const { rows } = await sql<{ id: string }>`
+    with matches as materialized (select id from stores where ${wording(search)})
+    select id from matches limit ${sql.lit(FEW + 1)}`.execute(db);
+  return rows.length > FEW ? undefined : rows.map(({ id }) => id);
+}
+
+type Narrowed = Search & { ids: string[] | undefined };
+
+const matching = (db: Db, search: Narrowed) =>
+  db
+    .selectFrom('stores')
+    .select(['id', 'name', 'address', 'lat', 'lng', 'photoUrl', 'tags', 'state', 'country'])
+    .select(['currency', 'timezone', 'hours', 'specialHours', 'lastOrdersMin', 'phone'])
+    .where(search.ids ? sql<boolean>`${listed} and id = any(${search.ids})` : wording(search));
+
 /** Looks in ever wider circles until one holds enough, so that far stores are never measured. */
-async function nearest(db: Db, search: Search, near: Point, count: number) {
+async function nearest(db: Db, search: Narrowed, near: Point, count: number) {
   const { after, radiusKm = FARTHEST_KM } = search;
   const widest = Math.min(radiusKm, FARTHEST_KM);
   const km = kmFrom(near);
   for (let ring = Math.max(FIRST_RING_KM, (after?.km ?? 0) * 1.5); ; ring *= RING_GROWTH) {
-    const within = Math.min(ring, widest);
+    const within = search.ids ? widest : Math.min(ring, widest);
     const rows = await matching(db, search)
       .select(km.as('km'))
-      .where(roughlyWithin(near, within))
+      .where(search.ids ? sql<boolean>`lat is not null` : roughlyWithin(near, within))
       .where(km, '<=', within)
       .$if(Boolean(after), (query) =>
         query.where(sql<boolean>`(${km}, id) > (${after?.km}, ${after?.id})`),
@@ -61,7 +80,7 @@ async function nearest(db: Db, search: Search, near: Point, count: number) {
   }
 }
 
-function byName(db: Db, search: Search, count: number) {
+function byName(db: Db, search: Narrowed, count: number) {
   const place = sql`lat is null, name, id`;
   const afterId = search.after?.km === null ? search.after.id : null;
   return matching(db, search)
@@ -76,7 +95,8 @@ function byName(db: Db, search: Search, count: number) {
 }
 
 /** Nearest first, or by name without a position. Stores with no pin come last, and in no radius. */
-export async function findStores(db: Db, search: Search, count: number) {
+export async function findStores(db: Db, asked: Search, count: number) {
+  const search = { ...asked, ids: await fewMatches(db, asked) };
   const { near, after, radiusKm } = search;
   const pinned = near && after?.km !== null ? await nearest(db, search, near, count) : [];
   const more = pinned.length < count && radiusKm === undefined;
