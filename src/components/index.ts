@@ -29,6 +29,7 @@ export { DateInput, TimeInput } from './inputs/WhenInput';
 export { Column, Row } from './Layout';
 export { ListRow } from './ListRow';
 export { confirm } from './overlays/confirm';
+export { clearOverlays } from './overlays/Overlays';
 export { Sheet } from './overlays/Sheet';
 export { toast } from './overlays/toast';
 export { announce } from './platform/system';

@@ -1,13 +1,16 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
-import { LoadingState, UiProvider, useTheme } from '../components';
+import { clearOverlays, LoadingState, UiProvider, useTheme } from '../components';
 import { CrashBoundary, startCrashReports } from '../modules/crash';
 import { openScreen, selectGate, startSession } from '../modules/session';
 import { selectAppearance } from '../modules/settings';
-import { store, useAppSelector } from '../modules/state';
+import { signedOut, startListening, store, useAppSelector } from '../modules/state';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignedIn } from './SignedIn';
+
+// A toast or a question may name the last person's store.
+startListening({ actionCreator: signedOut, effect: clearOverlays });
 
 function Gate() {
   const status = useAppSelector((state) => selectGate(state).status);

@@ -3,12 +3,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateInput, TimeInput, UiProvider } from '..';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 test.each([
   [TimeInput, '08:00', '2000-01-01T08:00:00Z', '2000-01-01T02:30:00Z', '02:30'],
   [DateInput, '2027-03-13', '2027-03-13T12:00:00Z', '2027-03-14T12:00:00Z', '2027-03-14'],

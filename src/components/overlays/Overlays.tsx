@@ -1,7 +1,7 @@
 import { useEffect, useId } from 'react';
-import { ConfirmDialog } from './confirm';
+import { answer, ConfirmDialog } from './confirm';
 import { createSignal } from './createSignal';
-import { ToastView } from './toast';
+import { hideToast, ToastView } from './toast';
 
 const layers = createSignal<string[]>([]);
 
@@ -26,4 +26,10 @@ export function Overlays({ root }: { root?: boolean }) {
       <ConfirmDialog />
     </>
   );
+}
+
+/** Drops the toast, and answers an open question with no. */
+export function clearOverlays(): void {
+  hideToast();
+  answer(false);
 }

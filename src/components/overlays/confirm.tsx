@@ -15,7 +15,7 @@ interface Question {
 
 const asked = createSignal<(Question & { resolve: (yes: boolean) => void }) | null>(null);
 
-function answer(yes: boolean) {
+export function answer(yes: boolean) {
   asked.get()?.resolve(yes);
   asked.set(null);
 }

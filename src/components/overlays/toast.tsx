@@ -25,13 +25,15 @@ export function toast(message: string, options: Options = {}): void {
   if (Platform.OS === 'ios') announce(message, { urgent: options.tone === 'danger' });
 }
 
+export const hideToast = () => shown.set(null);
+
 export function ToastView() {
   const current = shown.useValue();
   const insets = useSafeAreaInsets();
   useEffect(() => {
     if (!current) return;
     const needsReading = current.action || current.tone === 'danger';
-    const timer = setTimeout(() => shown.set(null), needsReading ? 7000 : 4000);
+    const timer = setTimeout(hideToast, needsReading ? 7000 : 4000);
     return () => clearTimeout(timer);
   }, [current]);
 
@@ -50,7 +52,7 @@ export function ToastView() {
             <Button
               label={action.label}
               onPress={() => {
-                shown.set(null);
+                hideToast();
                 action.onPress();
               }}
             />

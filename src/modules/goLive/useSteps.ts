@@ -13,7 +13,7 @@ export function useSteps({ hasItem }: Pick<Readiness, 'hasItem'>) {
     : {
         title: 'Add your first item',
         hint: 'Just a name and a price',
-        open: () => navigation.navigate('Tabs', { screen: 'Menus' }, { pop: true }),
+        open: () => navigation.navigate('ItemEditor'),
       };
   const bank = {
     title: 'Add your bank account',
