@@ -37,6 +37,18 @@ export interface Breakdown {
   netCents: number;
 }
 
+export const BREAKDOWN = [
+  { field: 'salesCents', label: 'Sales' },
+  { field: 'taxCents', label: 'Tax' },
+  { field: 'tipCents', label: 'Tips' },
+  { field: 'refundCents', label: 'Refunds' },
+  { field: 'reversalCents', label: 'Reversed payments' },
+  { field: 'feeCents', label: 'Fees' },
+] as const satisfies { field: keyof Breakdown; label: string }[];
+
+export const statementName = ({ periodStart, periodEnd }: Payout) =>
+  `statement-${periodStart}-to-${periodEnd}.csv`;
+
 export interface PayoutDetail extends Payout {
   breakdown: Breakdown;
 }
@@ -46,6 +58,7 @@ export interface StatementRow extends Breakdown {
   id: number;
   day: string;
   orderId: string;
+  orderVersion: number;
   code: string;
   type: 'sale' | 'no-show' | 'refund' | 'failed' | 'disputed';
   /** A refund's reason. */
@@ -95,17 +108,18 @@ export const withCarried = (week: WeekTotals, carried: WeekTotals[]) => ({
  * makes none, and its rows go into the next payout.
  */
 export function payoutsFor(weeks: WeekTotals[]) {
+  const payouts = [];
   let carried: WeekTotals[] = [];
-  return weeks.flatMap((week) => {
-    if (netOf([...carried, week]) <= 0) {
+  for (const week of weeks) {
+    if (netOf([...carried, week]) > 0) {
+      const coversFrom = (carried[0] ?? week).week;
+      payouts.push({ periodStart: week.week, coversFrom, ...withCarried(week, carried) });
+      carried = [];
+    } else {
       carried.push(week);
-      return [];
     }
-    const coversFrom = (carried[0] ?? week).week;
-    const payout = { periodStart: week.week, coversFrom, ...withCarried(week, carried) };
-    carried = [];
-    return payout;
-  });
+  }
+  return { payouts, carried };
 }
 
 /** Failures that other bank details would not mend. Such a payout is sent again a day later. */

@@ -8,8 +8,10 @@ import { mail } from './mail';
 import { menus } from './menus';
 import { ordering } from './ordering';
 import { orders } from './orders';
+import { payouts } from './payouts';
 import { people } from './people';
 import { push } from './push';
+import { refunds } from './refunds';
 import { retention } from './retention';
 import { photos } from './photos';
 import { stores } from './stores';
@@ -27,7 +29,9 @@ export const features: Feature[] = [
   menus,
   orders,
   ordering,
+  refunds,
   bank,
+  payouts,
   live,
   chat,
   calls,

@@ -25,9 +25,12 @@ export const money = [
   )`,
 
   `create table refunds (
-    id uuid primary key,
     order_id uuid not null references orders,
-    amount_cents integer not null check (amount_cents > 0)
+    idempotency_key text not null,
+    order_version integer not null,
+    amount_cents integer not null check (amount_cents > 0),
+    reason text not null,
+    primary key (order_id, idempotency_key)
   )`,
 
   // Weeks before open_from take no more entries. Those before unpaid_from are in a payout.
@@ -62,10 +65,10 @@ export const money = [
     transfer_ref text unique,
     bank_ref text,
     payout_ref text unique,
-    check_at timestamptz not null,
+    check_at timestamptz check (check_at is not null or state = 'paid'),
     constraint one_payout_a_week unique (store_id, period_start)
   )`,
-  `create index payouts_unpaid on payouts (check_at) where state <> 'paid'`,
+  `create index payouts_to_check on payouts (check_at) where check_at is not null`,
   `create function keep_payout_amounts() returns trigger language plpgsql as $$
   begin
     raise exception 'The period and amounts of a payout never change';

@@ -17,7 +17,13 @@ export interface MoneyTables {
     checkedAt: string;
   };
   bankSaves: { storeId: string; until: string };
-  refunds: { id: string; orderId: string; amountCents: number };
+  refunds: {
+    orderId: string;
+    idempotencyKey: string;
+    orderVersion: number;
+    amountCents: number;
+    reason: string;
+  };
   books: { storeId: string; openFrom: string; unpaidFrom: string };
   payouts: TableOf<Payout, never, 'periodEnd' | 'netCents' | 'state'> & {
     /** The first week whose entries it pays: before `periodStart` when a balance was carried. */
@@ -29,7 +35,7 @@ export interface MoneyTables {
     bankRef: string | null;
     payoutRef: string | null;
     /** When to look at it again, should no webhook come. */
-    checkAt: string;
+    checkAt: string | null;
   };
   ledgerEntries: Entry & {
     id: Generated<number>;

@@ -67,7 +67,6 @@ async function save(
     ${insertTasks(sql`${JSON.stringify(tasksJson(tasks, ctx.now()))}::jsonb`)}`.execute(tx);
   wakeAfterCommit(ctx, tx, tasks);
   afterCommit(tx, () => metricsOf(ctx).orderChanges.inc({ type }));
-  await recordConsequences(ctx, tx, change);
 }
 
 /**
@@ -95,6 +94,7 @@ export async function changeOrder(
     const { type, detail = null } = step;
     const change = { type, detail, actor: overdue ? SYSTEM : actor, before, order: after };
     await save(ctx, tx, change, nextDueAt(after, store.prepBufferMin));
+    await recordConsequences(ctx, tx, change, store.timezone);
     return { order: after, ended: overdue !== null };
   });
   // The deadline's change is committed on its own, since the request may now be refused.

@@ -2,6 +2,7 @@ import type { OrderChange } from '../../../domain/orderChange';
 import type { Context } from '../../context';
 import type { Db } from '../../db';
 import type { NewTask } from '../../outbox';
+import { recordOrderChange } from '../ledger';
 import { orderEventTask } from '../live';
 import { orderPushes } from '../push';
 import { pauseIfUnattended } from '../unattended';
@@ -18,7 +19,13 @@ export function announcements(change: OrderChange): NewTask[] {
 }
 
 /** What else a change to a placed order writes, in its transaction. */
-export async function recordConsequences(ctx: Context, tx: Db, change: OrderChange) {
+export async function recordConsequences(
+  ctx: Context,
+  tx: Db,
+  change: OrderChange,
+  timezone: string,
+) {
   // The ledger, then the count of missed orders.
+  await recordOrderChange(tx, change, timezone);
   await pauseIfUnattended(ctx, tx, change);
 }

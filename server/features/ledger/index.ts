@@ -1,0 +1,2 @@
+export { dailyTotals, statementRows, statementTotals, weeklyTotals, type Weeks } from './read';
+export { recordOrderChange, recordPayoutMove } from './write';

@@ -1,0 +1,48 @@
+import { sql } from 'kysely';
+import { orderEntries, payoutEntries, type PayoutPlace } from '../../../domain/ledger';
+import type { OrderChange } from '../../../domain/orderChange';
+import { mondayOf, type Payout } from '../../../domain/payout';
+import { wallClock } from '../../../domain/storeTime';
+import type { Db } from '../../db';
+
+/**
+ * Enters what a change does to the store's money, in the order's transaction.
+ *
+ * The share lock on the books makes the weekly run wait for this entry, or else this entry see
+ * that its week is closed and go into the next. So a statement is final once it is made, whatever
+ * a slow commit, another server's clock or a new time zone says.
+ */
+export async function recordOrderChange(tx: Db, { before, order }: OrderChange, timezone: string) {
+  const entries = before ? orderEntries(before, order) : [];
+  if (entries.length === 0) return;
+  const { id, storeId, version, updatedAt } = order;
+  const day = wallClock(timezone, Date.parse(updatedAt)).date;
+  const monday = mondayOf(day);
+  await sql`
+    with known as (select open_from from books where store_id = ${storeId} for share),
+    opened as (
+      insert into books (store_id, open_from, unpaid_from)
+      select ${storeId}, ${monday}, ${monday} where not exists (select from known)
+      on conflict (store_id) do update set open_from = books.open_from returning open_from)
+    insert into ledger_entries
+      (store_id, kind, debit, credit, cents, at, day, week, order_id, order_version)
+    select ${storeId}, kind, debit, credit, cents, ${updatedAt}, ${day},
+      greatest(${monday}::date, (table known), (table opened)), ${id}, ${version}
+    from jsonb_to_recordset(${JSON.stringify(entries)}::jsonb)
+      as entry (kind text, debit text, credit text, cents bigint)`.execute(tx);
+}
+
+/** Enters a payout's move towards the bank or back, in the transaction that changes its state. */
+export async function recordPayoutMove(
+  tx: Db,
+  { id: payoutId, storeId, netCents }: Payout,
+  { from, to, at }: { from: PayoutPlace; to: PayoutPlace; at: string },
+) {
+  const rows = payoutEntries(from, to, netCents).map((each) => ({
+    ...each,
+    storeId,
+    payoutId,
+    at,
+  }));
+  if (rows.length > 0) await tx.insertInto('ledgerEntries').values(rows).execute();
+}

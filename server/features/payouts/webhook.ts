@@ -1,0 +1,28 @@
+import { Refusal } from '../../../domain/refusal';
+import { route } from '../../http';
+import { readDeposit, readEvent } from '../../providers/stripe';
+import { refreshIdentityCheck } from '../bank';
+import { recordDeposit } from './deposit';
+
+/** Events repeat and come in any order, so one only says what to ask Stripe about. */
+export const stripeWebhook = route({
+  method: 'POST',
+  url: '/v1/webhooks/stripe',
+  summary: "Takes Stripe's signed events about connected accounts and their payouts",
+  access: 'provider',
+  async handle({ ctx, bytes, request }) {
+    const event = await readEvent(ctx, bytes, String(request.headers['stripe-signature']));
+    if (!event) throw new Refusal('bad_signature', 'The signature is not valid', 401);
+    const account = await ctx.db
+      .selectFrom('bankAccounts')
+      .selectAll()
+      .where('accountRef', '=', event.accountRef ?? '')
+      .executeTakeFirst();
+    if (account && event.object === 'account') await refreshIdentityCheck(ctx, account);
+    if (account && event.object === 'payout' && event.ref) {
+      const deposit = await readDeposit(ctx, account.accountRef, event.ref);
+      await recordDeposit(ctx, account.accountRef, deposit);
+    }
+    return { received: true };
+  },
+});
