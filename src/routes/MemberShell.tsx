@@ -1,7 +1,12 @@
 import { useChat } from '../modules/chat';
 import { SetupStrip } from '../modules/goLive';
 import { useLiveLink } from '../modules/live';
-import { useOrderPolling } from '../modules/orders';
+import {
+  OrderQuestions,
+  OrderStrips,
+  useOrderAnnouncements,
+  useOrderPolling,
+} from '../modules/orders';
 import { useFreshSession } from '../modules/session';
 
 // All that runs or shows on every screen of a store. Both start anew when the store is switched.
@@ -10,6 +15,7 @@ import { useFreshSession } from '../modules/session';
 export function Workers() {
   useFreshSession();
   useOrderPolling();
+  useOrderAnnouncements();
   useLiveLink();
   useChat();
 
@@ -21,6 +27,8 @@ export function Strips({ screen }: { screen: string | undefined }) {
   return (
     <>
       <SetupStrip screen={screen} />
+      {screen && screen !== 'Orders' && <OrderStrips inset />}
+      <OrderQuestions />
     </>
   );
 }

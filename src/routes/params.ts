@@ -20,6 +20,7 @@ export type StackParams = {
   StoreRegion: undefined;
 
   OrderDetail: { orderId: string };
+  RunningOut: { itemId?: string; optionId?: string } | undefined;
 
   Chat: { orderId: string };
 

@@ -1,3 +1,4 @@
+import { OrdersScreen } from '../screens/OrdersScreen';
 import { stackScreen, tab } from './entry';
 
 // Role gates and deep links both follow from these two lists. A screen that the person's role may
@@ -5,7 +6,7 @@ import { stackScreen, tab } from './entry';
 
 // prettier-ignore
 export const tabs = [
-  // Orders: path '', 'orders.handle', icon 'receipt-text'
+  tab('Orders', '', 'orders.handle', 'receipt-text', async () => OrdersScreen),
 
   tab('Menus', 'menus', 'menus.view', 'silverware-fork-knife', async () => (await import('../screens/MenusScreen')).MenusScreen),
 
@@ -29,6 +30,8 @@ export const stackScreens = [
   stackScreen('StoreRegion', 'store/region', 'store.edit', async () => (await import('../screens/StoreRegionScreen')).StoreRegionScreen),
 
   // Orders
+  stackScreen('OrderDetail', 'orders/:orderId', 'orders.handle', async () => (await import('../screens/OrderDetailScreen')).OrderDetailScreen),
+  stackScreen('RunningOut', 'running-out', 'orders.handle', async () => (await import('../screens/RunningOutScreen')).RunningOutScreen),
 
   // Chat and alerts
   stackScreen('Chat', 'orders/:orderId/chat', 'orders.handle', async () => (await import('../screens/ChatScreen')).ChatScreen),

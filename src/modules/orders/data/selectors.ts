@@ -17,9 +17,8 @@ const selectHeld = (state: RootState) => selectOrdersState(state).orders;
 export const selectOrder = (state: RootState, orderId: string) =>
   orderIn(selectOrdersState(state), orderId);
 
-export const earliestBy =
-  (field: 'createdAt' | 'arrivedAt' | 'expiresAt') => (a: Order, b: Order) =>
-    Date.parse(a[field] ?? '') - Date.parse(b[field] ?? '') || (a.id < b.id ? -1 : 1);
+export const earliestBy = (field: 'createdAt' | 'arrivedAt' | 'readyAt') => (a: Order, b: Order) =>
+  Date.parse(a[field] ?? '') - Date.parse(b[field] ?? '') || (a.id < b.id ? -1 : 1);
 
 /** Of all the person's stores, oldest first. */
 export const selectAllOpenOrders = createSelector(

@@ -1,0 +1,10 @@
+import { Text } from '../../components';
+import { useCurrentMenuLabel } from '../catalog';
+
+export function MenuLabel() {
+  return (
+    <Text preset="caption" color="quiet" numberOfLines={1}>
+      {useCurrentMenuLabel()}
+    </Text>
+  );
+}

@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+import { formatMoney } from '../../../domain/money';
+import { isOpenOrder, type Order } from '../../../domain/order';
+import { mayAct, NO_SHOW_AFTER_MIN, type Action } from '../../../domain/transitions';
+import { Button, confirm, Row, Text, toast, type IconName } from '../../components';
+import { ActionButton, beginAction, useLive } from '../orders';
+import { useCurrentStore } from '../session';
+import { useAppDispatch } from '../state';
+import { printPage } from './ticket/print';
+import { ticketHtml } from './ticket/ticket';
+
+const look = (icon: IconName) => ({ icon, variant: 'outline', style: styles.button }) as const;
+
+function useMayAct(order: Order, action: Action) {
+  return useLive((now) => mayAct(order, action, now));
+}
+
+/** All that can be done to an order besides its next step. */
+export function MoreActions({ order }: { order: Order }) {
+  const dispatch = useAppDispatch();
+  const store = useCurrentStore();
+  const may = {
+    ready: useMayAct(order, 'ready') && order.stage === 'accepted',
+    undoStart: useMayAct(order, 'undo-start'),
+    undoReady: useMayAct(order, 'undo-ready'),
+    noShow: useMayAct(order, 'no-show'),
+    cancel: useMayAct(order, 'cancel'),
+  };
+  const coming = isOpenOrder(order) && !order.arrivedAt;
+
+  async function markNoShow() {
+    const charged = formatMoney(order.chargedCents - order.refundedCents, order.currency);
+    const sure = await confirm({
+      title: `End ${order.code} as a no-show?`,
+      message: `${order.customerName} still pays ${charged}. This cannot be undone.`,
+      action: 'End as no-show',
+      cancel: 'Keep waiting',
+      tone: 'danger',
+    });
+    if (sure) dispatch(beginAction(order.id, 'no-show'));
+  }
+
+  const print = () =>
+    printPage(ticketHtml(order, store), `Order ${order.code}`).catch(() =>
+      toast('The print dialog did not open. Try again.', { tone: 'danger' }),
+    );
+
+  return (
+    <>
+      <Row wrap>
+        {coming && <ActionButton order={order} action="arrived" {...look('car')} />}
+        {may.ready && <ActionButton order={order} action="ready" {...look('check')} />}
+        {may.undoStart && <ActionButton order={order} action="undo-start" {...look('undo')} />}
+        {may.undoReady && <ActionButton order={order} action="undo-ready" {...look('undo')} />}
+        <Button label="Print ticket" {...look('printer-outline')} onPress={print} />
+        {may.noShow && (
+          <ActionButton order={order} action="no-show" {...look('car-off')} onPress={markNoShow} />
+        )}
+        {may.cancel && (
+          <ActionButton order={order} action="cancel" tone="danger" {...look('cancel')} />
+        )}
+      </Row>
+      {order.stage === 'ready' && coming && !may.noShow && (
+        <Text preset="caption" color="quiet">
+          If the car never comes, you can mark a no-show {NO_SHOW_AFTER_MIN} minutes after ready.
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 150 } });

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import type { Order } from '../../../domain/order';
+import { Row } from '../../components';
+import { CallButton } from '../call';
+import { ChatButton } from '../chat';
+import { NextActions, Settling, useTone } from '../orders';
+import { History } from './History';
+import { Items } from './Items';
+import { MoreActions } from './MoreActions';
+import { Summary } from './Summary';
+
+/** An order in full, for its own screen and for the board's side panel. */
+export function OrderDetail({ order, onChat }: { order: Order; onChat: () => void }) {
+  return (
+    <>
+      <Summary order={order} />
+      <Row>
+        <ChatButton order={order} variant="labelled" onPress={onChat} style={styles.contact} />
+        <View style={styles.contact}>
+          <CallButton order={order} />
+        </View>
+      </Row>
+      <Items order={order} />
+      <MoreActions order={order} />
+      <History order={order} />
+    </>
+  );
+}
+
+export function DetailActions({ order }: { order: Order }) {
+  return (
+    <Settling orderId={order.id}>
+      <NextActions order={order} tone={useTone(order)} />
+    </Settling>
+  );
+}
+
+const styles = StyleSheet.create({ contact: { flex: 1 } });

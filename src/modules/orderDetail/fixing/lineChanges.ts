@@ -1,0 +1,38 @@
+import { linesWith, savingWith } from '../../../../domain/lineEdit';
+import { formatMoney } from '../../../../domain/money';
+import { refundableCents, type Order, type OrderLine } from '../../../../domain/order';
+import { toast } from '../../../components';
+import { changeOrder } from '../../orders';
+import type { AppThunk } from '../../state';
+
+export const savingOf = (order: Order, line: OrderLine, replacement: OrderLine | null) =>
+  savingWith(order, linesWith(order, line.id, replacement));
+
+/** What a change does to the customer's money, in words for a button or a hint. */
+export function savingText(order: Order, saving: number): string {
+  const money = (cents: number) => formatMoney(cents, order.currency);
+  if (saving < 0) return `Costs ${money(-saving)} more`;
+  if (saving === 0) return 'Same price';
+  if (!order.acceptedAt) return `${money(saving)} less`;
+  return `${money(Math.min(saving, refundableCents(order)))} refund`;
+}
+
+/** Swaps a line, or with null removes it. It rejects with a `Failure`. */
+export const replaceLine =
+  (order: Order, line: OrderLine, replacement: OrderLine | null): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    const call = replacement
+      ? ({
+          method: 'PUT',
+          body: {
+            itemId: replacement.itemId,
+            qty: replacement.qty,
+            optionIds: replacement.optionIds,
+          },
+        } as const)
+      : ({ method: 'DELETE' } as const);
+    const changed = await dispatch(changeOrder(order.id, `lines/${line.id}`, call));
+    const refunded = changed.refundedCents - order.refundedCents;
+    const money = formatMoney(refunded, order.currency);
+    toast(`${order.code} changed${refunded > 0 ? `, ${money} refunded` : ''}`);
+  };

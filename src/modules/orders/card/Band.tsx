@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+import type { Order } from '../../../../domain/order';
+import { Fill, Icon, Row, space, Text, Touchable, type Tone } from '../../../components';
+import { useLive } from '../data/useLive';
+import { statusOf } from './status';
+
+export const useTone = (order: Order) => useLive((now, state) => statusOf(order, now, state).tone);
+
+function Timer({ order }: { order: Order }) {
+  const icon = useLive((now, state) => statusOf(order, now, state).icon);
+  const label = useLive((now, state) => statusOf(order, now, state).label);
+  const timer = useLive((now, state) => statusOf(order, now, state).timer);
+  return (
+    <View role="timer" accessible style={styles.timer}>
+      <Row gap="xs">
+        <Icon name={icon} size={16} />
+        <Text preset="label">{label}</Text>
+      </Row>
+      <Text preset="timer">{timer}</Text>
+    </View>
+  );
+}
+
+interface Props {
+  order: Order;
+  tone: Tone;
+  /** Makes the code and name the button that opens the order. */
+  onOpen?: () => void;
+}
+
+export function Band({ order, tone, onOpen }: Props) {
+  const who = (
+    <>
+      <Text preset="code">{order.code}</Text>
+      <Text preset="strong" numberOfLines={1} style={styles.name}>
+        {order.customerName}
+      </Text>
+    </>
+  );
+  return (
+    <Fill tone={tone} style={styles.band}>
+      {onOpen ? (
+        <Touchable
+          label={`Open order ${order.code}, ${order.customerName}`}
+          testID="open-order"
+          onPress={onOpen}
+          style={styles.who}
+        >
+          {who}
+        </Touchable>
+      ) : (
+        <View style={styles.who}>{who}</View>
+      )}
+      <Timer order={order} />
+    </Fill>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+  },
+  // With no room beside the code, the name drops below it rather than being cut.
+  who: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.sm,
+  },
+  name: { flexShrink: 1 },
+  timer: { alignItems: 'flex-end', maxWidth: '58%' },
+});

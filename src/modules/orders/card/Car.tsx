@@ -1,0 +1,115 @@
+import { StyleSheet, View } from 'react-native';
+import { colourOf, plateParts, type CarColour } from '../../../../domain/lookAlike';
+import type { Car, Order } from '../../../../domain/order';
+import { Icon, radius, Row, space, Text, useTheme } from '../../../components';
+import { useAppSelector } from '../../state';
+import { selectLookAlikes } from '../data/plan';
+import { useLive } from '../data/useLive';
+import { bayName, carName, dotted, etaText } from '../words';
+
+/** Paint, which is the same in light and dark. */
+const PAINT: Record<CarColour, string> = {
+  white: '#FFFFFF',
+  black: '#16181C',
+  grey: '#A4A8AE',
+  red: '#C62828',
+  blue: '#1E5BB8',
+  green: '#2E7D46',
+  yellow: '#F6D32D',
+  orange: '#EF7D1A',
+  brown: '#7B4B2A',
+  beige: '#D9C7A3',
+  purple: '#7B3FB5',
+  pink: '#F08CB4',
+};
+
+function Swatch({ car }: { car: Car }) {
+  const { colors } = useTheme();
+  const colour = colourOf(car);
+  if (!colour) return <Icon name="car" size={18} color="quiet" />;
+  const paint = { backgroundColor: PAINT[colour], borderColor: colors.outline };
+  return <View style={[styles.swatch, paint]} />;
+}
+
+/** The plates of the cars that could be taken for this one. */
+function useRivalPlates(orderId: string): string[] {
+  const plates = useAppSelector((state) =>
+    selectLookAlikes(state, orderId)
+      .map(({ car }) => car.plate)
+      .join('\n'),
+  );
+  return plates ? plates.split('\n') : [];
+}
+
+function PlateSigns(props: { plate: string; rivals: string[]; preset: 'plate' | 'label' }) {
+  const { tones } = useTheme();
+  const marked = { backgroundColor: tones.warning.fill };
+  return plateParts(props.plate, props.rivals).map(({ text, differs }, index) =>
+    differs ? (
+      <Text key={index} testID="plate-difference" preset={props.preset} color="ink" style={marked}>
+        {text}
+      </Text>
+    ) : (
+      text
+    ),
+  );
+}
+
+export function PlateFace({ plate, rivals }: { plate: string; rivals: string[] }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.plate, { backgroundColor: colors.paper }]}>
+      <View style={[styles.rim, { borderColor: colors.ink }]}>
+        <Text preset={plate ? 'plate' : 'timer'} color="ink" align="center">
+          {plate ? <PlateSigns plate={plate} rivals={rivals} preset="plate" /> : 'No plate given'}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** The plate at full size, then the car and where it stands. */
+export function CarAtCurb({ order }: { order: Order }) {
+  return (
+    <>
+      <PlateFace plate={order.car.plate} rivals={useRivalPlates(order.id)} />
+      <Row>
+        <Swatch car={order.car} />
+        <Text preset="item" weight="bold" style={styles.words}>
+          {dotted(carName(order.car), order.bay && bayName(order.bay))}
+        </Text>
+      </Row>
+    </>
+  );
+}
+
+/** The car in one quiet line. A new order's band is taken by its countdown, so its ETA is here. */
+export function CarLine({ order }: { order: Order }) {
+  const { car } = order;
+  const rivals = useRivalPlates(order.id);
+  const eta = useLive((now) => (order.stage === 'pending' ? etaText(order, now) : null));
+  return (
+    <Row>
+      <Swatch car={car} />
+      <Text preset="caption" color="quiet" style={styles.words}>
+        {carName(car)}
+        {car.plate ? ' · ' : null}
+        <PlateSigns plate={car.plate} rivals={rivals} preset="label" />
+        {eta && ` · ${eta}`}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: 16, height: 16, margin: 1, borderRadius: radius.pill, borderWidth: 1 },
+  words: { flexShrink: 1 },
+  plate: { padding: space.xxs, borderRadius: radius.md },
+  rim: {
+    justifyContent: 'center',
+    minHeight: 52,
+    paddingHorizontal: space.xs,
+    borderWidth: 3,
+    borderRadius: radius.md - space.xxs,
+  },
+});

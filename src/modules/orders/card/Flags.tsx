@@ -1,0 +1,91 @@
+import { StyleSheet } from 'react-native';
+import { isOpenOrder, type Order } from '../../../../domain/order';
+import { FLAGGED_AFTER } from '../../../../domain/orderTimers';
+import { HOUR } from '../../../../domain/time';
+import { Icon, Row, Text, type IconName, type Tone } from '../../../components';
+import type { RootState } from '../../state';
+import { selectCounter } from '../data/counter';
+import { selectLookAlikes, selectPlan } from '../data/plan';
+import { selectOrder } from '../data/selectors';
+import { useLive } from '../data/useLive';
+import { clock, counted, dotted, etaAge } from '../words';
+import { timeLeft } from './status';
+
+interface Kind {
+  icon: IconName;
+  tone: Tone;
+  /** Null when it does not apply. */
+  text: (order: Order, now: number, state: RootState) => string | null;
+}
+
+const PAYMENT_PROBLEMS = {
+  ok: null,
+  failed: 'Payment failed. You will not be paid for this order.',
+  disputed: 'Payment disputed. The customer’s bank has taken it back.',
+};
+
+function lookAlike({ id, car }: Order, _now: number, state: RootState) {
+  const [other, ...more] = selectLookAlikes(state, id);
+  if (!other) return null;
+  if (more.length > 0) return `${more.length + 1} more cars look like this one. Check the plate.`;
+  const name = `${other.car.colour.toLowerCase()} ${other.car.make}`.trim();
+  const here = selectOrder(state, other.id)?.arrivedAt;
+  return `Another ${name} is ${here ? 'here' : 'due'}. Check the ${car.plate ? 'plate' : 'name'}.`;
+}
+
+function late(order: Order, now: number, state: RootState) {
+  const lateMin = selectPlan(now, state).get(order.id)?.lateMin;
+  if (!lateMin) return null;
+  const told = selectCounter(state).promised.some(({ orderId }) => orderId === order.id);
+  return dotted(`About ${lateMin} min late`, told && 'customer told');
+}
+
+function longOpen(order: Order, now: number) {
+  const open = now - Date.parse(order.acceptedAt ?? order.createdAt);
+  if (open < FLAGGED_AFTER) return null;
+  return `Open for ${counted(Math.floor(open / HOUR), 'hour')}. Finish or cancel it.`;
+}
+
+const PAYMENT: Kind = {
+  icon: 'credit-card-off',
+  tone: 'danger',
+  text: (order) => PAYMENT_PROBLEMS[order.paymentStatus],
+};
+
+const WHILE_OPEN: Kind[] = [
+  PAYMENT,
+  {
+    // An arrived order's band shows the car's wait, but it can still expire.
+    icon: 'timer-sand',
+    tone: 'warning',
+    text: (order, now) =>
+      order.stage === 'pending' && order.arrivedAt
+        ? `Accept in ${clock(timeLeft(order, now))}`
+        : null,
+  },
+  { icon: 'alert', tone: 'warning', text: lookAlike },
+  { icon: 'clock-alert', tone: 'danger', text: late },
+  { icon: 'flag', tone: 'danger', text: longOpen },
+  { icon: 'history', tone: 'muted', text: etaAge },
+];
+
+function Flag({ order, kind }: { order: Order; kind: Kind }) {
+  const text = useLive((now, state) => kind.text(order, now, state));
+  if (!text) return null;
+  return (
+    <Row>
+      <Icon name={kind.icon} size={18} color={kind.tone} />
+      <Text preset="label" color={kind.tone} style={styles.text}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+/** One line for each thing about an order that needs care. */
+export function Flags({ order }: { order: Order }) {
+  const kinds = isOpenOrder(order) ? WHILE_OPEN : [PAYMENT];
+  return kinds.map((kind) => <Flag key={kind.icon} order={order} kind={kind} />);
+}
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { OrderLine } from '../../../../domain/order';
+import { Column, radius, Row, space, Text, useTheme } from '../../../components';
+import { dotted } from '../words';
+
+/** Never cut short: a note may end in an allergy. It keeps its own colours on a filled card. */
+export function Note({ children }: { children: string }) {
+  const { colors, tones } = useTheme();
+  return (
+    <View style={[styles.note, { backgroundColor: tones.warning.soft }]}>
+      <Text preset="strong" style={{ color: colors.text }}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+export function Line({ line, children }: { line: OrderLine; children?: ReactNode }) {
+  return (
+    <Row align="flex-start">
+      <Text preset="item" weight="bold" style={styles.qty}>
+        {line.qty}
+      </Text>
+      <Column gap="none" grow>
+        <Row align="flex-start">
+          <Text preset="item" style={styles.name}>
+            {line.name}
+          </Text>
+          {children}
+        </Row>
+        {line.optionNames.length > 0 && <Text color="quiet">{dotted(...line.optionNames)}</Text>}
+        {line.note ? <Note>{line.note}</Note> : null}
+      </Column>
+    </Row>
+  );
+}
+
+export function Lines({ lines }: { lines: OrderLine[] }) {
+  return (
+    <Column gap="sm">
+      {lines.map((line) => (
+        <Line key={line.id} line={line} />
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  qty: { minWidth: 18 },
+  name: { flex: 1 },
+  note: {
+    marginTop: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: radius.sm,
+  },
+});

@@ -1,0 +1,113 @@
+import { memo, type ComponentType } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { isOpenOrder, type Order } from '../../../../domain/order';
+import { Card, Column, Fill, radius, space, Text, useTheme } from '../../../components';
+import { useAppDispatch, useAppSelector } from '../../state';
+import { arrivalSeen, selectCounter } from '../data/counter';
+import { selectOrder } from '../data/selectors';
+import { dotted, itemCount, stageName } from '../words';
+import { NextActions } from './Actions';
+import { ArrivalRing } from './ArrivalRing';
+import { Band, useTone } from './Band';
+import { CarAtCurb, CarLine } from './Car';
+import { Flags } from './Flags';
+import { Lines, Note } from './Lines';
+import { Outcome } from './Outcome';
+
+/** What a screen lends to its cards. Keep it the same object, or every card is drawn again. */
+export interface CardHost {
+  open: (orderId: string) => void;
+  /** The way into an order's chat. It decides whether it shows. */
+  Chat: ComponentType<{ order: Order }>;
+}
+
+function Arrived({ order }: { order: Order }) {
+  const packed = order.stage === 'ready';
+  return (
+    <>
+      <CarAtCurb order={order} />
+      <Flags order={order} />
+      <Text preset="strong">{dotted(stageName(order), itemCount(order))}</Text>
+      {packed ? (
+        order.lines.map(({ id, note }) => note && <Note key={id}>{note}</Note>)
+      ) : (
+        <Lines lines={order.lines} />
+      )}
+    </>
+  );
+}
+
+function Coming({ order }: { order: Order }) {
+  return (
+    <>
+      <Lines lines={order.lines} />
+      <CarLine order={order} />
+      <Flags order={order} />
+    </>
+  );
+}
+
+function Face({ order, host }: { order: Order; host: CardHost }) {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const tone = useTone(order);
+  const viewing = useAppSelector((state) => selectCounter(state).viewing === order.id);
+  const arrived = order.state === 'arrived';
+  const open = isOpenOrder(order);
+  const Body = arrived ? Arrived : open ? Coming : Outcome;
+
+  function show() {
+    if (arrived) dispatch(arrivalSeen(order.id));
+    host.open(order.id);
+  }
+
+  const content = (
+    <>
+      {/* For fingers only: the band's button is the way in for keyboards and screen readers. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={show} style={pressedStyle}>
+        <Band order={order} tone={tone} onOpen={show} />
+        <Column gap="sm" style={[styles.body, arrived && styles.underBand]}>
+          <Body order={order} />
+        </Column>
+      </Pressable>
+      {open && (
+        <View style={styles.actions}>
+          <NextActions order={order} tone={tone}>
+            <host.Chat order={order} />
+          </NextActions>
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <View role="article" aria-label={`Order ${order.code}`} testID={`order-${order.code}`}>
+      {arrived && <ArrivalRing orderId={order.id} />}
+      {viewing && <View style={[styles.ring, { borderColor: colors.text }]} />}
+      {arrived ? (
+        <Fill tone="accent" style={styles.filled}>
+          {content}
+        </Fill>
+      ) : (
+        <Card flush>{content}</Card>
+      )}
+    </View>
+  );
+}
+
+/** One order. It reads its own, so a change to another never draws it again. */
+export const OrderCard = memo(function OrderCard(props: { orderId: string; host: CardHost }) {
+  const order = useAppSelector((state) => selectOrder(state, props.orderId));
+  return order ? <Face order={order} host={props.host} /> : null;
+});
+
+const pressedStyle = ({ pressed }: { pressed: boolean }) => pressed && styles.pressed;
+
+const styles = StyleSheet.create({
+  filled: { borderRadius: radius.lg, overflow: 'hidden' },
+  body: { paddingHorizontal: 14, paddingVertical: space.md },
+  underBand: { paddingTop: space.xxs },
+  actions: { paddingHorizontal: 14, paddingBottom: 14 },
+  pressed: { opacity: 0.8 },
+  ring: { position: 'absolute', inset: -4, borderWidth: 2, borderRadius: radius.lg + 4 },
+});

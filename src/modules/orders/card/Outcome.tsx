@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { formatMoney } from '../../../../domain/money';
+import { isSold, type Order } from '../../../../domain/order';
+import { carWaited, foodSat } from '../../../../domain/orderClocks';
+import { Badge, Row, Text } from '../../../components';
+import { useLive } from '../data/useLive';
+import { clock, endReason } from '../words';
+import { CarLine } from './Car';
+import { Flags } from './Flags';
+
+/** How long the car waited and how long the food sat. They run until the order ends. */
+export function Clocks({ order }: { order: Order }) {
+  const shown = (ms: number | null) => (ms === null ? null : clock(ms));
+  const waited = useLive((now) => shown(carWaited(order, now)));
+  const sat = useLive((now) => shown(foodSat(order, now)));
+  if (!waited && !sat) return null;
+  return (
+    <Row wrap>
+      {waited && <Badge icon="car-clock" label={`Car waited ${waited}`} />}
+      {sat && <Badge icon="room-service" label={`Food sat ${sat}`} />}
+    </Row>
+  );
+}
+
+/** The body of a finished order's card. */
+export function Outcome({ order }: { order: Order }) {
+  const money = (cents: number) => formatMoney(cents, order.currency);
+  const reason = endReason(order);
+  return (
+    <>
+      <Row align="flex-start" gap="md">
+        <Text numberOfLines={2} style={styles.items}>
+          {order.lines.map(({ qty, name }) => `${qty} ${name}`).join(', ')}
+        </Text>
+        <Text preset="strong" color={isSold(order) ? 'text' : 'quiet'}>
+          {money(order.totalCents)}
+        </Text>
+      </Row>
+      <CarLine order={order} />
+      {reason && <Text preset="label">{reason}</Text>}
+      {order.refundedCents > 0 && <Text preset="label">{money(order.refundedCents)} refunded</Text>}
+      <Flags order={order} />
+      <Clocks order={order} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ items: { flex: 1 } });

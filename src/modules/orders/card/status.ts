@@ -1,0 +1,68 @@
+import type { Order } from '../../../../domain/order';
+import { carWaited, foodSat } from '../../../../domain/orderClocks';
+import { MINUTE } from '../../../../domain/time';
+import type { IconName, Tone } from '../../../components';
+import { selectStore } from '../../session';
+import type { RootState } from '../../state';
+import { selectPlan } from '../data/plan';
+import { clock, etaText, stageName, storeTime } from '../words';
+
+const ABOUT_TO_EXPIRE = MINUTE;
+
+interface Status {
+  tone: Tone;
+  icon: IconName;
+  label: string;
+  timer: string;
+}
+
+export const timeLeft = (order: Order, now: number) => Date.parse(order.expiresAt) - now;
+
+function kitchenStatus(order: Order, now: number, state: RootState): Omit<Status, 'timer'> {
+  const { dueAt = now, startAt = now, lateMin = 0 } = selectPlan(now, state).get(order.id) ?? {};
+  const unlessLate = (tone: Tone) => (lateMin > 0 ? 'danger' : tone);
+  if (order.stage === 'preparing') {
+    return { tone: unlessLate('muted'), icon: 'pot-steam', label: 'Preparing' };
+  }
+  if (dueAt > now) {
+    const label = `Start in ${Math.ceil((dueAt - now) / MINUTE)} min`;
+    return { tone: unlessLate('muted'), icon: 'clock-outline', label };
+  }
+  // "Next" is for an order that is due while the kitchen is full.
+  const label = startAt > now ? 'Start next' : 'Start now';
+  return { tone: unlessLate('warning'), icon: 'fire', label };
+}
+
+/** What an order's band says at this moment. */
+export function statusOf(order: Order, now: number, state: RootState): Status {
+  switch (order.state) {
+    case 'pending': {
+      const left = timeLeft(order, now);
+      const tone = left <= ABOUT_TO_EXPIRE ? 'warning' : 'info';
+      return { tone, icon: 'timer-sand', label: 'Accept in', timer: clock(left) };
+    }
+    case 'arrived':
+      return {
+        tone: 'accent',
+        icon: 'car',
+        label: 'Arrived',
+        timer: clock(carWaited(order, now) ?? 0),
+      };
+    case 'accepted':
+    case 'preparing':
+      return { ...kitchenStatus(order, now, state), timer: etaText(order, now) };
+    case 'ready': {
+      const label = `Ready ${clock(foodSat(order, now) ?? 0)}`;
+      return { tone: 'success', icon: 'check-circle', label, timer: etaText(order, now) };
+    }
+    default: {
+      const zone = selectStore(state)?.timezone ?? 'UTC';
+      return {
+        tone: 'muted',
+        icon: order.stage === 'completed' ? 'check-all' : 'close-circle-outline',
+        label: stageName(order),
+        timer: storeTime(zone, order.endedAt ?? order.updatedAt, now),
+      };
+    }
+  }
+}

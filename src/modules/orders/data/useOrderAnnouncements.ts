@@ -1,0 +1,38 @@
+import { useEffect, useRef } from 'react';
+import type { Order } from '../../../../domain/order';
+import { announce } from '../../../components';
+import { useAppSelector } from '../../state';
+import { carName, counted, itemCount } from '../words';
+import { selectAllOpenOrders } from './selectors';
+
+const spelled = (text: string) => Array.from(text).join(' ');
+
+function announceArrival({ code, car, bay }: Order) {
+  const where = [carName(car), car.plate && `plate ${spelled(car.plate)}`, bay && `bay ${bay}`];
+  announce([`Order ${spelled(code)} is here`, ...where].filter(Boolean).join(', '), {
+    urgent: true,
+  });
+}
+
+function announceNew([first, ...rest]: Order[]) {
+  if (!first) return;
+  announce(
+    rest.length > 0
+      ? counted(rest.length + 1, 'new order')
+      : `New order ${spelled(first.code)} from ${first.customerName}, ${itemCount(first)}`,
+  );
+}
+
+/** Has a screen reader say each new order and arrival once, on whichever screen. */
+export function useOrderAnnouncements() {
+  const orders = useAppSelector(selectAllOpenOrders);
+  const before = useRef(orders);
+
+  useEffect(() => {
+    const known = new Map(before.current.map((order) => [order.id, order]));
+    before.current = orders;
+    orders.filter((it) => it.arrivedAt && !known.get(it.id)?.arrivedAt).forEach(announceArrival);
+    const unanswered = (order: Order) => order.stage === 'pending' || !order.acceptedBy;
+    announceNew(orders.filter((order) => !known.has(order.id) && unanswered(order)));
+  }, [orders]);
+}

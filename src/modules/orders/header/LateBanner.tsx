@@ -1,0 +1,39 @@
+import { delayToTellMin } from '../../../../domain/kitchen';
+import { MINUTE } from '../../../../domain/time';
+import { Banner, toast } from '../../../components';
+import { useAppDispatch, type AppThunk } from '../../state';
+import { delaysTold } from '../data/counter';
+import { selectUntoldLate } from '../data/plan';
+import { thisSecond, useLive } from '../data/useLive';
+import { counted } from '../words';
+
+type Send = (orderIds: string[], text: string) => AppThunk<unknown>;
+
+const tellLateCustomers =
+  (send: Send): AppThunk =>
+  (dispatch, getState) => {
+    const late = selectUntoldLate(thisSecond(), getState());
+    const promises = late.map(({ orderId, lateMin, readyAt }) => {
+      const minutes = delayToTellMin(lateMin);
+      dispatch(send([orderId], `Running ${minutes} min late`));
+      return { orderId, readyAt: readyAt + (minutes - lateMin) * MINUTE };
+    });
+    dispatch(delaysTold(promises));
+    toast(`Telling ${counted(late.length, 'customer')}`);
+  };
+
+/** One tap tells each late customer their own delay. */
+export function LateBanner({ send }: { send: Send }) {
+  const dispatch = useAppDispatch();
+  const count = useLive((now, state) => selectUntoldLate(now, state).length);
+  if (count === 0) return null;
+  return (
+    <Banner
+      soft
+      tone="danger"
+      icon="clock-alert"
+      title={`${counted(count, 'order')} will be late`}
+      action={{ label: 'Tell them', onPress: () => dispatch(tellLateCustomers(send)) }}
+    />
+  );
+}

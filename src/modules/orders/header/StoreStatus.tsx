@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import type { PauseInput } from '../../../../domain/schemas/store';
+import type { Store } from '../../../../domain/store';
+import { Banner, Button, Sheet, Text } from '../../../components';
+import { serverNow, useOnline } from '../../api';
+import { useCurrentStore, useMay } from '../../session';
+import { useAppSelector } from '../../state';
+import { selectOpenOrders } from '../data/selectors';
+import { counted, storeTime } from '../words';
+import { usePausing } from './usePausing';
+
+const LENGTHS: [string, PauseInput][] = [
+  ['15 minutes', { minutes: 15 }],
+  ['30 minutes', { minutes: 30 }],
+  ['60 minutes', { minutes: 60 }],
+  ['The rest of the day', { restOfDay: true }],
+  ['Until someone resumes', {}],
+];
+
+function Paused({ store }: { store: Store }) {
+  const { busy, pause, resume } = usePausing();
+  const [choosing, setChoosing] = useState(false);
+  const disabled = !useOnline();
+  const until = store.pausedUntil && storeTime(store.timezone, store.pausedUntil, serverNow());
+
+  if (store.pauseReason === 'unattended') {
+    return (
+      <Banner
+        tone="warning"
+        icon="pause-circle"
+        title="Paused after two missed orders"
+        message={`Customers cannot order until you resume${until ? `, or until ${until}` : ''}.`}
+        action={{ label: 'Resume orders', onPress: resume, busy, disabled }}
+      />
+    );
+  }
+  return (
+    <>
+      <Banner
+        soft
+        tone="warning"
+        icon="pause-circle"
+        title={`No new orders until ${until || 'you resume'}`}
+        action={{
+          label: until ? 'Change' : 'Set a time',
+          onPress: () => setChoosing(true),
+          disabled,
+        }}
+      />
+      <Sheet visible={choosing} title="Pause for how long?" onClose={() => setChoosing(false)}>
+        <Text color="quiet">Orders that you already have are not affected.</Text>
+        {LENGTHS.map(([label, length]) => (
+          <Button
+            key={label}
+            label={label}
+            variant="outline"
+            size="main"
+            disabled={busy || disabled}
+            onPress={() => void pause(length).then((paused) => setChoosing(!paused))}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}
+
+/** Says why no orders are coming, whenever that is so. */
+export function StoreStatus() {
+  const store = useCurrentStore();
+  const owner = useMay('store.edit');
+  const cap = store.maxOpenOrders;
+  const full = useAppSelector((state) => cap !== null && selectOpenOrders(state).length >= cap);
+  switch (store.state) {
+    case 'draft':
+      // The owner has the strip that leads to the Go live checklist.
+      return owner ? null : <Banner soft title="The owner has not taken this store live yet" />;
+    case 'paused':
+      return <Paused store={store} />;
+    case 'suspended':
+      return <Banner tone="danger" title="This store is suspended. Contact support." />;
+    case 'closed':
+      return <Banner soft tone="muted" title="This store is closed for good" />;
+    case 'live':
+      if (!full || cap === null) return null;
+      return (
+        <Banner soft tone="warning" title={`At your limit of ${counted(cap, 'open order')}`} />
+      );
+  }
+}

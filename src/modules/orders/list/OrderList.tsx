@@ -1,0 +1,82 @@
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '../../../components';
+import { OrderCard, type CardHost } from '../card/OrderCard';
+import { Settling } from './Settling';
+
+/** Around each card, with room for its ring. */
+const MARGIN = space.md / 2;
+
+interface Props {
+  ids: string[];
+  host: CardHost;
+  columns?: number;
+  empty?: ReactElement;
+  footer?: ReactElement;
+}
+
+interface CellProps {
+  id: string;
+  place: string;
+  host: CardHost;
+  columns: number;
+  setHeights: (update: (heights: Record<string, number>) => Record<string, number>) => void;
+}
+
+const Cell = memo(function Cell({ id, place, host, columns, setHeights }: CellProps) {
+  return (
+    <Settling orderId={id} place={place} style={[styles.cell, { width: `${100 / columns}%` }]}>
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          setHeights((heights) => ({ ...heights, [id]: Math.round(layout.height) }))
+        }
+      >
+        <OrderCard orderId={id} host={host} />
+      </View>
+    </Settling>
+  );
+});
+
+/** Every tab and lane. A FlatList, since a recycled cell would change orders under a finger. */
+export const OrderList = memo(function OrderList(props: Props) {
+  const { ids, host, columns = 1, empty, footer } = props;
+  const [heights, setHeights] = useState<Record<string, number>>({});
+  // The list fills what the header leaves, so a banner that pushes it down changes its height.
+  const [viewport, setViewport] = useState(0);
+
+  const cells = useMemo(() => {
+    let above = 0;
+    return ids.map((id, index) => {
+      const place = `${viewport} ${index} ${above}`;
+      above += heights[id] ?? 0;
+      return { id, place };
+    });
+  }, [ids, heights, viewport]);
+
+  return (
+    <FlatList
+      key={columns}
+      data={cells}
+      numColumns={columns}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <Cell {...item} {...{ host, columns, setHeights }} />}
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.cell}
+      initialNumToRender={5}
+      maxToRenderPerBatch={4}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onLayout={({ nativeEvent: { layout } }) => setViewport(Math.round(layout.height))}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginHorizontal: -MARGIN, marginTop: -MARGIN },
+  content: { flexGrow: 1, paddingBottom: space.md },
+  cell: { padding: MARGIN },
+});

@@ -1,0 +1,86 @@
+import { useMemo, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { EmptyState, Segmented } from '../../../components';
+import { useAppDispatch, useAppSelector } from '../../state';
+import type { CardHost } from '../card/OrderCard';
+import { selectCounter, tabChosen, type OrdersTab } from '../data/counter';
+import { selectLanes } from '../data/plan';
+import { searchOrders } from '../data/search';
+import { selectActiveOrders, selectDoneOrders, selectOpenOrders } from '../data/selectors';
+import { useLive } from '../data/useLive';
+import { idsOf, selectDoneIds, selectNewIds } from './ids';
+import { OrderList } from './OrderList';
+
+export const useOrdersTab = () => useAppSelector((state) => selectCounter(state).tab);
+
+export function OrderTabs() {
+  const dispatch = useAppDispatch();
+  const fresh = useAppSelector((state) => selectNewIds(state).length);
+  const active = useAppSelector((state) => selectActiveOrders(state).length);
+  const done = useAppSelector((state) => selectDoneIds(state).length);
+  return (
+    <Segmented<OrdersTab>
+      label="Orders"
+      value={useOrdersTab()}
+      onChange={(tab) => dispatch(tabChosen(tab))}
+      options={[
+        { value: 'new', label: 'New', count: fresh },
+        { value: 'active', label: 'Active', count: active },
+        { value: 'done', label: 'Done', count: done },
+      ]}
+    />
+  );
+}
+
+const EMPTY = {
+  new: { icon: 'bell-outline', title: 'No new orders', message: 'The next one will ring here.' },
+  active: { icon: 'pot-steam', title: 'Nothing to make', message: 'Accepted orders wait here.' },
+  done: {
+    icon: 'check-all',
+    title: 'Nothing finished yet',
+    message: 'Today’s orders end up here.',
+  },
+} as const;
+
+const FIRST = {
+  icon: 'receipt-text-outline',
+  title: 'No orders yet',
+  message: 'Keep this screen open. New orders ring and appear here.',
+} as const;
+
+function Empty({ tab }: { tab: OrdersTab }) {
+  const any = useAppSelector(
+    (state) => selectOpenOrders(state).length + selectDoneIds(state).length > 0,
+  );
+  return <EmptyState {...(any ? EMPTY[tab] : FIRST)} />;
+}
+
+interface ListProps {
+  host: CardHost;
+  columns: number;
+  footer?: ReactElement;
+}
+
+export function TabList({ tab, ...list }: ListProps & { tab: OrdersTab }) {
+  const source = useLive((now, state) => {
+    if (tab === 'active') return selectLanes(now, state);
+    return tab === 'new' ? selectNewIds(state) : selectDoneIds(state);
+  });
+  const ids = useMemo(() => {
+    if (Array.isArray(source)) return source;
+    const { curb, due, preparing, ready, later } = source;
+    return [...curb, ...due, ...preparing, ...ready, ...later];
+  }, [source]);
+  return <OrderList key={tab} ids={ids} empty={<Empty tab={tab} />} {...list} />;
+}
+
+/** Open orders that match, then today's finished ones. */
+export function SearchResults({ query, ...list }: ListProps & { query: string }) {
+  const ids = useAppSelector(
+    (state) => idsOf(searchOrders([...selectOpenOrders(state), ...selectDoneOrders(state)], query)),
+    shallowEqual,
+  );
+  const message = 'Search looks at today’s plates, names and codes.';
+  const empty = <EmptyState icon="magnify" title="No order matches" message={message} />;
+  return <OrderList ids={ids} empty={empty} {...list} />;
+}

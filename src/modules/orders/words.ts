@@ -1,0 +1,85 @@
+import { expectedAt } from '../../../domain/arrival';
+import type { Car, Order } from '../../../domain/order';
+import { sum } from '../../../domain/pricing';
+import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time';
+
+const ETA_AGE_SHOWN_AFTER = 5 * MINUTE;
+
+export const counted = (count: number, thing: string) =>
+  `${count} ${thing}${count === 1 ? '' : 's'}`;
+
+export const itemCount = (order: Order) => counted(sum(order.lines.map(({ qty }) => qty)), 'item');
+
+const twoDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
+
+/** `3:42`, and `1:03:42` from an hour. */
+export function clock(ms: number): string {
+  const time = Math.max(0, ms);
+  const seconds = twoDigits((time % MINUTE) / SECOND);
+  return time < HOUR
+    ? `${Math.floor(time / MINUTE)}:${seconds}`
+    : `${Math.floor(time / HOUR)}:${twoDigits((time % HOUR) / MINUTE)}:${seconds}`;
+}
+
+export function etaText(order: Order, now: number): string {
+  const expected = expectedAt(order);
+  if (expected === null) return 'ETA unknown';
+  const minutes = Math.min(order.etaMin ?? 0, Math.ceil((expected - now) / MINUTE));
+  return minutes > 0 ? `ETA ${minutes} min` : 'Due now';
+}
+
+/** Null while the ETA is fresh enough to trust. */
+export function etaAge({ etaAt, arrivedAt }: Order, now: number): string | null {
+  const age = etaAt && !arrivedAt ? now - Date.parse(etaAt) : 0;
+  return age >= ETA_AGE_SHOWN_AFTER ? `ETA is ${Math.floor(age / MINUTE)} min old` : null;
+}
+
+export function carName({ colour, make }: Car): string {
+  const name = `${colour} ${make}`.trim() || 'Car not described';
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+/** Customers give "2" as well as "Bay 2" or "By the door". */
+export const bayName = (bay: string) => (/^[a-z]?\d*[a-z]?$/i.test(bay) ? `Bay ${bay}` : bay);
+
+export const dotted = (...parts: (string | null | undefined | false)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+const STAGE_NAMES: Record<Order['stage'], string> = {
+  pending: 'Not accepted yet',
+  accepted: 'Not started',
+  preparing: 'Preparing',
+  ready: 'Ready',
+  completed: 'Completed',
+  declined: 'Declined',
+  cancelled: 'Cancelled',
+  expired: 'Expired',
+};
+
+export const stageName = (order: Order) => (order.noShow ? 'No-show' : STAGE_NAMES[order.stage]);
+
+/** Why an order ended without being handed over. */
+export function endReason(order: Order): string | null {
+  if (order.noShow) return 'The car never came. You are paid for it.';
+  if (order.stage === 'expired') return 'Nobody accepted it in time.';
+  if (order.stage === 'cancelled') return order.cancelReason ?? 'The customer cancelled.';
+  return order.declineReason;
+}
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+function format(timeZone: string, at: number, options: Intl.DateTimeFormatOptions) {
+  const key = JSON.stringify([timeZone, options]);
+  const made = formats.get(key) ?? new Intl.DateTimeFormat(undefined, { ...options, timeZone });
+  formats.set(key, made);
+  return made.format(at);
+}
+
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+
+/** On the store's clock, with the date if it is more than half a day from `now`. */
+export function storeTime(timeZone: string, instant: string, now = 0): string {
+  const at = Date.parse(instant);
+  const near = Math.abs(at - now) < DAY / 2;
+  return format(timeZone, at, near ? TIME : { month: 'short', day: 'numeric', ...TIME });
+}

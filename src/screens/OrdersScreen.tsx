@@ -1,0 +1,151 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Column,
+  IconButton,
+  radius,
+  Row,
+  Screen,
+  SearchBox,
+  space,
+  Text,
+  useBreakpoint,
+} from '../components';
+import { Board, SidePanel, Totals, useCardHost, WideHeader } from '../modules/board';
+import { sendToOrders } from '../modules/chat';
+import type { PanelState } from '../modules/orderDetail';
+import {
+  boardToggled,
+  LateBanner,
+  OpenSwitch,
+  OrderStrips,
+  OrderTabs,
+  SearchResults,
+  selectCounter,
+  StoreStatus,
+  TabList,
+  useAutoAccept,
+  useOrderKeys,
+  useOrdersTab,
+  WhenListed,
+} from '../modules/orders';
+import { useCurrentStore } from '../modules/session';
+import { AccountButton, StoreSwitcher } from '../modules/settings';
+import { useAppDispatch, useAppSelector } from '../modules/state';
+
+const SEARCH = 'Plate, name or code';
+
+export function OrdersScreen() {
+  const dispatch = useAppDispatch();
+  const store = useCurrentStore();
+  const { tablet, desktop } = useBreakpoint();
+  const board = useAppSelector((state) => selectCounter(state).board) && desktop;
+  const tab = useOrdersTab();
+  /** Null while a narrow screen shows the tabs in place of the search box. */
+  const [query, setQuery] = useState<string | null>(null);
+  const [panel, setPanel] = useState<PanelState | null>(null);
+  const host = useCardHost(board ? setPanel : undefined);
+  const wanted = query?.trim();
+  const keys = useOrderKeys(
+    useCallback(() => {
+      if (!panel) setQuery(null);
+      else if (panel.view === 'detail') setPanel(null);
+    }, [panel]),
+  );
+  useAutoAccept();
+
+  const shows = (name: typeof tab) => (!wanted && (board || tab === name) ? store.id : undefined);
+  const columns = (desktop && !(board && panel) ? 3 : 2) - (tablet ? 0 : 1);
+  const search = { label: SEARCH, value: query ?? '', onChangeText: setQuery };
+  const controls = (
+    <>
+      <StoreSwitcher />
+      <AccountButton />
+      <OpenSwitch />
+    </>
+  );
+
+  const wideTop = (
+    <>
+      <WideHeader title={board ? store.name : 'Orders'}>
+        <SearchBox {...search} style={styles.search} />
+        <Button
+          label={board ? 'Tabs' : 'Board'}
+          icon={board ? 'view-agenda-outline' : 'view-week'}
+          variant="outline"
+          style={styles.pill}
+          onPress={() => dispatch(boardToggled())}
+        />
+        {controls}
+      </WideHeader>
+      {board ? <Totals /> : !wanted && <OrderTabs />}
+    </>
+  );
+
+  const narrowTop =
+    query === null ? (
+      <Row>
+        <Column grow>
+          <OrderTabs />
+        </Column>
+        <IconButton
+          icon="magnify"
+          label="Search orders"
+          variant="pill"
+          testID="search-orders"
+          onPress={() => setQuery('')}
+        />
+      </Row>
+    ) : (
+      <Row style={styles.searching}>
+        <SearchBox {...search} autoFocus style={styles.fill} />
+        <Button label="Cancel" variant="plain" onPress={() => setQuery(null)} />
+      </Row>
+    );
+
+  return (
+    <Screen
+      title={desktop ? undefined : 'Orders'}
+      actions={controls}
+      scroll={false}
+      width="full"
+      pinned={
+        <>
+          {desktop ? wideTop : narrowTop}
+          <StoreStatus />
+          <OrderStrips arrivalsShown={shows('active')} newShown={shows('new')} />
+          {shows('active') && <LateBanner send={sendToOrders} />}
+        </>
+      }
+    >
+      <Row gap="md" align="stretch" style={styles.fill}>
+        <View style={styles.fill}>
+          <WhenListed>
+            {wanted ? (
+              <SearchResults query={wanted} host={host} columns={columns} />
+            ) : board ? (
+              <Board host={host} />
+            ) : (
+              <TabList tab={tab} host={host} columns={columns} />
+            )}
+          </WhenListed>
+          {board && keys && (
+            <Text preset="caption" color="quiet" style={styles.keys}>
+              {keys}
+            </Text>
+          )}
+        </View>
+        {board && panel && <SidePanel {...panel} onChange={setPanel} />}
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  search: { width: 240 },
+  searching: { minHeight: 54 },
+  pill: { borderRadius: radius.pill },
+  keys: { paddingVertical: space.xs },
+});

@@ -1,0 +1,60 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button, EmptyState, Screen, Text } from '../components';
+import { sendToOrders } from '../modules/chat';
+import { AffectedOrder, useRunningOut } from '../modules/orderDetail';
+import { counted } from '../modules/orders';
+import { useAppDispatch } from '../modules/state';
+
+export function RunningOutScreen({
+  route,
+}: StaticScreenProps<ReactNavigation.RootParamList['RunningOut']>) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { ids, orders, name = 'an item' } = useRunningOut(route.params ?? {});
+  const [told, setTold] = useState<string[]>([]);
+  const untold = orders.map(({ id }) => id).filter((id) => !told.includes(id));
+  const message = `Sorry, we have run out of ${name}. Would you like a substitute or a refund?`;
+
+  function messageAll() {
+    setTold([...told, ...untold]);
+    void dispatch(sendToOrders(untold, message));
+  }
+
+  return (
+    <Screen
+      title={`Out of ${name}`}
+      subtitle={orders.length > 0 ? `In ${counted(orders.length, 'open order')}` : undefined}
+      onBack={navigation.goBack}
+      width="form"
+      footer={
+        orders.length > 0 && (
+          <>
+            <Text preset="caption" color="quiet">
+              “{message}”
+            </Text>
+            <Button
+              label={untold.length > 0 ? `Message all (${untold.length})` : 'Customers messaged'}
+              icon={untold.length > 0 ? 'message-text' : 'check'}
+              size="main"
+              disabled={untold.length === 0}
+              onPress={messageAll}
+            />
+          </>
+        )
+      }
+    >
+      {orders.map((order) => (
+        <AffectedOrder key={order.id} {...{ order, ids, name }} />
+      ))}
+      {orders.length === 0 && (
+        <EmptyState
+          icon="check-circle-outline"
+          tone="success"
+          title="No open order has it"
+          action={{ label: 'Done', onPress: navigation.goBack }}
+        />
+      )}
+    </Screen>
+  );
+}
