@@ -30,12 +30,17 @@ function createPace(callsPerSecond: number) {
   const gapMs = SECOND / (0.8 * callsPerSecond);
   const burstMs = gapMs * 0.1 * callsPerSecond;
   let nextAt = -Infinity;
-  return async function turn() {
+  let lastTurn = Promise.resolve();
+
+  async function wait() {
     const now = performance.now();
     const at = Math.max(nextAt, now - burstMs);
     nextAt = at + gapMs;
     if (at > now) await sleep(at - now);
-  };
+  }
+
+  // One after another: timers set ahead would all fire together after the process had been busy.
+  return () => (lastTurn = lastTurn.then(wait));
 }
 
 export const restOf = perServer((ctx) => {

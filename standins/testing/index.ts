@@ -1,3 +1,4 @@
+export { chatDevice } from './chatDevice';
 export { bankDetailsIn } from './bankDetails';
 export { clientOf, newKey } from './client';
 export { createTestDatabase } from './database';
