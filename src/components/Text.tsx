@@ -27,7 +27,7 @@ export function Text({ preset = 'body', color, weight, align, style, ...props }:
   const ink = useInk(color);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={typeScale[preset].maxScale ?? 2}
       {...props}
       style={[
         textStyle(preset, weight),

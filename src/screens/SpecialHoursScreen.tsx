@@ -37,7 +37,7 @@ export function SpecialHoursScreen() {
   return (
     <Screen
       title="Special hours"
-      subtitle="They replace your usual hours on those dates."
+      subtitle="Instead of your usual hours"
       onBack={navigation.goBack}
       width="form"
       footer={

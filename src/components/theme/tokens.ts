@@ -10,18 +10,21 @@ export const breakpoints = { tablet: 768, desktop: 1024 } as const;
 
 export type Weight = 'regular' | 'medium' | 'semibold' | 'bold';
 
-interface TypeStep {
+export interface TypeStep {
   size: number;
   line: number;
   weight: Weight;
   tracking?: number;
+  /** How far it grows with the text size setting, where that is less than twice. */
+  maxScale?: number;
 }
 
-export const typeScale = {
+const steps = {
   figure: { size: 36, line: 44, weight: 'bold', tracking: -0.8 },
   plate: { size: 32, line: 40, weight: 'bold', tracking: 2 },
   code: { size: 28, line: 34, weight: 'bold' },
-  title: { size: 26, line: 32, weight: 'bold', tracking: -0.5 },
+  // A title stays in view while the rest scrolls, so at twice its size it would crowd it out.
+  title: { size: 26, line: 32, weight: 'bold', tracking: -0.5, maxScale: 1.4 },
   timer: { size: 21, line: 26, weight: 'bold' },
   heading: { size: 18, line: 24, weight: 'bold', tracking: -0.2 },
   item: { size: 18, line: 24, weight: 'medium' },
@@ -32,5 +35,6 @@ export const typeScale = {
   tab: { size: 12, line: 16, weight: 'semibold' },
 } satisfies Record<string, TypeStep>;
 
-export type TextPreset = keyof typeof typeScale;
-export type { TypeStep };
+export type TextPreset = keyof typeof steps;
+
+export const typeScale: Record<TextPreset, TypeStep> = steps;

@@ -35,7 +35,7 @@ interface Props {
 }
 
 export function PinSheet({ pin, onChoose, onClose }: Props) {
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const [styleUrl, setStyleUrl] = useState(useAppConfig().mapStyleUrl);
   const [view, setView] = useState(() => (pin ? { ...pin, zoom: STREET_ZOOM } : roughlyHere()));
   const [text, setText] = useState(pin ? formatPoint(pin) : '');
@@ -70,7 +70,7 @@ export function PinSheet({ pin, onChoose, onClose }: Props) {
       <Text preset="caption" color="quiet">
         {styleUrl
           ? 'Drag the map until the pin is where cars should pull in.'
-          : 'The street map is not available. Use your location or enter coordinates, then drag to adjust.'}
+          : 'No street map here. Enter coordinates, then drag to adjust.'}
       </Text>
       <View style={[styles.map, { backgroundColor: colors.sunken }]}>
         <PinMap
@@ -80,7 +80,11 @@ export function PinSheet({ pin, onChoose, onClose }: Props) {
           onStyleFailed={() => setStyleUrl(null)}
         />
         <View style={styles.pin}>
-          <Icon name="map-marker" size={PIN_SIZE} color="accent" />
+          <Icon name="map-marker" size={PIN_SIZE} tint={tones.warning.fill} />
+        </View>
+        {/* Amber with a dark edge shows on a light map and on a dark one. */}
+        <View style={styles.pin}>
+          <Icon name="map-marker-outline" size={PIN_SIZE} color="ink" />
         </View>
         <IconButton
           icon="crosshairs-gps"
