@@ -1,3 +1,4 @@
+const { globSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { withSentryConfig } = require('@sentry/react-native/metro');
@@ -11,9 +12,20 @@ function resolveRequest(context, name, platform) {
   return context.resolveRequest(context, target, platform);
 }
 
+// Metro defers an import until its first use. Our modules add their slices and listeners as they
+// load, so they keep the usual order, as in a browser. Libraries stay deferred.
+async function getTransformOptions() {
+  const ours = globSync(['index.js', '{src,domain,standins/clients}/**/*.{ts,tsx}'], {
+    cwd: __dirname,
+  });
+  const blockList = Object.fromEntries(ours.map((file) => [path.join(__dirname, file), true]));
+  return { transform: { experimentalImportSupport: false, inlineRequires: { blockList } } };
+}
+
 const config = mergeConfig(getDefaultConfig(__dirname), {
   // Babel writes the address into the code, so what was compiled for another one is stale.
   cacheVersion: `${process.env.API_URL}`,
+  transformer: { getTransformOptions },
   resolver: {
     resolveRequest,
     blockList: ['.data', '.tools', 'dist'].map(

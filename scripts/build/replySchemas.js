@@ -76,7 +76,8 @@ const isRaw = (type) =>
     !isOurs(type.symbol.declarations[0].getSourceFile()));
 
 function replyOf(handler) {
-  const returned = handler.getCallSignatures()[0].getReturnType();
+  const declared = handler.getCallSignatures()[0].getReturnType();
+  const returned = declared.flags & Is.Substitution ? declared.baseType : declared; // NoInfer<T>
   const type = checker.getAwaitedType(returned) ?? returned;
   if (membersOf(type).every(isAbsent)) return 'none';
   return membersOf(type).some(isRaw) ? 'raw' : schemaOf(type);
@@ -84,18 +85,19 @@ function replyOf(handler) {
 
 const routes = {};
 
+/** Finds calls of `route`, and of the functions named `…Route` that wrap it. */
 function visit(node) {
-  if (!ts.isCallExpression(node) || node.expression.getText() !== 'route') {
-    return ts.forEachChild(node, visit);
-  }
-  const field = (type, name) => checker.getTypeOfSymbol(type.getProperty(name));
-  const definition = checker.getTypeAtLocation(node.arguments[0]);
-  const reply = replyOf(field(definition, 'handle'));
+  ts.forEachChild(node, visit);
+  if (!ts.isCallExpression(node) || !/^(route|\w+Route)$/.test(node.expression.getText())) return;
+  const definition = checker.getTypeAtLocation(node);
+  if (definition.symbol?.name !== 'Route') return;
+  const field = (name) => checker.getTypeOfSymbol(definition.getProperty(name));
   const needsKey = /\bidempotencyKey\(\)/.test(node.getText());
-  for (const method of membersOf(field(definition, 'method'))) {
-    for (const url of membersOf(field(definition, 'url'))) {
-      routes[`${method.value} ${url.value}`] = { reply, needsKey };
-    }
+  for (const url of membersOf(field('url')).filter((each) => each.isStringLiteral())) {
+    routes[`${field('method').value} ${url.value}`] ??= {
+      reply: replyOf(field('handle')),
+      needsKey,
+    };
   }
 }
 

@@ -31,7 +31,8 @@ function bundle(platform, { localMode }) {
     LOCAL_MODE: localMode ? '1' : '',
   });
   const standIns = JSON.parse(readFileSync(`${file}.map`, 'utf8'))
-    .sources.map((source) => relative('.', resolve(source)))
+    .sections.flatMap((section) => section.map.sources)
+    .map((source) => relative('.', resolve(source)))
     .filter((source) => source.startsWith('standins/'));
   return { file, standIns };
 }

@@ -74,7 +74,7 @@ function readProviders(reader: Reader) {
     },
     fcm: {
       url: withoutSlash(optional('FCM_API_URL', origin) ?? 'https://fcm.googleapis.com'),
-      tokenUrl: optional('FCM_TOKEN_URL', origin) ?? 'https://oauth2.googleapis.com/token',
+      tokenUrl: optional('FCM_TOKEN_URL', secureUrl) ?? 'https://oauth2.googleapis.com/token',
       projectId: required('FCM_PROJECT_ID'),
       clientEmail: required('FCM_CLIENT_EMAIL'),
       privateKey: pemOf(required('FCM_PRIVATE_KEY', privateKey)),

@@ -37,8 +37,10 @@ export interface Call<Url = string, A = Access, Body = unknown, Query = unknown>
   reply: FastifyReply;
 }
 
-interface Description<Url, A, Body, Query> {
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+interface Description<M, Url, A, Body, Query> {
+  method: M;
   url: Url;
   summary: string;
   access: A;
@@ -50,19 +52,28 @@ interface Description<Url, A, Body, Query> {
   status?: number;
 }
 
-export interface Route extends Description<string, Access, AnyObjectSchema, AnyObjectSchema> {
-  handle: (call: Call) => unknown;
+/** The build reads `M`, `Url` and `Result` to describe replies in /openapi.json. */
+export interface Route<M = Method, Url = string, Result = unknown> extends Description<
+  M,
+  Url,
+  Access,
+  AnyObjectSchema,
+  AnyObjectSchema
+> {
+  handle: (call: Call) => Result;
 }
 
 export function route<
+  M extends Method,
   Url extends string,
   A extends Access,
+  Result,
   Body extends AnyObjectSchema | undefined = undefined,
   Query extends AnyObjectSchema | undefined = undefined,
 >(
-  definition: Description<Url, A, Body, Query> & {
-    handle: (call: Call<Url, A, Parsed<Body>, Parsed<Query>>) => unknown;
+  definition: Description<M, Url, A, Body, Query> & {
+    handle: (call: Call<Url, A, Parsed<Body>, Parsed<Query>>) => Result;
   },
-): Route {
-  return definition as Route;
+) {
+  return definition as Route<NoInfer<M>, NoInfer<Url>, NoInfer<Result>>;
 }

@@ -6,8 +6,8 @@ import { currentCatalog, type StoreCatalog } from './catalog';
 import { cachedJson } from './replies';
 
 /** `rankOf` sorts as the rows do, so a page still follows on when its last row was deleted. */
-function listRoute<Row extends { id: string }>(
-  name: string,
+function listRoute<Name extends string, Row extends { id: string }>(
+  name: Name,
   summary: string,
   rowsOf: (catalog: StoreCatalog) => Iterable<Row>,
   rankOf: (row: Row) => string,
