@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { iconsInUse } from './scripts/iconsInUse.mjs';
+import { serviceWorker } from './scripts/serviceWorker.mjs';
 
 const root = import.meta.dirname;
 const extensions = ['.tsx', '.ts', '.jsx', '.js'];
@@ -16,6 +17,7 @@ function standInAliases() {
     readFileSync(resolve(folder, 'aliases.json'), 'utf8'),
   );
   return Object.entries(files).map(([name, file]) => ({
+    name,
     find: new RegExp(`^${name}$`),
     replacement: resolve(folder, file),
   }));
@@ -23,7 +25,11 @@ function standInAliases() {
 
 export default defineConfig(({ mode, command }) => ({
   root: resolve(root, 'web'),
-  plugins: [react(), iconsInUse(resolve(root, 'src'))],
+  plugins: [
+    react(),
+    iconsInUse(resolve(root, 'src')),
+    serviceWorker(resolve(root, 'web/worker/index.js'), mode === 'demo' ? standInAliases() : []),
+  ],
   define: { __DEV__: JSON.stringify(command === 'serve'), global: 'globalThis' },
   resolve: {
     extensions: webFirst,

@@ -90,11 +90,12 @@ export function pushesFor({ type, actor, before, order }: OrderChange): OrderPus
 export function orderPushDeadline(type: OrderPushType, order: PushedOrder, at: number): number {
   const expiry = Date.parse(order.expiresAt);
   if (keepsRinging(type)) return order.stage === 'pending' ? expiry : 0;
+  const whileAnyRings = Math.max(expiry, at + 5 * MINUTE);
   switch (type) {
-    // These two must be able to reach any device that is still ringing.
     case 'order_handled':
+      return order.stage === 'cancelled' ? 0 : whileAnyRings;
     case 'order_cancelled':
-      return Math.max(expiry, at + 5 * MINUTE);
+      return whileAnyRings;
     case 'order_auto_accepted':
     case 'start_preparing':
       return order.stage === 'accepted' ? at + 5 * MINUTE : 0;
@@ -104,6 +105,18 @@ export function orderPushDeadline(type: OrderPushType, order: PushedOrder, at: n
       return at + 30 * MINUTE;
   }
 }
+
+const TAGS: Partial<Record<PushType, string>> = {
+  start_preparing: 'kitchen',
+  arrived: 'car',
+  message: 'chat',
+  store_paused: 'paused',
+  alarm_test: 'test',
+};
+
+/** A new order and all that can become of it share one notification, so each replaces the last. */
+export const tagOf = (type: PushType, orderOrStoreId: string) =>
+  `${TAGS[type] ?? 'order'}-${orderOrStoreId}`;
 
 /** The screen that a tap on a push opens. */
 export function pathOf({ type, orderId }: Pick<PushData, 'type' | 'orderId'>): string {

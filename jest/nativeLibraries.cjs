@@ -22,3 +22,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// These publish none.
+jest.mock('@react-native-firebase/messaging', () => require('./firebaseMessaging.cjs'));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock('react-native-sound', () => require('./sound.cjs'));

@@ -42,5 +42,6 @@ export { useTheme, type Appearance } from './theme/ThemeProvider';
 export { radius, space, touch } from './theme/tokens';
 export { useBreakpoint } from './theme/useBreakpoint';
 export { useReducedMotion } from './theme/useReducedMotion';
+export { TopBanner } from './TopBanner';
 export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';

@@ -2,12 +2,14 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Provider } from 'react-redux';
 import { clearOverlays, LoadingState, UiProvider, useTheme } from '../components';
+import { retireToken } from '../modules/alerts';
 import { CrashBoundary, startCrashReports } from '../modules/crash';
 import { openScreen, selectGate, startSession } from '../modules/session';
 import { selectAppearance } from '../modules/settings';
 import { signedOut, startListening, store, useAppSelector } from '../modules/state';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignedIn } from './SignedIn';
+import { useNotificationLinks } from './useNotificationLinks';
 
 // A toast or a question may name the last person's store.
 startListening({ actionCreator: signedOut, effect: clearOverlays });
@@ -28,7 +30,9 @@ function Themed() {
   useEffect(() => {
     void startSession();
     void startCrashReports();
+    void retireToken();
   }, []);
+  useNotificationLinks();
   return (
     <UiProvider appearance={useAppSelector(selectAppearance)}>
       <CrashBoundary onRecover={() => store.dispatch(openScreen({ path: '/' }))}>

@@ -1,4 +1,6 @@
+import { AlertBanners, useAlerts } from '../modules/alerts';
 import { useChat } from '../modules/chat';
+import { ConnectionBanner, useConnection } from '../modules/connection';
 import { SetupStrip } from '../modules/goLive';
 import { useLiveLink } from '../modules/live';
 import {
@@ -18,6 +20,8 @@ export function Workers() {
   useOrderAnnouncements();
   useLiveLink();
   useChat();
+  useConnection();
+  useAlerts();
 
   return null;
 }
@@ -26,6 +30,8 @@ export function Workers() {
 export function Strips({ screen }: { screen: string | undefined }) {
   return (
     <>
+      <ConnectionBanner />
+      <AlertBanners onOrders={screen === 'Orders'} />
       <SetupStrip screen={screen} />
       {screen && screen !== 'Orders' && <OrderStrips inset />}
       <OrderQuestions />

@@ -23,6 +23,7 @@ export type StackParams = {
   RunningOut: { itemId?: string; optionId?: string } | undefined;
 
   Chat: { orderId: string };
+  AlarmTest: undefined;
 
   ItemEditor: { itemId?: string } | undefined;
   MenuEditor: { menuId?: string } | undefined;

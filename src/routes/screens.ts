@@ -35,6 +35,7 @@ export const stackScreens = [
 
   // Chat and alerts
   stackScreen('Chat', 'orders/:orderId/chat', 'orders.handle', async () => (await import('../screens/ChatScreen')).ChatScreen),
+  stackScreen('AlarmTest', 'alarm-test', 'staff.manage', async () => (await import('../screens/AlarmTestScreen')).AlarmTestScreen),
 
   // Menus
   stackScreen('ItemEditor', 'menus/item/:itemId?', 'menus.edit', async () => (await import('../screens/ItemEditorScreen')).ItemEditorScreen),

@@ -4,6 +4,7 @@ import {
   ALARM_TEST_LASTS,
   keepsRinging,
   orderPushDeadline,
+  tagOf,
   type OrderPushType,
   type PushData,
   type PushedOrder,
@@ -36,38 +37,37 @@ function outcomeOf({ stage, acceptedAt }: PushedOrder) {
   return stage === 'expired' ? 'was missed' : `was ${stage}`;
 }
 
-/** The notification that it is shown as, its title, and what follows. */
-function wordsFor(type: OrderPushType, order: PushedOrder, preview = ''): [string, string, string] {
+/** The title, and what follows it. */
+function wordsFor(type: OrderPushType, order: PushedOrder, preview = ''): [string, string] {
   const { code, car, bay } = order;
   const total = formatMoney(order.totalCents, order.currency);
   switch (type) {
     case 'order_new':
     case 'order_repeat':
-      return ['order', `New order ${code}`, total];
+      return [`New order ${code}`, total];
     case 'order_reminder':
-      return ['order', `Nobody has answered order ${code}`, total];
+      return [`Nobody has answered order ${code}`, total];
     case 'order_auto_accepted':
-      return ['order', `New order ${code}, accepted for you`, total];
+      return [`New order ${code}, accepted for you`, total];
     case 'order_handled':
-      return ['order', `Order ${code} ${outcomeOf(order)}`, total];
+      return [`Order ${code} ${outcomeOf(order)}`, total];
     case 'order_cancelled':
-      return ['order', `Order ${code} was cancelled`, total];
+      return [`Order ${code} was cancelled`, total];
     case 'start_preparing':
-      return ['kitchen', `Start preparing ${code}`, total];
+      return [`Start preparing ${code}`, total];
     case 'arrived': {
       const where = [`${car.colour} ${car.make}`.trim(), car.plate, bay && `Bay ${bay}`];
-      return ['car', `${code} has arrived`, where.filter(Boolean).join(' · ')];
+      return [`${code} has arrived`, where.filter(Boolean).join(' · ')];
     }
     case 'message':
-      return ['chat', `Message about ${code}`, preview];
+      return [`Message about ${code}`, preview];
   }
 }
 
-function contentOf({ push: { type, storeId, preview }, at, order, device }: Facts) {
+function contentOf({ push: { type, preview }, at, order, device }: Facts) {
   if (type === 'store_paused') {
     const body = 'Two orders in a row went unanswered';
     return {
-      tag: `paused-${storeId}`,
       title: 'Your store was paused',
       body,
       until: at + 12 * HOUR,
@@ -75,12 +75,11 @@ function contentOf({ push: { type, storeId, preview }, at, order, device }: Fact
   }
   if (type === 'alarm_test') {
     const words = { title: 'This is a test of the alarm', body: 'Tap to say that you heard it' };
-    return { tag: `test-${storeId}`, ...words, until: at + ALARM_TEST_LASTS, deviceId: device.id };
+    return { ...words, until: at + ALARM_TEST_LASTS, deviceId: device.id };
   }
   if (!order) return null;
-  const [kind, title, body] = wordsFor(type, order, preview);
+  const [title, body] = wordsFor(type, order, preview);
   return {
-    tag: `${kind}-${order.id}`,
     title,
     body,
     until: orderPushDeadline(type, order, at),
@@ -125,6 +124,7 @@ export function messageFor(facts: Facts, now: number): FcmMessage | null {
   const data: PushData = {
     ...content,
     type: push.type,
+    tag: tagOf(push.type, push.orderId ?? push.storeId),
     storeId: push.storeId,
     body: `${content.body} · ${storeName}`,
     // A message leaves its order's version as it was.

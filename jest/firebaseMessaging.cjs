@@ -1,0 +1,12 @@
+const subscription = () => jest.fn(() => () => {});
+
+module.exports = {
+  getMessaging: () => ({}),
+  getToken: jest.fn(async () => 'push-token'),
+  deleteToken: jest.fn(async () => {}),
+  getInitialNotification: jest.fn(async () => null),
+  setBackgroundMessageHandler: jest.fn(),
+  onMessage: subscription(),
+  onNotificationOpenedApp: subscription(),
+  onTokenRefresh: subscription(),
+};

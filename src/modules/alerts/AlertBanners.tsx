@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { toast, TopBanner } from '../../components';
+import { request, toFailure } from '../api';
+import { useAppDispatch, useAppSelector } from '../state';
+import { selectAlerts, testAnswered } from './alertsState';
+import { selectDevice } from './deviceState';
+import { openNotificationSettings } from './platform/notifications';
+import { registerDevice, turnOnNotifications } from './registration';
+import { preview } from './ringer';
+
+function TestBanner() {
+  const dispatch = useAppDispatch();
+  const test = useAppSelector((state) => selectAlerts(state).test);
+  const [busy, setBusy] = useState(false);
+  if (!test) return null;
+
+  async function confirmHeard() {
+    setBusy(true);
+    try {
+      const url = `/v1/stores/${test?.storeId}/devices/${test?.deviceId}/heard`;
+      await request({ method: 'POST', url });
+      dispatch(testAnswered());
+      toast('The alarm works on this device', { tone: 'success' });
+    } catch (error) {
+      const failure = toFailure(error);
+      if (failure.code === 'not_found') dispatch(testAnswered());
+      toast(failure.message, { tone: 'danger' });
+    } finally {
+      setBusy(false);
+    }
+  }
+
+  return (
+    <TopBanner
+      tone="info"
+      icon="bell-ring"
+      title="Testing the alarm"
+      message="Silent? Turn the volume up."
+      action={{ label: 'I heard it', onPress: confirmHeard, busy }}
+    />
+  );
+}
+
+function PermissionBanner() {
+  const { permission, pushFailed } = useAppSelector(selectDevice);
+  const shared = { soft: true, tone: 'warning', icon: 'bell-off' } as const;
+  const onlyOpen = 'Orders ring only while this is open.';
+  switch (permission) {
+    case 'undecided':
+      return (
+        <TopBanner
+          {...shared}
+          tone="info"
+          icon="bell"
+          title="Get order alerts"
+          message="Even when this is closed."
+          action={{ label: 'Turn on', onPress: turnOnNotifications }}
+        />
+      );
+    case 'denied':
+      return openNotificationSettings ? (
+        <TopBanner
+          {...shared}
+          title="Notifications are off"
+          message={onlyOpen}
+          action={{ label: 'Turn on', onPress: openNotificationSettings }}
+        />
+      ) : (
+        <TopBanner
+          {...shared}
+          title="Notifications are off"
+          message="Keep this open, or allow them in the browser's site settings."
+        />
+      );
+    case 'unavailable':
+      return <TopBanner {...shared} title="This browser has no notifications" message={onlyOpen} />;
+    default:
+      return pushFailed ? (
+        <TopBanner
+          {...shared}
+          title="Notifications can't connect"
+          message={onlyOpen}
+          action={{ label: 'Retry', onPress: registerDevice }}
+        />
+      ) : null;
+  }
+}
+
+/** Whatever stands between an order and someone hearing it. Permission is told of on Orders only. */
+export function AlertBanners({ onOrders }: { onOrders: boolean }) {
+  const locked = useAppSelector((state) => selectDevice(state).soundLocked);
+  return (
+    <>
+      <TestBanner />
+      {locked && (
+        <TopBanner
+          tone="warning"
+          icon="volume-off"
+          title="Tap to enable sound"
+          message="Orders can't ring until you do."
+          action={{ label: 'Enable', onPress: () => preview('chime') }}
+        />
+      )}
+      {onOrders && <PermissionBanner />}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { DeviceStatus } from '../../../domain/device';
+import { ALARM_TEST_LASTS } from '../../../domain/push';
+import { DAY, HOUR, MINUTE } from '../../../domain/time';
+import { Badge, Column, Icon, Row, space, Text, type IconName, type Tone } from '../../components';
+import { useAppSelector } from '../state';
+import { selectDevice } from './deviceState';
+
+const ICONS: Record<DeviceStatus['platform'], IconName> = {
+  ios: 'cellphone',
+  android: 'cellphone',
+  web: 'monitor',
+};
+
+function ago(at: string, now: number): string {
+  const ms = now - Date.parse(at);
+  if (ms < MINUTE) return 'just now';
+  if (ms < HOUR) return `${Math.floor(ms / MINUTE)} min ago`;
+  return ms < 2 * DAY ? `${Math.floor(ms / HOUR)} h ago` : `${Math.floor(ms / DAY)} days ago`;
+}
+
+function resultOf(
+  device: DeviceStatus,
+  now: number,
+): { label: string; tone: Tone; icon: IconName } {
+  const { testedAt, sentAt, heardAt } = device;
+  if (heardAt)
+    return { label: `Heard ${ago(heardAt, now)}`, tone: 'success', icon: 'check-circle' };
+  if (!testedAt) return { label: 'Not tested', tone: 'muted', icon: 'minus-circle-outline' };
+  if (now - Date.parse(testedAt) < ALARM_TEST_LASTS) {
+    return {
+      label: sentAt ? 'Waiting for an answer' : 'Sending',
+      tone: 'info',
+      icon: 'timer-sand',
+    };
+  }
+  return {
+    label: sentAt ? 'No answer' : 'Could not be sent',
+    tone: 'danger',
+    icon: 'alert-circle',
+  };
+}
+
+export function DeviceRow({ device, now }: { device: DeviceStatus; now: number }) {
+  const isThis = useAppSelector((state) => selectDevice(state).deviceId === device.id);
+  return (
+    <Row gap="md" align="flex-start" style={{ padding: space.lg }}>
+      <Icon name={ICONS[device.platform]} color="quiet" />
+      <Row grow wrap justify="space-between">
+        <Column gap="xxs" style={{ flexShrink: 1 }}>
+          <Text preset="strong">{isThis ? `${device.name} (this one)` : device.name}</Text>
+          <Text preset="caption" color="quiet">
+            {device.memberName} · Last seen {ago(device.updatedAt, now)}
+          </Text>
+        </Column>
+        <Badge {...resultOf(device, now)} />
+      </Row>
+    </Row>
+  );
+}

@@ -1,0 +1,74 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { ALARM_SOUNDS } from '../../../domain/device';
+import { IconButton, ListCard, ListRow, RadioRow, Section, Sheet } from '../../components';
+import { useAppSelector } from '../state';
+import { selectDevice } from './deviceState';
+import { chooseSound } from './registration';
+import { endPreview, preview } from './ringer';
+import { SOUND_NAMES } from './soundNames';
+
+const FIXED_SOUNDS = [
+  { sound: 'arrival', when: 'A car arrives' },
+  { sound: 'chime', when: 'Start preparing, a message or a cancellation' },
+] as const;
+
+/** This device's alarm. Choosing a sound plays it. */
+export function SoundSettings() {
+  const chosen = useAppSelector((state) => selectDevice(state).sound);
+  useEffect(() => endPreview, []);
+  return (
+    <Section
+      title="Notification sound"
+      hint="Rings on this device until someone answers the order."
+    >
+      <View role="radiogroup" aria-label="Notification sound">
+        <ListCard>
+          {ALARM_SOUNDS.map((sound) => (
+            <RadioRow
+              key={sound}
+              label={SOUND_NAMES[sound].label}
+              checked={sound === chosen}
+              onPress={() => {
+                chooseSound(sound);
+                preview(sound);
+              }}
+            />
+          ))}
+        </ListCard>
+      </View>
+      <ListCard>
+        {FIXED_SOUNDS.map(({ sound, when }) => {
+          const { label } = SOUND_NAMES[sound];
+          const play = (
+            <IconButton
+              icon="play-circle-outline"
+              label={`Play ${label}`}
+              onPress={() => preview(sound)}
+            />
+          );
+          return <ListRow key={sound} title={label} subtitle={when} action={play} />;
+        })}
+      </ListCard>
+    </Section>
+  );
+}
+
+/** For the Orders header: shows whether this device can ring, and opens its sounds. */
+export function SoundButton() {
+  const locked = useAppSelector((state) => selectDevice(state).soundLocked);
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={locked ? 'volume-off' : 'volume-high'}
+        variant="pill"
+        label="Sounds"
+        onPress={() => setOpen(true)}
+      />
+      <Sheet visible={open} title="Sounds" onClose={() => setOpen(false)}>
+        <SoundSettings />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { Order } from '../../../domain/order';
+import { tagOf, type PushData } from '../../../domain/push';
+
+/** Something that sounds once. Its key is the same whether a push or the order told us of it. */
+export interface Cue {
+  key: string;
+  sound: 'arrival' | 'chime';
+}
+
+const chime = (key: string): Cue => ({ key, sound: 'chime' });
+
+/** What an order, as it stands, should have been announced with. */
+export function cuesOf(order: Order): Cue[] {
+  const { id, stage } = order;
+  if (stage === 'cancelled') return order.noShow ? [] : [chime(`order_cancelled-${id}`)];
+  if (order.state === 'arrived') return [{ key: tagOf('arrived', id), sound: 'arrival' }];
+  if (stage !== 'accepted') return [];
+  const automatic = order.acceptedBy === null;
+  // One chime serves for an order that is to be started the moment it is accepted for us.
+  const prompted = order.promptedAt && !(automatic && order.promptedAt === order.acceptedAt);
+  return [
+    ...(automatic ? [chime(`order_auto_accepted-${id}`)] : []),
+    ...(prompted ? [chime(tagOf('start_preparing', id))] : []),
+  ];
+}
+
+/** These two share their tag with the alarm that they replace, so their type tells them apart. */
+export const cueKeyOf = ({ type, tag, orderId }: PushData) =>
+  type === 'order_cancelled' || type === 'order_auto_accepted' ? `${type}-${orderId}` : tag;

@@ -1,0 +1,42 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { DEFAULT_ALARM, type AlarmSound } from '../../../domain/device';
+import { addSlice } from '../state';
+import type { Permission } from './platform/types';
+
+interface DeviceState {
+  sound: AlarmSound;
+  /** The server's id for the token that it was last given. */
+  deviceId: string | null;
+  /** The system has been asked for permission once, unprompted. */
+  asked: boolean;
+  permission: Permission | null;
+  /** Notifications are allowed, but the push service gave no token. */
+  pushFailed: boolean;
+  /** The browser is waiting for a tap before it plays anything. */
+  soundLocked: boolean;
+}
+
+const initialState: DeviceState = {
+  sound: DEFAULT_ALARM,
+  deviceId: null,
+  asked: false,
+  permission: null,
+  pushFailed: false,
+  soundLocked: false,
+};
+
+const slice = createSlice({
+  name: 'alertDevice',
+  initialState,
+  reducers: {
+    deviceChanged: (state, { payload }: PayloadAction<Partial<DeviceState>>) =>
+      void Object.assign(state, payload),
+  },
+});
+
+export const selectDevice = addSlice(slice, {
+  device: true,
+  persist: { version: 1, keys: ['sound', 'deviceId', 'asked'] },
+});
+
+export const { deviceChanged } = slice.actions;

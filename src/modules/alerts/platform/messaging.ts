@@ -1,0 +1,40 @@
+import {
+  deleteToken,
+  getInitialNotification,
+  getMessaging,
+  getToken,
+  onMessage,
+  onNotificationOpenedApp,
+  onTokenRefresh,
+  setBackgroundMessageHandler,
+  type RemoteMessage,
+} from '@react-native-firebase/messaging';
+import type { PushData } from '../../../../domain/push';
+import { pushIn, type PushListener } from './types';
+
+const toMessages =
+  <Result>(listener: (push: PushData) => Result) =>
+  async (message: RemoteMessage | null) => {
+    const push = pushIn(message?.data);
+    if (push) await listener(push);
+  };
+
+export const getPushToken = () => getToken(getMessaging());
+
+export const deletePushToken = () => deleteToken(getMessaging());
+
+export const onPushTokenChange = (listener: () => void): (() => void) =>
+  onTokenRefresh(getMessaging(), listener);
+
+/** Pushes that come while the app is running, which the system does not show. */
+export const onPush = (listener: PushListener): (() => void) =>
+  onMessage(getMessaging(), toMessages(listener));
+
+export const onBackgroundPush = (handler: (push: PushData) => Promise<void>) =>
+  setBackgroundMessageHandler(getMessaging(), toMessages(handler));
+
+/** Taps on the alerts that iOS showed, the one that launched the app included. */
+export function onPushTap(listener: PushListener): () => void {
+  void getInitialNotification(getMessaging()).then(toMessages(listener));
+  return onNotificationOpenedApp(getMessaging(), toMessages(listener));
+}

@@ -1,0 +1,42 @@
+import { AppState } from 'react-native';
+import Sound from 'react-native-sound';
+import { SOUNDS, type SoundName } from '../../../../domain/device';
+
+const loaded = new Map<SoundName, Promise<Sound | null>>();
+
+function load(name: SoundName) {
+  const loading =
+    loaded.get(name) ??
+    new Promise<Sound | null>((resolve) => {
+      const sound: Sound = new Sound(`${name}.wav`, Sound.MAIN_BUNDLE, (error) => {
+        if (error) loaded.delete(name);
+        resolve(error ? null : sound);
+      });
+    });
+  loaded.set(name, loading);
+  return loading;
+}
+
+/** Away from the foreground, notifications do the ringing. */
+export const mayPlay = () => AppState.currentState === 'active';
+
+/** Loads the sounds. `onLocked` is for browsers: a phone never holds sound back. */
+export function preparePlayer(_onLocked: (locked: boolean) => void): () => void {
+  // Heard with the mute switch on, and over whatever music the kitchen plays.
+  Sound.setCategory('Playback', true);
+  SOUNDS.forEach(load);
+  return () => {};
+}
+
+/** Plays a sound, and returns what stops it. */
+export function play(name: SoundName, { loop = false } = {}): () => void {
+  let stopped = false;
+  const loading = load(name);
+  void loading.then((sound) => {
+    if (!stopped) sound?.setNumberOfLoops(loop ? -1 : 0).play();
+  });
+  return () => {
+    stopped = true;
+    void loading.then((sound) => sound?.stop());
+  };
+}

@@ -1,0 +1,104 @@
+import { Platform } from 'react-native';
+import type { AlarmSound, Device } from '../../../domain/device';
+import { request, selectOnline } from '../api';
+import { beforeSignOut } from '../session';
+import { saveState, sessionSignal, stateOwner, stateRestored, store } from '../state';
+import { deviceChanged, selectDevice } from './deviceState';
+import { deviceName } from './platform/device';
+import { deletePushToken, getPushToken } from './platform/messaging';
+import {
+  askPermission,
+  asksUnprompted,
+  clearNotifications,
+  prepareNotifications,
+  readPermission,
+} from './platform/notifications';
+
+const NAME_CHARACTERS = 60;
+
+const FIREBASE_TIMEOUT_MS = 30_000;
+
+/** Firebase can wait for ever, on Apple's token or on a service worker that failed to install. */
+const inTime = <Result>(work: Promise<Result>) =>
+  new Promise<Result>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('Timed out')), FIREBASE_TIMEOUT_MS);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+
+const device = () => selectDevice(store.getState());
+
+let latest: Promise<unknown> = Promise.resolve();
+
+/** One at a time, so that the last choice of sound is the last saved. What fails is tried again later. */
+function inTurn(work: () => Promise<void>): Promise<void> {
+  const done = latest
+    .then(stateRestored)
+    .then(work)
+    .catch(() => {});
+  latest = done;
+  return done;
+}
+
+const removeFromServer = (deviceId: string) =>
+  request({ method: 'DELETE', url: `/v1/devices/${deviceId}` });
+
+async function checkPermission() {
+  if (asksUnprompted && !device().asked) {
+    await askPermission();
+    store.dispatch(deviceChanged({ asked: true }));
+  }
+  const permission = await readPermission(device().sound);
+  store.dispatch(deviceChanged({ permission }));
+  return permission;
+}
+
+async function register() {
+  const session = sessionSignal();
+  void prepareNotifications().catch(() => {});
+  if ((await checkPermission()) !== 'granted') return;
+  const token = await inTime(getPushToken()).catch(() => null);
+  store.dispatch(deviceChanged({ pushFailed: !token && selectOnline(store.getState()) }));
+  if (!token || session.aborted) return;
+
+  const { sound, deviceId: before } = device();
+  const name = deviceName().slice(0, NAME_CHARACTERS);
+  const body = { token, platform: Platform.OS, name, sound };
+  const { id } = await request<Device>({ method: 'PUT', url: '/v1/devices', body });
+  store.dispatch(deviceChanged({ deviceId: id }));
+  if (before && before !== id) await removeFromServer(before);
+}
+
+/** Reads the permission and gives the server this device's token, which also says "still here". */
+export const registerDevice = () => inTurn(register);
+
+/** Call it from a tap. */
+export async function turnOnNotifications() {
+  await askPermission();
+  await registerDevice();
+}
+
+export function chooseSound(sound: AlarmSound) {
+  store.dispatch(deviceChanged({ sound }));
+  void registerDevice();
+}
+
+async function dropToken() {
+  await inTime(deletePushToken());
+  store.dispatch(deviceChanged({ deviceId: null }));
+  await saveState();
+}
+
+/** Finishes a sign-out that could reach neither our server nor Firebase. */
+export const retireToken = () =>
+  inTurn(async () => {
+    if (!stateOwner() && device().deviceId) await dropToken();
+  });
+
+beforeSignOut({
+  async run() {
+    const { deviceId } = device();
+    // Either of the two is enough to stop the pushes.
+    const stopping = deviceId ? [removeFromServer(deviceId), inTurn(dropToken)] : [];
+    await Promise.allSettled([...stopping, clearNotifications()]);
+  },
+});

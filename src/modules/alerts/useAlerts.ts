@@ -1,0 +1,61 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { MINUTE, SECOND } from '../../../domain/time';
+import { serverNow, useOnline } from '../api';
+import { onResumeOrReconnect } from '../connection';
+import { selectAllOpenOrders } from '../orders';
+import { store, useAppSelector, type RootState } from '../state';
+import { pruned } from './alertsState';
+import { cuesOf } from './cues';
+import { keepAwake, showCount } from './platform/device';
+import { onPushTokenChange } from './platform/messaging';
+import { listenForPushes } from './pushes';
+import { registerDevice } from './registration';
+import { chime, startRinger } from './ringer';
+
+const CHECK_IN_EVERY = 5 * MINUTE;
+/** Nobody watches a quiet tablet, so one that has dropped off the network says so aloud. */
+const OFFLINE_CHIME_AFTER = 30 * SECOND;
+
+const selectCount = (state: RootState) =>
+  selectAllOpenOrders(state).filter((order) => order.stage === 'pending' || order.arrivedAt).length;
+
+function checkIn() {
+  void registerDevice();
+  const current = selectAllOpenOrders(store.getState())
+    .flatMap(cuesOf)
+    .map(({ key }) => key);
+  store.dispatch(pruned({ current, now: serverNow() }));
+}
+
+/** Sounds, pushes and the count in the title, for as long as someone is signed in to a store. */
+export function useAlerts() {
+  useEffect(() => {
+    checkIn();
+    const timer = setInterval(checkIn, CHECK_IN_EVERY);
+    // Pushes first: on resume they must hold the ringer back before it looks at the orders.
+    const stops = [
+      listenForPushes(),
+      startRinger(),
+      onPushTokenChange(registerDevice),
+      onResumeOrReconnect(checkIn),
+    ];
+    return () => {
+      clearInterval(timer);
+      stops.forEach((stop) => stop());
+    };
+  }, []);
+
+  const count = useAppSelector(selectCount);
+  useEffect(() => showCount(count), [count]);
+
+  const online = useOnline();
+  useEffect(() => {
+    if (online) return;
+    const timer = setTimeout(chime, OFFLINE_CHIME_AFTER);
+    return () => clearTimeout(timer);
+  }, [online]);
+}
+
+/** Keeps the device awake while this screen is in front. */
+export const useKeepAwake = () => useFocusEffect(keepAwake);

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import { SECOND } from '../../../domain/time';
+import { TopBanner } from '../../components';
+import { useOnline } from '../api';
+import { reconnectLink, useLink } from '../live';
+
+/** The link usually mends itself sooner, and a notice would only move the cards about. */
+const LINK_GRACE = 4 * SECOND;
+
+function LinkDownNotice() {
+  const [lasting, setLasting] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLasting(true), LINK_GRACE);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!lasting) return null;
+  return (
+    <TopBanner
+      soft
+      tone="muted"
+      icon="sync"
+      title="Live updates are down"
+      message="Checking for orders every 10 seconds."
+    />
+  );
+}
+
+export function ConnectionBanner() {
+  const online = useOnline();
+  const link = useLink();
+  if (!online) {
+    return (
+      <TopBanner
+        tone="danger"
+        icon="wifi-off"
+        title="You're offline"
+        message="New orders can't reach this device. Reconnecting…"
+      />
+    );
+  }
+  if (link === 'displaced') {
+    return (
+      <TopBanner
+        soft
+        tone="muted"
+        icon="sync"
+        title="Live updates moved to your other device"
+        message="Checking for orders every 10 seconds."
+        action={{ label: 'Use here', onPress: reconnectLink }}
+      />
+    );
+  }
+  return link === 'down' ? <LinkDownNotice /> : null;
+}

@@ -1,0 +1,3 @@
+export { onResumeOrReconnect } from './catchUp';
+export { ConnectionBanner } from './ConnectionBanner';
+export { useConnection } from './useConnection';

@@ -1,0 +1,91 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { SECOND } from '../../domain/time';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ListCard,
+  Loaded,
+  Screen,
+  Section,
+  Text,
+  toast,
+} from '../components';
+import { DeviceRow, useDevicesQuery, useTestAlarmMutation } from '../modules/alerts';
+import { serverNow, toFailure, useOnline } from '../modules/api';
+import { useCurrentStore } from '../modules/session';
+
+const REFRESH_EVERY = 2 * SECOND;
+
+export function AlarmTestScreen() {
+  const navigation = useNavigation();
+  const { id } = useCurrentStore();
+  const online = useOnline();
+  const pollingInterval = useIsFocused() ? REFRESH_EVERY : 0;
+  const { data, error, refetch } = useDevicesQuery(id, {
+    pollingInterval,
+    skipPollingIfUnfocused: true,
+  });
+  const [testAlarm, { isLoading: starting }] = useTestAlarmMutation();
+
+  const start = () =>
+    testAlarm(id)
+      .unwrap()
+      .catch((failed) => toast(toFailure(failed).message, { tone: 'danger' }));
+
+  return (
+    <Screen
+      title="Test the alarm"
+      width="form"
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          size="main"
+          icon="bell-ring"
+          label="Ring every device"
+          onPress={start}
+          busy={starting}
+          disabled={!online || !data?.data.length}
+        />
+      }
+    >
+      <Text color="quiet">
+        The test travels the way an order does, and rings for up to a minute. Lock a phone first to
+        check that it rings in a pocket. Whoever hears it taps “I heard it”.
+      </Text>
+      <Loaded
+        data={data}
+        error={error && toFailure(error).message}
+        offline={!online}
+        onRetry={refetch}
+      >
+        {({ data: devices, membersWithoutDevice: unreachable }) =>
+          devices.length === 0 ? (
+            <EmptyState
+              icon="bell-off-outline"
+              title="No device gets alerts yet"
+              message="Open Orders on each phone or tablet and turn notifications on. It then appears here."
+            />
+          ) : (
+            <Section title="Devices">
+              <ListCard>
+                {devices.map((device) => (
+                  <DeviceRow key={device.id} device={device} now={serverNow()} />
+                ))}
+              </ListCard>
+              {unreachable.length > 0 && (
+                <Banner
+                  soft
+                  tone="warning"
+                  icon="bell-off"
+                  title={`No alerts reach ${unreachable.join(', ')}`}
+                  message="They need to sign in on a device and turn notifications on."
+                />
+              )}
+            </Section>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+// The service worker. scripts/serviceWorker.mjs bundles it into /worker.js.
+import './appFiles';
+import './pushes';
