@@ -34,7 +34,9 @@ export type StackParams = {
   MenuImport: undefined;
   Insights: undefined;
 
-  BankAccount: undefined;
+  /** `change` is where the second sign-in comes back to. */
+  BankAccount: { step?: 'change' } | undefined;
+  PayoutDetail: { payoutId: string };
 };
 
 export type RootParams = StackParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };

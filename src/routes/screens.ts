@@ -12,7 +12,7 @@ export const tabs = [
 
   tab('Staff', 'staff', 'staff.manage', 'account-group', async () => (await import('../screens/StaffScreen')).StaffScreen),
 
-  // Payouts: path 'payouts', 'money.manage', icon 'bank'
+  tab('Payouts', 'payouts', 'money.manage', 'bank', async () => (await import('../screens/PayoutsScreen')).PayoutsScreen),
 
   tab('Settings', 'settings', 'store.edit', 'cog', async () => (await import('../screens/SettingsScreen')).SettingsScreen),
 ];
@@ -47,4 +47,6 @@ export const stackScreens = [
   // Import and insights
 
   // Money
+  stackScreen('PayoutDetail', 'payouts/:payoutId', 'money.manage', async () => (await import('../screens/PayoutDetailScreen')).PayoutDetailScreen),
+  stackScreen('BankAccount', 'bank-account', 'money.manage', async () => (await import('../screens/BankAccountScreen')).BankAccountScreen),
 ];

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { formatMoney } from '../../../domain/money';
+import type { Payout } from '../../../domain/payout';
+import { Card, Row, space, Text, Touchable } from '../../components';
+import { PayoutStatus } from './PayoutStatus';
+import { formatPeriod, grossLessFees } from './wording';
+
+interface Props {
+  payout: Payout;
+  thisYear: string;
+  onPress: () => void;
+}
+
+export function PayoutCard({ payout, thisYear, onPress }: Props) {
+  return (
+    <Touchable label={null} onPress={onPress}>
+      <Card style={styles.card}>
+        <Row wrap justify="space-between">
+          <Text preset="strong">{formatPeriod(payout, thisYear)}</Text>
+          <PayoutStatus payout={payout} />
+        </Row>
+        <Row wrap justify="flex-end">
+          <Text preset="caption" color="quiet" style={styles.sum}>
+            {grossLessFees(payout)}
+          </Text>
+          <Text preset="timer">{formatMoney(payout.netCents, payout.currency)}</Text>
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  sum: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -1,0 +1,1 @@
+export { RefundSheet } from './RefundSheet';
