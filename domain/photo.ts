@@ -10,7 +10,7 @@ export type PhotoSize = keyof typeof photoSides;
 /** A path on our own server, so that a stored photo survives a change of address. */
 export const photoPath = (id: string) => `/v1/photos/${id}.jpg`;
 
-export const PHOTO_PATH = /^\/v1\/photos\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.jpg$/;
+const PHOTO_PATH = /^\/v1\/photos\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})\.jpg$/;
 
 export const photoUrlSchema = string()
   .matches(PHOTO_PATH, 'Upload the photo first, and send the address that comes back')

@@ -10,7 +10,7 @@ const byCode = new Map<string, ICountry>(Object.entries(countries));
 export const countryCodes = [...byCode.keys()];
 export const isCountry = (code: string) => byCode.has(code);
 export const countryName = (code: string) => byCode.get(code)?.name ?? code;
-export const currencyOf = (country: string): string => byCode.get(country)?.currency[0] ?? 'USD';
+const currencyOf = (country: string): string => byCode.get(country)?.currency[0] ?? 'USD';
 
 /** What some country pays in from day to day, which leaves out funds and metals. */
 export const currencyCodes = [...new Set(countryCodes.map(currencyOf))].sort();

@@ -1,12 +1,23 @@
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { Overlays } from './overlays/Overlays';
+import { WindowInsets } from './overlays/windowInsets';
 import { InputRoot } from './platform/keyboard';
 import { ThemeProvider, useTheme, type Appearance } from './theme/ThemeProvider';
 
-function ThemedStatusBar() {
-  return <StatusBar barStyle={useTheme().dark ? 'light-content' : 'dark-content'} />;
+function Window({ children }: { children: ReactNode }) {
+  return (
+    <WindowInsets value={useSafeAreaInsets()}>
+      <StatusBar barStyle={useTheme().dark ? 'light-content' : 'dark-content'} />
+      {children}
+      <Overlays root />
+    </WindowInsets>
+  );
 }
 
 /** All that the components need around them. */
@@ -15,9 +26,7 @@ export function UiProvider(props: { appearance?: Appearance; children: ReactNode
     <InputRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider appearance={props.appearance ?? 'system'}>
-          <ThemedStatusBar />
-          {props.children}
-          <Overlays root />
+          <Window>{props.children}</Window>
         </ThemeProvider>
       </SafeAreaProvider>
     </InputRoot>

@@ -103,7 +103,8 @@ export function SearchBox({ label, placeholder = label, style, ...input }: Searc
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0, minHeight: touch.min, padding: 0 },
+  // With a line height, iOS sets a single line of input off centre.
+  input: { lineHeight: undefined, flex: 1, minWidth: 0, minHeight: touch.min, padding: 0 },
   multiline: { maxHeight: 200, paddingVertical: 13, textAlignVertical: 'top' },
   search: { paddingLeft: space.lg, paddingRight: space.xs, borderRadius: radius.pill },
 });

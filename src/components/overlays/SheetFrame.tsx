@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../Button';
 import { FillContext } from '../Fill';
 import { Column, Row } from '../Layout';
@@ -9,6 +8,7 @@ import { Heading } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { radius, space } from '../theme/tokens';
 import { useBreakpoint } from '../theme/useBreakpoint';
+import { useWindowInsets } from './windowInsets';
 
 export interface SheetProps {
   visible: boolean;
@@ -24,7 +24,7 @@ export function SheetFrame(props: SheetProps & { above?: ReactNode }) {
   const { visible, title, onClose, footer, scroll = true, children } = props;
   const { colors } = useTheme();
   const { tablet } = useBreakpoint();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   if (!visible) return null;
   return (
     <Modal

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toneIcons } from '../Banner';
 import { Button } from '../Button';
 import { Fill } from '../Fill';
@@ -10,6 +9,7 @@ import { Text } from '../Text';
 import type { Tone } from '../theme/palettes';
 import { radius, space, touch } from '../theme/tokens';
 import { createSignal } from './createSignal';
+import { useWindowInsets } from './windowInsets';
 
 interface Options {
   tone?: Tone;
@@ -29,7 +29,7 @@ export const hideToast = () => shown.set(null);
 
 export function ToastView() {
   const current = shown.useValue();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   useEffect(() => {
     if (!current) return;
     const needsReading = current.action || current.tone === 'danger';

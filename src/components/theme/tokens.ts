@@ -32,7 +32,8 @@ const steps = {
   body: { size: 16, line: 22, weight: 'regular' },
   label: { size: 14, line: 20, weight: 'semibold' },
   caption: { size: 14, line: 20, weight: 'regular' },
-  tab: { size: 12, line: 16, weight: 'semibold' },
+  // Five tabs share a phone's width.
+  tab: { size: 12, line: 16, weight: 'semibold', maxScale: 1.3 },
 } satisfies Record<string, TypeStep>;
 
 export type TextPreset = keyof typeof steps;

@@ -27,7 +27,12 @@ test('backing out of the picker is no error, but a failure is', async () => {
 
 test('shared text keeps its accents and symbols', async () => {
   await shareTextFile({ name: 'week.csv', type: 'text/csv', text: 'Café,€4,🍔' });
-  const [{ url, filename }] = Share.open.mock.lastCall;
+  const [
+    {
+      urls: [url],
+      filenames: [filename],
+    },
+  ] = Share.open.mock.lastCall;
   expect(filename).toBe('week.csv');
   expect(Buffer.from(url.replace('data:text/csv;base64,', ''), 'base64').toString()).toBe(
     'Café,€4,🍔',

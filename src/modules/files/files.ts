@@ -24,9 +24,10 @@ function toBase64(text: string): string {
 /** Opens the share sheet, from which the file can be saved, mailed or printed. */
 export async function shareTextFile({ name, type, text }: TextFile): Promise<void> {
   await Share.open({
-    url: `data:${type};base64,${toBase64(text)}`,
+    // In the singular, Android would add the extension a second time.
+    urls: [`data:${type};base64,${toBase64(text)}`],
     type,
-    filename: name,
+    filenames: [name],
     useInternalStorage: true,
     failOnCancel: false,
   });

@@ -6,7 +6,7 @@ import { useCurrentStore } from '../session';
 import { useGoLive } from './useGoLive';
 
 const MISSING = {
-  item: 'an item in an active menu',
+  item: 'an item',
   bank: 'a bank account',
   hours: 'no opening hours',
   pin: 'no map pin',
