@@ -113,13 +113,14 @@ test('a logged error keeps its stack, and loses rows, credentials and queries', 
   expect(line).not.toMatch(/hunter2|usersig|8RTD204/);
 });
 
+const scrape = () => clientOf(world.url, world.settings.metricsToken).get('/metrics');
+const value = (text, series) =>
+  Number(text.split(`\ndrive_thru_${series} `)[1]?.split('\n')[0] ?? 0);
+
 test('metrics need the token, and follow orders, alerts and the backlog', async () => {
   expect((await anyone.send('GET', '/metrics')).status).toBe(401);
   expect((await world.ordering.send('GET', '/metrics')).status).toBe(401);
 
-  const scrape = () => clientOf(world.url, world.settings.metricsToken).get('/metrics');
-  const value = (text, series) =>
-    Number(text.split(`\ndrive_thru_${series} `)[1]?.split('\n')[0] ?? 0);
   await world.advance(0);
   const before = await scrape();
   await world.standIns.post('/ordering-service/fail', { status: 503 });
@@ -132,6 +133,18 @@ test('metrics need the token, and follow orders, alerts and the backlog', async 
   expect(rise('open_orders{state="preparing"}')).toBe(1);
   expect(rise('task_delay_seconds_count{kind="live"}')).toBe(3);
   expect(rise('backlog_tasks{kind="webhook"}')).toBe(2);
+});
+
+test('metrics show a payout that has failed, and its age', async () => {
+  const { path, owner, advance, placeOrder } = await world.openStore();
+  await advance(await placeOrder(), 'accept', 'ready', 'hand-over');
+  await world.advance(8 * 86_400);
+  const [payout] = (await owner.get(`${path}/payouts`)).data;
+  await world.standIns.post('/bank/fail', { payoutId: payout.id });
+  await world.advance(600);
+  const metrics = await scrape();
+  expect(value(metrics, 'payouts_unpaid{state="failed"}')).toBe(1);
+  expect(value(metrics, 'oldest_unpaid_payout_seconds')).toBeGreaterThanOrEqual(600);
 });
 
 test('stopping lets a request that is under way finish', async () => {

@@ -65,5 +65,3 @@ export async function buildServer({ db, settings, now = Date.now, logTo }: Parts
 
   return { app, ctx, routes, stop, runAllDue: workers.runAllDue };
 }
-
-export type Server = Awaited<ReturnType<typeof buildServer>>;

@@ -14,8 +14,8 @@ interface Total {
   query: (now: string) => RawBuilder<unknown>;
 }
 
-const secondsFrom = (now: string) =>
-  sql`coalesce(extract(epoch from ${now}::timestamptz - min(due_at)), 0)`;
+const secondsSince = (column: string, now: string) =>
+  sql`coalesce(extract(epoch from ${now}::timestamptz - min(${sql.ref(column)})), 0)`;
 
 /** Read from the database at each scrape, so every process reports the same. */
 const TOTALS: Total[] = [
@@ -29,7 +29,8 @@ const TOTALS: Total[] = [
   {
     name: 'drive_thru_timer_lag_seconds',
     help: 'How long the most overdue expiry or prompt has waited',
-    query: (now) => sql`select ${secondsFrom(now)} as value from orders where due_at <= ${now}`,
+    query: (now) => sql`
+      select ${secondsSince('due_at', now)} as value from orders where due_at <= ${now}`,
   },
   {
     name: 'drive_thru_backlog_tasks',
@@ -38,6 +39,19 @@ const TOTALS: Total[] = [
     query: (now) => sql`
       select kind as label, count(*) as value from outbox
       where attempts > 0 or due_at <= ${now} group by 1`,
+  },
+  {
+    name: 'drive_thru_payouts_unpaid',
+    help: 'Payouts that are scheduled or have failed',
+    label: 'state',
+    query: () => sql`
+      select state as label, count(*) as value from payouts where state <> 'paid' group by 1`,
+  },
+  {
+    name: 'drive_thru_oldest_unpaid_payout_seconds',
+    help: 'The age of the oldest of them',
+    query: (now) => sql`
+      select ${secondsSince('created_at', now)} as value from payouts where state <> 'paid'`,
   },
   {
     name: 'drive_thru_stores',
