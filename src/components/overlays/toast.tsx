@@ -41,7 +41,8 @@ export function ToastView() {
   return (
     <View aria-live="polite" style={[styles.stage, { bottom: insets.bottom + CLEAR_OF_TABS }]}>
       {current && (
-        <Fill tone={tone} style={styles.toast}>
+        // Good news stays ink: in green it would pass for the button below it.
+        <Fill tone={tone === 'success' ? 'primary' : tone} style={styles.toast}>
           <View style={styles.words}>
             <Icon name={toneIcons[tone]} size={22} />
             <Text preset="strong" style={styles.message}>
