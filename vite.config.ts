@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
@@ -12,7 +12,6 @@ const webFirst = [...extensions.map((end) => `.web${end}`), '.mjs', ...extension
 /** Local mode swaps the SDKs that can only reach their own cloud for stand-in clients. */
 function standInAliases() {
   const folder = resolve(root, 'standins/clients');
-  if (!existsSync(resolve(folder, 'aliases.json'))) return [];
   const files: Record<string, string> = JSON.parse(
     readFileSync(resolve(folder, 'aliases.json'), 'utf8'),
   );

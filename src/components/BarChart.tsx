@@ -4,7 +4,7 @@ import type { Tone } from './theme/palettes';
 import { useTheme } from './theme/ThemeProvider';
 import { space } from './theme/tokens';
 
-export interface Bar {
+interface Bar {
   /** Under the bar. Leave some empty where bars are many. */
   label: string;
   value: number;

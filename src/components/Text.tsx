@@ -11,7 +11,7 @@ interface Props extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-/** A preset as a style, for the few places that cannot use `Text`: inputs and navigators. */
+/** A preset as a style, for inputs, which cannot use `Text`. */
 export function textStyle(preset: TextPreset, weight?: Weight): TextStyle {
   const step = typeScale[preset];
   return typeface({ ...step, weight: weight ?? step.weight });

@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** Its buttons are named "Decrease <label>" and "Increase <label>". */
-export function Stepper({ label, value, onChange, min, max, step = 1, unit, disabled }: Props) {
+function Stepper({ label, value, onChange, min, max, step = 1, unit, disabled }: Props) {
   return (
     <Row role="group" aria-label={label} gap="xs">
       <IconButton
