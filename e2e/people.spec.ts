@@ -4,7 +4,12 @@ import { expect, section, signIn, TABLET, test } from './fixtures';
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const sections = (page) => page.getByRole('tablist', { name: 'Sections' }).getByRole('tab');
 
-test('acceptance check 8: an invited person lands on Orders as staff, without Staff or Payouts', async ({ page, world, shop, newDevice }) => {
+test('acceptance check 8: an invited person lands on Orders as staff, without Staff or Payouts', async ({
+  page,
+  world,
+  shop,
+  newDevice,
+}) => {
   const email = newEmail('staff');
   await signIn(page, shop.owner.email, '/staff');
   await page.getByLabel('Email').fill('not an address');
@@ -13,13 +18,17 @@ test('acceptance check 8: an invited person lands on Orders as staff, without St
   await page.getByLabel('Email').fill(email.toUpperCase());
   await button(page, 'Send invite').click();
   await expect(page.getByText('Expires in 7 days')).toBeVisible();
-  await expect.poll(async () => (await world.standIns.get(`/mail?to=${email}`)).data).toHaveLength(1);
+  await expect
+    .poll(async () => (await world.standIns.get(`/mail?to=${email}`)).data)
+    .toHaveLength(1);
 
   const phone = await newDevice();
   await signIn(phone, email);
   await expect(phone.getByText('No orders yet')).toBeVisible();
   await expect(sections(phone)).toHaveText([/Orders/, /Menus/]);
-  expect((await shop.owner.get(`${shop.path}/members`)).data).toContainEqual(expect.objectContaining({ email, role: 'staff' }));
+  expect((await shop.owner.get(`${shop.path}/members`)).data).toContainEqual(
+    expect.objectContaining({ email, role: 'staff' }),
+  );
 
   for (const link of ['/staff', '/payouts', '/settings', '/bank-account', '/store']) {
     await phone.goto(link);
@@ -30,7 +39,12 @@ test('acceptance check 8: an invited person lands on Orders as staff, without St
   await expect(button(phone, 'Sign in')).toBeVisible();
 });
 
-test("acceptance check 10: a removed member's next action is refused, and they return to Sign in", async ({ page, world, shop, newDevice }) => {
+test("acceptance check 10: a removed member's next action is refused, and they return to Sign in", async ({
+  page,
+  world,
+  shop,
+  newDevice,
+}) => {
   const staff = await shop.addStaff();
   const order = await shop.placeOrder();
   const phone = await newDevice();
@@ -61,7 +75,10 @@ test("acceptance check 10: a removed member's next action is refused, and they r
   await expect(accept).toBeVisible();
 });
 
-test('an invite is resent and revoked, which is explained before Store setup', async ({ page, shop }) => {
+test('an invite is resent and revoked, which is explained before Store setup', async ({
+  page,
+  shop,
+}) => {
   const email = newEmail('staff');
   await shop.owner.post(`${shop.path}/invites`, { email });
   await signIn(page, shop.owner.email, '/staff');
@@ -80,7 +97,11 @@ test('an invite is resent and revoked, which is explained before Store setup', a
   await expect(page.getByRole('heading', { name: 'Store setup' })).toBeVisible();
 });
 
-test("the switcher counts each store's new orders, and the sections follow the role", async ({ world, shop, newDevice }) => {
+test("the switcher counts each store's new orders, and the sections follow the role", async ({
+  world,
+  shop,
+  newDevice,
+}) => {
   const page = await newDevice(TABLET);
   const switcher = page.getByRole('button', { name: /^Switch store/ });
   await signIn(page, shop.owner.email);
@@ -102,14 +123,19 @@ test("the switcher counts each store's new orders, and the sections follow the r
   await expect(page.getByRole('heading', { name: 'Store setup' })).toBeVisible();
 });
 
-test('settings are saved as they change, and one that fails goes back and can be retried', async ({ page, shop }) => {
+test('settings are saved as they change, and one that fails goes back and can be retried', async ({
+  page,
+  shop,
+}) => {
   const saved = () => shop.owner.get(shop.path);
   await signIn(page, shop.owner.email, '/settings');
   for (let taps = 0; taps < 3; taps++) await button(page, 'Decrease Auto-decline').click();
   await expect(button(page, 'Decrease Auto-decline')).toBeDisabled();
   await button(page, 'Increase Prep buffer').click();
   await page.getByRole('switch', { name: 'Limit open orders' }).click();
-  await expect.poll(saved).toMatchObject({ autoDeclineMin: 2, prepBufferMin: 3, maxOpenOrders: 20 });
+  await expect
+    .poll(saved)
+    .toMatchObject({ autoDeclineMin: 2, prepBufferMin: 3, maxOpenOrders: 20 });
 
   const soldOut = page.getByRole('switch', { name: 'Staff may mark sold out' });
   await page.route(`**${shop.path}`, (route) =>
@@ -126,10 +152,17 @@ test('settings are saved as they change, and one that fails goes back and can be
 
   await page.getByRole('radio', { name: 'Dark' }).click();
   await page.reload();
-  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', 'rgb(243, 244, 246)');
+  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS(
+    'color',
+    'rgb(243, 244, 246)',
+  );
 });
 
-test('an owner finishes the orders, closes the store, and then deletes the account', async ({ page, world, shop }) => {
+test('an owner finishes the orders, closes the store, and then deletes the account', async ({
+  page,
+  world,
+  shop,
+}) => {
   const order = await shop.placeOrder();
   const close = async () => {
     await button(page, 'Close store').click();
@@ -144,10 +177,14 @@ test('an owner finishes the orders, closes the store, and then deletes the accou
   await close();
   await expect(page.getByText('This store is closed for good').first()).toBeVisible();
 
-  const cognito = page.waitForResponse((reply) => reply.request().headers()['x-amz-target']?.endsWith('DeleteUser'));
+  const cognito = page.waitForResponse((reply) =>
+    reply.request().headers()['x-amz-target']?.endsWith('DeleteUser'),
+  );
   await button(page, 'Delete account').click();
   await button(page, 'Delete my account').click();
   expect((await cognito).status()).toBe(200);
   await expect(button(page, 'Sign in')).toBeVisible();
-  expect(await world.db.selectFrom('users').select('id').where('email', '=', shop.owner.email).execute()).toEqual([]);
+  expect(
+    await world.db.selectFrom('users').select('id').where('email', '=', shop.owner.email).execute(),
+  ).toEqual([]);
 });

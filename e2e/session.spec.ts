@@ -11,7 +11,10 @@ async function signOut(page) {
   await expect(button(page, 'Sign in')).toBeVisible();
 }
 
-test('a link followed before sign-in opens after it, and survives a start with no server', async ({ page, shop }) => {
+test('a link followed before sign-in opens after it, and survives a start with no server', async ({
+  page,
+  shop,
+}) => {
   await signIn(page, shop.owner.email, '/settings');
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 
@@ -22,7 +25,11 @@ test('a link followed before sign-in opens after it, and survives a start with n
   await expect(button(page, 'Increase Auto-decline')).toBeDisabled();
 });
 
-test("Sign in says when Cognito can't be reached, and works on a retry", async ({ page, world, shop }) => {
+test("Sign in says when Cognito can't be reached, and works on a retry", async ({
+  page,
+  world,
+  shop,
+}) => {
   await page.route(`${world.standInsUrl}/**`, (route) => route.abort());
   await page.goto('/');
   await button(page, 'Sign in').click();
@@ -33,24 +40,45 @@ test("Sign in says when Cognito can't be reached, and works on a retry", async (
   await continueAs(page, shop.owner.email);
 });
 
-test('a 401 is cured by one refresh, and a refused refresh returns to Sign in', async ({ page, world, shop }) => {
+test('a 401 is cured by one refresh, and a refused refresh returns to Sign in', async ({
+  page,
+  world,
+  shop,
+}) => {
   await signIn(page, shop.owner.email);
   const refuseToken = (url) =>
-    page.route(url, (route) => route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer stale' } }), { times: 1 });
+    page.route(
+      url,
+      (route) =>
+        route.continue({
+          headers: { ...route.request().headers(), authorization: 'Bearer stale' },
+        }),
+      { times: 1 },
+    );
 
   await refuseToken('**/members*');
   await section(page, 'Staff').click();
   await expect(page.getByText(shop.owner.email)).toBeVisible();
 
-  const Token = await page.evaluate(() => localStorage[Object.keys(localStorage).find((key) => key.endsWith('.refreshToken'))]);
-  await world.standIns.post('/cognito-idp', { ClientId: 'local-client', Token }, { 'x-amz-target': 'AWSCognitoIdentityProviderService.RevokeToken' });
+  const Token = await page.evaluate(
+    () => localStorage[Object.keys(localStorage).find((key) => key.endsWith('.refreshToken'))],
+  );
+  await world.standIns.post(
+    '/cognito-idp',
+    { ClientId: 'local-client', Token },
+    { 'x-amz-target': 'AWSCognitoIdentityProviderService.RevokeToken' },
+  );
   await refuseToken('**/v1/session');
   await page.reload();
   await expect(page.getByRole('alert')).toContainText('Your session has ended');
   expect(await stored(page)).not.toContain(shop.id);
 });
 
-test("after a sign-out the next person sees nothing of the last one's store, in any tab", async ({ page, context, world }) => {
+test("after a sign-out the next person sees nothing of the last one's store, in any tab", async ({
+  page,
+  context,
+  world,
+}) => {
   const shop = await world.openStore({ name: 'Secret Diner' });
   await shop.placeOrder({ customer: { id: 'c', name: 'Zebediah', phone: '+14155550142' } });
   await signIn(page, shop.owner.email);
@@ -61,7 +89,9 @@ test("after a sign-out the next person sees nothing of the last one's store, in 
   await page.bringToFront();
   await signOut(page);
   await expect(button(otherTab, 'Sign in')).toBeVisible();
-  expect(await stored(page)).not.toMatch(new RegExp(`${shop.id}|Zebediah|${shop.owner.email}|tokens/`));
+  expect(await stored(page)).not.toMatch(
+    new RegExp(`${shop.id}|Zebediah|${shop.owner.email}|tokens/`),
+  );
 
   await button(page, 'Sign in').click();
   await continueAs(page, (await world.openStore()).owner.email);
@@ -69,15 +99,22 @@ test("after a sign-out the next person sees nothing of the last one's store, in 
   await expect(page.getByText(/Zebediah|Secret Diner/)).toHaveCount(0);
 });
 
-test('a reply that is still on its way at sign-out leaves no trace', async ({ page, world, shop }) => {
+test('a reply that is still on its way at sign-out leaves no trace', async ({
+  page,
+  world,
+  shop,
+}) => {
   await shop.placeOrder({ customer: { id: 'c', name: 'Zebediah', phone: '+14155550142' } });
   const held = [];
-  await page.route(`**${shop.path}/orders*`, async (route) => held.push({ route, response: await route.fetch() }));
+  await page.route(`**${shop.path}/orders*`, async (route) =>
+    held.push({ route, response: await route.fetch() }),
+  );
   await signIn(page, shop.owner.email);
-  await expect.poll(async () => (await Promise.all(held.map(({ response }) => response.text()))).join()).toContain('Zebediah');
+  await expect
+    .poll(async () => (await Promise.all(held.map(({ response }) => response.text()))).join())
+    .toContain('Zebediah');
 
   // With Cognito out of reach the page is not replaced, so the reply has somewhere to arrive.
-  await page.route('**/favicon.ico', (route) => route.abort());
   await page.route(`${world.standInsUrl}/**`, (route) => route.abort());
   await page.evaluate(() => (globalThis.samePage = true));
   await signOut(page);
@@ -91,7 +128,11 @@ test('a reply that is still on its way at sign-out leaves no trace', async ({ pa
   expect(await stored(page)).not.toMatch(new RegExp(`${shop.id}|Zebediah`));
 });
 
-test('a crashed screen is reported with the id of the user only, and leads back to Orders', async ({ page, world, shop }) => {
+test('a crashed screen is reported with the id of the user only, and leads back to Orders', async ({
+  page,
+  world,
+  shop,
+}) => {
   const reports = [];
   await page.route('**/api/1/envelope/*', (route) => {
     reports.push(route.request().postData());
@@ -103,7 +144,10 @@ test('a crashed screen is reported with the id of the user only, and leads back 
     await route.fulfill({ response, json: { ...(await response.json()), sentryDsn } });
   });
   await page.route('**/members*', async (route) =>
-    route.fulfill({ response: await route.fetch(), json: { data: [{ userId: 'broken' }], next: null } }),
+    route.fulfill({
+      response: await route.fetch(),
+      json: { data: [{ userId: 'broken' }], next: null },
+    }),
   );
   await signIn(page, shop.owner.email);
   await section(page, 'Staff').click();

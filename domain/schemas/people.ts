@@ -8,7 +8,11 @@ const isEmail = (value: string) => /\.[a-z0-9-]{2,}$/i.test(value) && address.is
 export const inviteSchema = shape({
   email: text(254)
     .required()
-    .test('email', 'Enter an address like name@example.com', (value) => !value || isEmail(value.trim())),
+    .test(
+      'email',
+      'Enter an address like name@example.com',
+      (value) => !value || isEmail(value.trim()),
+    ),
 });
 
 /** Members and invites are paged by id. */

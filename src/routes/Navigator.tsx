@@ -52,10 +52,7 @@ export function Navigator() {
   // Someone who was invited or removed hears why they have no store before being offered one.
   const screens = stackScreens
     .filter(openTo(role))
-    .filter(
-      ({ name }) =>
-        name !== 'Welcome' || hasNotice,
-    );
+    .filter(({ name }) => name !== 'Welcome' || hasNotice);
 
   return (
     <Stack.Navigator

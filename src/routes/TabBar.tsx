@@ -34,7 +34,11 @@ export function TabBar({ state, navigation, insets, rail }: BottomTabBarProps & 
     );
   });
 
-  const edge = { borderColor: colors.border, paddingLeft: insets.left, paddingBottom: insets.bottom };
+  const edge = {
+    borderColor: colors.border,
+    paddingLeft: insets.left,
+    paddingBottom: insets.bottom,
+  };
   return rail ? (
     <View role="navigation" style={[styles.rail, edge]}>
       <ScrollView>

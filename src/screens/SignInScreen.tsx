@@ -22,7 +22,12 @@ import { useAppSelector } from '../modules/state';
 /** An order's three moments, in the colours that they have on the Orders screen. */
 const MOMENTS = [
   { tone: 'info', icon: 'bell-ring', title: 'An order rings', text: 'Accept it with one tap.' },
-  { tone: 'warning', icon: 'fire', title: 'Cook just in time', text: 'You are told when to start.' },
+  {
+    tone: 'warning',
+    icon: 'fire',
+    title: 'Cook just in time',
+    text: 'You are told when to start.',
+  },
   { tone: 'accent', icon: 'car', title: 'The car pulls in', text: 'See its plate and hand over.' },
 ] as const;
 

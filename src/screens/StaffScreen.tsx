@@ -20,12 +20,21 @@ export function StaffScreen() {
 
   return (
     <Screen title="Staff" subtitle={store.name} width="form">
-      <Loaded data={data} error={error && toFailure(error).message} offline={!online} onRetry={refetch}>
+      <Loaded
+        data={data}
+        error={error && toFailure(error).message}
+        offline={!online}
+        onRetry={refetch}
+      >
         {({ members, invites }) => (
           <>
             <Section
               title="Members"
-              hint={members.length === 1 ? 'Just you so far. Staff can take orders while you are away.' : undefined}
+              hint={
+                members.length === 1
+                  ? 'Just you so far. Staff can take orders while you are away.'
+                  : undefined
+              }
             >
               <ListCard>
                 {members.map((member) => (

@@ -95,7 +95,8 @@ export function hostedPageRoutes(
     };
   });
 
-  app.get('/favicon.ico', async (_request, reply) => reply.code(204).send());
+  // What the app asks for, to learn whether these pages can be reached.
+  app.get('/robots.txt', async () => 'User-agent: *\nDisallow: /\n');
 
   app.get<{ Querystring: Fields }>('/logout', async (request, reply) => {
     const { client_id: clientId, logout_uri: uri } = request.query;

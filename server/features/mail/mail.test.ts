@@ -33,7 +33,8 @@ async function send(to) {
   await enqueue(world.server.ctx, world.db, [mailJob.task({ to, subject: 'Hello', text: 'Hi' })]);
   await world.advance(0);
 }
-const waiting = () => world.db.selectFrom('outbox').select('id').where('kind', '=', 'mail').execute();
+const waiting = () =>
+  world.db.selectFrom('outbox').select('id').where('kind', '=', 'mail').execute();
 
 test('a mail waits out a busy mail server, goes once, and its address is never logged', async () => {
   busy = true;

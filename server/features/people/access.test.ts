@@ -15,19 +15,33 @@ afterAll(() => world.close());
 const LET_IN = 'let in';
 
 function expected(access) {
-  const all = (outcome) => ({ anonymous: outcome, key: outcome, stranger: outcome, removed: outcome, staff: outcome, owner: outcome });
+  const all = (outcome) => ({
+    anonymous: outcome,
+    key: outcome,
+    stranger: outcome,
+    removed: outcome,
+    staff: outcome,
+    owner: outcome,
+  });
   if (access === 'public') return all(LET_IN);
   if (access === 'provider') return all('unsigned');
   if (access === 'ordering') return { ...all(401), key: LET_IN };
   if (access === 'signed-in') return { ...all(LET_IN), anonymous: 401, key: 401 };
   const roles = permissions[access];
   if (!roles) throw new Error(`"${access}" is no rule`);
-  return { ...all(401), stranger: 404, removed: 403, staff: roles.includes('staff') ? LET_IN : 403, owner: LET_IN };
+  return {
+    ...all(401),
+    stranger: 404,
+    removed: 403,
+    staff: roles.includes('staff') ? LET_IN : 403,
+    owner: LET_IN,
+  };
 }
 
 function outcomeOf({ access }, { status, body }) {
   // Tencent takes a refusal only as a 200 whose body says that the call failed.
-  if (access === 'provider') return [400, 401, 403].includes(status) || body?.ErrorCode ? 'unsigned' : status;
+  if (access === 'provider')
+    return [400, 401, 403].includes(status) || body?.ErrorCode ? 'unsigned' : status;
   const hidden = status === 404 && /^(Store|Order) not found$/.test(body.message);
   return hidden || status === 401 || status === 403 || status >= 500 ? status : LET_IN;
 }
@@ -37,13 +51,19 @@ describe('every route', () => {
     const { app, routes } = await buildServer({ db: world.db, settings: world.settings });
     await app.ready();
     const parents = [];
-    const registered = app.printRoutes({ commonPrefix: false }).split('\n').flatMap((line) => {
-      const [, indent, part, methods = ''] = /^(.*?)── (\S+)(?: \((.*)\))?$/.exec(line) ?? [];
-      if (!part) return [];
-      parents.length = (indent.length - 1) / 4;
-      parents.push(part);
-      return methods.split(', ').filter((method) => !['', 'HEAD', 'OPTIONS'].includes(method)).map((method) => `${method} ${parents.join('')}`);
-    });
+    const registered = app
+      .printRoutes({ commonPrefix: false })
+      .split('\n')
+      .flatMap((line) => {
+        const [, indent, part, methods = ''] = /^(.*?)── (\S+)(?: \((.*)\))?$/.exec(line) ?? [];
+        if (!part) return [];
+        parents.length = (indent.length - 1) / 4;
+        parents.push(part);
+        return methods
+          .split(', ')
+          .filter((method) => !['', 'HEAD', 'OPTIONS'].includes(method))
+          .map((method) => `${method} ${parents.join('')}`);
+      });
     await app.close();
 
     const unnamed = (route) => route.replace(/:[^/]+/g, ':');
@@ -53,15 +73,20 @@ describe('every route', () => {
 
   test('that names a store or an order asks for a role in that store, or for the ordering key', () => {
     const loose = world.server.routes.filter(
-      ({ url, access }) => /:(storeId|orderId)/.test(url) && !permissions[access] && access !== 'ordering',
+      ({ url, access }) =>
+        /:(storeId|orderId)/.test(url) && !permissions[access] && access !== 'ordering',
     );
     expect(loose.map(({ url }) => url)).toEqual([]);
   });
 
   test("for staff, money or insights is the owner's alone", () => {
-    const owners = world.server.routes.filter(({ url }) => /^\/v1\/stores\/.*\/(members|invites|payouts|bank-account|insights)/.test(url));
+    const owners = world.server.routes.filter(({ url }) =>
+      /^\/v1\/stores\/.*\/(members|invites|payouts|bank-account|insights)/.test(url),
+    );
     expect(owners.length).toBeGreaterThan(0);
-    expect(owners.filter(({ access }) => String(permissions[access]) !== 'owner').map(({ url }) => url)).toEqual([]);
+    expect(
+      owners.filter(({ access }) => String(permissions[access]) !== 'owner').map(({ url }) => url),
+    ).toEqual([]);
   });
 
   test('keeps to its rule for each of six kinds of caller', { timeout: 120_000 }, async () => {
@@ -98,8 +123,10 @@ describe('every route', () => {
 });
 
 describe('an ID token', () => {
-  const issued = async (claims) => (await world.standIns.post('/token', { email: newEmail(), claims })).idToken;
-  const answer = async (token) => (await clientOf(world.url, token).send('POST', '/v1/session')).status;
+  const issued = async (claims) =>
+    (await world.standIns.post('/token', { email: newEmail(), claims })).idToken;
+  const answer = async (token) =>
+    (await clientOf(world.url, token).send('POST', '/v1/session')).status;
 
   test('is accepted when all is right', async () => {
     expect(await answer(await issued({}))).toBe(200);
@@ -129,7 +156,11 @@ describe('an ID token', () => {
     const cognito = { ...world.settings.cognito, issuer: `${world.standInsUrl}/no-such-pool` };
     const { app } = await buildServer({ db: world.db, settings: { ...world.settings, cognito } });
     const authorization = `Bearer ${await issued({ iss: cognito.issuer })}`;
-    const reply = await app.inject({ method: 'POST', url: '/v1/session', headers: { authorization } });
+    const reply = await app.inject({
+      method: 'POST',
+      url: '/v1/session',
+      headers: { authorization },
+    });
     await app.close();
     expect(reply.statusCode).toBe(503);
   });

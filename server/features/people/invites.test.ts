@@ -33,7 +33,10 @@ describe('invites', () => {
     const staff = await world.signIn(email);
     expect(staff.memberships).toEqual([{ storeId: shop.id, role: 'staff' }]);
     const members = (await shop.owner.get(`${shop.path}/members`)).data;
-    expect(members.map((each) => [each.email, each.role])).toEqual([[shop.owner.email, 'owner'], [email, 'staff']]);
+    expect(members.map((each) => [each.email, each.role])).toEqual([
+      [shop.owner.email, 'owner'],
+      [email, 'staff'],
+    ]);
     expect((await shop.owner.get(`${shop.path}/invites`)).data).toEqual([]);
   });
 
@@ -43,18 +46,23 @@ describe('invites', () => {
     expect((await world.signIn('mixed.CASE@example.COM ')).memberships).toHaveLength(1);
   });
 
-  test.each([false, 'false', 1, null])('email_verified of %j never redeems it, or names the store', async (claim) => {
-    const { email } = await invited();
-    const unverified = await world.signIn(email, { claims: { email_verified: claim } });
-    expect(unverified.memberships).toEqual([]);
-    expect(unverified.notices).toEqual([{ kind: 'emailUnverified', storeName: null }]);
-    const verified = await world.signIn(email, { claims: { email_verified: 'true' } });
-    expect(verified.memberships).toHaveLength(1);
-  });
+  test.each([false, 'false', 1, null])(
+    'email_verified of %j never redeems it, or names the store',
+    async (claim) => {
+      const { email } = await invited();
+      const unverified = await world.signIn(email, { claims: { email_verified: claim } });
+      expect(unverified.memberships).toEqual([]);
+      expect(unverified.notices).toEqual([{ kind: 'emailUnverified', storeName: null }]);
+      const verified = await world.signIn(email, { claims: { email_verified: 'true' } });
+      expect(verified.memberships).toHaveLength(1);
+    },
+  );
 
   test('it is used once, even by two accounts with one address', async () => {
     const { email } = await invited();
-    const both = await Promise.all(['one', 'two'].map((sub) => world.signIn(email, { sub: sub + email })));
+    const both = await Promise.all(
+      ['one', 'two'].map((sub) => world.signIn(email, { sub: sub + email })),
+    );
     expect(both.flatMap((each) => each.memberships)).toHaveLength(1);
   });
 
@@ -78,7 +86,10 @@ describe('invites', () => {
     const { shop, email, at } = await invited();
     const replies = await twenty(() => shop.owner.send('DELETE', at));
     expect(new Set(replies.map((reply) => reply.status))).toEqual(new Set([204]));
-    expect(await world.signIn(email)).toMatchObject({ memberships: [], notices: [{ kind: 'inviteRevoked' }] });
+    expect(await world.signIn(email)).toMatchObject({
+      memberships: [],
+      notices: [{ kind: 'inviteRevoked' }],
+    });
     expect((await shop.owner.send('POST', `${at}/resend`)).status).toBe(409);
   });
 
@@ -110,28 +121,38 @@ describe('invites', () => {
   test("another store's owner cannot reach it through their own store", async () => {
     const { invite } = await invited();
     const other = await world.openStore();
-    expect((await other.owner.send('DELETE', `${other.path}/invites/${invite.id}`)).status).toBe(404);
+    expect((await other.owner.send('DELETE', `${other.path}/invites/${invite.id}`)).status).toBe(
+      404,
+    );
   });
 
-  test.each(['', 'nobody', 'a@b', 'a@example.com, b@example.com', 'a@example.com\r\nBcc: b@example.com', 7])(
-    '%j is refused at the field',
-    async (email) => {
-      const shop = await world.openStore();
-      const { status, body } = await shop.owner.send('POST', `${shop.path}/invites`, { email });
-      expect([status, Object.keys(body.fields)]).toEqual([400, ['email']]);
-    },
-  );
+  test.each([
+    '',
+    'nobody',
+    'a@b',
+    'a@example.com, b@example.com',
+    'a@example.com\r\nBcc: b@example.com',
+    7,
+  ])('%j is refused at the field', async (email) => {
+    const shop = await world.openStore();
+    const { status, body } = await shop.owner.send('POST', `${shop.path}/invites`, { email });
+    expect([status, Object.keys(body.fields)]).toEqual([400, ['email']]);
+  });
 
   test("a store's name stays text in the mail and in the mailbox", async () => {
     const { email } = await invited({ name: '<b>Tacos</b>\r\nBcc: x@example.com' });
     const [mail] = await mailTo(email);
-    expect([mail.to, mail.subject]).toEqual([email, 'Join <b>Tacos</b> Bcc: x@example.com on Drive-Thru']);
+    expect([mail.to, mail.subject]).toEqual([
+      email,
+      'Join <b>Tacos</b> Bcc: x@example.com on Drive-Thru',
+    ]);
     expect(await world.standIns.get('/mailbox')).not.toContain('<b>Tacos');
   });
 
   test('with rate limits on, a store sends fifty a day, and they can be paged through', async () => {
     const shop = await world.openStore();
-    const invite = (n) => shop.owner.send('POST', `${shop.path}/invites`, { email: `n${n}@example.com` });
+    const invite = (n) =>
+      shop.owner.send('POST', `${shop.path}/invites`, { email: `n${n}@example.com` });
     await Promise.all(Array.from({ length: 50 }, (_, n) => invite(n)));
     world.settings.rateLimits = true;
     const over = await invite(50).finally(() => (world.settings.rateLimits = false));

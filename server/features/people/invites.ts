@@ -32,7 +32,13 @@ const invitesOf = (db: Db, storeId: string) =>
   db.selectFrom('invites').selectAll().where('storeId', '=', storeId);
 
 /** Saves the invite with seven fresh days, and mails it. */
-async function send(ctx: Context, tx: Db, store: Store, from: Member, invite: Omit<Row, 'expiresAt'>) {
+async function send(
+  ctx: Context,
+  tx: Db,
+  store: Store,
+  from: Member,
+  invite: Omit<Row, 'expiresAt'>,
+) {
   const row = { ...invite, expiresAt: iso(ctx.now() + INVITE_LIFE_DAYS * DAY) };
   await tx
     .insertInto('invites')
@@ -52,7 +58,9 @@ async function refuseUnlessInvitable(ctx: Context, tx: Db, store: Store, email: 
     throw new Refusal('already_member', message, 409, { email: message });
   }
   if (!ctx.settings.rateLimits) return;
-  const today = await invitesOf(tx, store.id).where('createdAt', '>', iso(ctx.now() - DAY)).execute();
+  const today = await invitesOf(tx, store.id)
+    .where('createdAt', '>', iso(ctx.now() - DAY))
+    .execute();
   if (today.length >= INVITES_A_DAY) {
     throw new Refusal('too_many_invites', `A store can send ${INVITES_A_DAY} invites a day`, 429);
   }
@@ -89,7 +97,8 @@ export const inviteRoutes = [
   route({
     method: 'POST',
     url: '/v1/stores/:storeId/invites',
-    summary: 'Invites an address to join as staff. While it is pending, a repeat gives the same one',
+    summary:
+      'Invites an address to join as staff. While it is pending, a repeat gives the same one',
     access: 'staff.manage',
     body: inviteSchema,
     status: 201,
@@ -118,7 +127,8 @@ export const inviteRoutes = [
         const invite = await lockInvite(tx, store.id, params.inviteId);
         const now = ctx.now();
         if (invite.state === 'accepted') throw alreadyJoined();
-        if (invite.state === 'revoked') throw new Refusal('invite_revoked', 'That invite was revoked');
+        if (invite.state === 'revoked')
+          throw new Refusal('invite_revoked', 'That invite was revoked');
         if (invite.resentAt && now - Date.parse(invite.resentAt) < RESEND_GAP_MS) {
           return shown(invite, now);
         }

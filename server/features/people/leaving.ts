@@ -52,7 +52,8 @@ export const leavingRoutes = [
           .where('role', '=', 'owner')
           .where('state', '<>', 'closed')
           .executeTakeFirst();
-        if (owned) throw new Refusal('owns_store', `Close ${owned.name} before deleting your account`);
+        if (owned)
+          throw new Refusal('owns_store', `Close ${owned.name} before deleting your account`);
 
         await removeStaff(ctx, tx, { userId: user.id });
         await tx

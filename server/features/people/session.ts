@@ -43,7 +43,11 @@ export const sessionRoutes = [
     access: 'signed-in',
     async handle({ ctx, caller }): Promise<Session> {
       if (caller.identity.emailVerified) await redeemInvites(ctx, caller);
-      const memberships = await ctx.db.selectFrom('memberships').select(['storeId', 'role']).where('userId', '=', caller.user.id).where('removedAt', 'is', null)
+      const memberships = await ctx.db
+        .selectFrom('memberships')
+        .select(['storeId', 'role'])
+        .where('userId', '=', caller.user.id)
+        .where('removedAt', 'is', null)
         .orderBy('createdAt')
         .execute();
       const notices = memberships.length === 0 ? await accessNotices(ctx, caller) : [];

@@ -1,6 +1,7 @@
 import type { Breadcrumb, ErrorEvent } from '@sentry/browser';
 
-const withoutQuery = (url: unknown) => (typeof url === 'string' ? url.replace(/[?#].*/s, '') : undefined);
+const withoutQuery = (url: unknown) =>
+  typeof url === 'string' ? url.replace(/[?#].*/s, '') : undefined;
 
 /** Takes out queries, email addresses and anything long enough to be a phone or account number. */
 const scrubText = (text: string) =>
@@ -33,7 +34,10 @@ export function scrubEvent(event: ErrorEvent): ErrorEvent {
     request: request && { url: withoutQuery(request.url) },
     message: message && scrubText(message),
     exception: exception && {
-      values: exception.values?.map((each) => ({ ...each, value: each.value && scrubText(each.value) })),
+      values: exception.values?.map((each) => ({
+        ...each,
+        value: each.value && scrubText(each.value),
+      })),
     },
     // A phone adds the native side's crumbs, which `beforeBreadcrumb` never saw.
     breadcrumbs: breadcrumbs?.flatMap((crumb) => scrubBreadcrumb(crumb) ?? []),

@@ -56,7 +56,7 @@ export function openCognito({ userPoolId, clientId, domain, endpoint }: AppConfi
       const timeout = new AbortController();
       const timer = setTimeout(() => timeout.abort(), PROBE_TIMEOUT_MS);
       const options = { mode: 'no-cors', cache: 'no-store', signal: timeout.signal } as const;
-      await fetch(`https://${domain}/favicon.ico`, options).finally(() => clearTimeout(timer));
+      await fetch(`https://${domain}/robots.txt`, options).finally(() => clearTimeout(timer));
     },
 
     /** Resolves with false when the person closed the sign-in sheet. */

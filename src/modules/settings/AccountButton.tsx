@@ -10,7 +10,12 @@ export function AccountButton() {
   if (useMay('store.edit')) return null;
   return (
     <>
-      <IconButton icon="account-cog-outline" variant="pill" label="Sound and account" onPress={() => setOpen(true)} />
+      <IconButton
+        icon="account-cog-outline"
+        variant="pill"
+        label="Sound and account"
+        onPress={() => setOpen(true)}
+      />
       <Sheet visible={open} title="Sound and account" onClose={() => setOpen(false)}>
         <DeviceSettings />
         <AccountSettings />

@@ -16,7 +16,7 @@ import { closeStore, deleteAccount } from './settingsApi';
 
 async function askThenSignOut() {
   const warnings = signOutWarnings(app.getState());
-  const message = [...warnings, 'This device will stop ringing for new orders.'].join(' ');
+  const message = warnings.join(' ');
   if (
     warnings.length === 0 ||
     (await confirm({ title: 'Sign out?', message, action: 'Sign out anyway', tone: 'danger' }))

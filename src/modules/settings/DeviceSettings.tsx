@@ -1,4 +1,5 @@
 import { Section, Segmented } from '../../components';
+import { SoundSettings } from '../alerts';
 import { useAppDispatch, useAppSelector } from '../state';
 import { appearanceChosen, selectAppearance } from './appearance';
 
@@ -12,7 +13,9 @@ const APPEARANCES = [
 export function DeviceSettings() {
   const dispatch = useAppDispatch();
   return (
-    <Section title="Appearance" hint="Auto follows this device's own setting.">
+    <>
+      <SoundSettings />
+      <Section title="Appearance" hint="Auto follows this device's own setting.">
         <Segmented
           label="Appearance"
           role="radio"
@@ -20,6 +23,7 @@ export function DeviceSettings() {
           value={useAppSelector(selectAppearance)}
           onChange={(choice) => dispatch(appearanceChosen(choice))}
         />
-    </Section>
+      </Section>
+    </>
   );
 }

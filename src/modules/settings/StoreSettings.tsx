@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner, ListCard, ListRow } from '../../components';
+import { AlarmTestRow } from '../alerts';
 import { useCurrentStore } from '../session';
 
 /** The way to the rest of the store's set-up. */
@@ -23,17 +24,24 @@ export function StoreSettings() {
           <ListRow
             icon="storefront-outline"
             title="Store details"
-            subtitle={state === 'draft' ? 'Finish setting up and go live' : 'Address, photo, hours and tax'}
+            subtitle={
+              state === 'draft' ? 'Finish setting up and go live' : 'Address, photo, hours and tax'
+            }
             onPress={() => navigation.navigate('StoreSetup')}
           />
         )}
+        {!closed && <AlarmTestRow />}
         <ListRow
           icon="chart-bar"
           title="Insights"
           subtitle="Waits, sales and past orders"
           onPress={() => navigation.navigate('Insights')}
         />
-        <ListRow icon="store-plus-outline" title="Add a store" onPress={() => navigation.navigate('NewStore')} />
+        <ListRow
+          icon="store-plus-outline"
+          title="Add a store"
+          onPress={() => navigation.navigate('NewStore')}
+        />
       </ListCard>
     </>
   );

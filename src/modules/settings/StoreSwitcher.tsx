@@ -73,7 +73,9 @@ function Switcher() {
           {memberships.map(({ storeId, role }) => {
             const store = stores[storeId];
             if (!store) return null;
-            const count = orders.filter((order) => isNew(order) && order.storeId === storeId).length;
+            const count = orders.filter(
+              (order) => isNew(order) && order.storeId === storeId,
+            ).length;
             const waiting = count > 0 ? `${count} new` : undefined;
             return (
               <RadioRow

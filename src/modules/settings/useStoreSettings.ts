@@ -17,7 +17,11 @@ export function useStoreSettings() {
   const store = useCurrentStore();
   const dispatch = useAppDispatch();
   const [unsaved, setUnsaved] = useState<Partial<Store>>({});
-  const waiting = useRef<{ edit: Partial<Store>; timer: ReturnType<typeof setTimeout>; send(): void }>(null);
+  const waiting = useRef<{
+    edit: Partial<Store>;
+    timer: ReturnType<typeof setTimeout>;
+    send(): void;
+  }>(null);
   // One save at a time, so that an older one can never overtake a newer.
   const saving = useRef(Promise.resolve());
 
@@ -32,7 +36,9 @@ export function useStoreSettings() {
       toast(`Not saved. ${toFailure(error).message}`, { tone: 'danger', action });
     }
     setUnsaved((now) =>
-      Object.fromEntries(Object.entries(now).filter(([key, value]) => edit[key as keyof Store] !== value)),
+      Object.fromEntries(
+        Object.entries(now).filter(([key, value]) => edit[key as keyof Store] !== value),
+      ),
     );
   }
 

@@ -12,7 +12,11 @@ function timeLeft(expiresAt: string) {
   return days > 1 ? `Expires in ${days} days` : 'Expires soon';
 }
 
-export function InviteRow({ invite: { id, storeId, email, state, expiresAt } }: { invite: Invite }) {
+export function InviteRow({
+  invite: { id, storeId, email, state, expiresAt },
+}: {
+  invite: Invite;
+}) {
   const [resend, resending] = useResendInviteMutation();
   const [revoke, revoking] = useRevokeInviteMutation();
   const online = useOnline();

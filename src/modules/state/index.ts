@@ -5,6 +5,7 @@ export {
   sessionSignal,
   stateOwner,
   stateRestored,
+  userKey,
   wipeState,
 } from './persistence';
 export {
