@@ -1,5 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { maySellOut } from '../../../domain/roles';
-import { Badge, Switch } from '../../components';
+import { Badge, space, Switch, Text } from '../../components';
 import { useOnline } from '../api';
 import { setSoldOut } from '../catalog';
 import { useCurrentStore, useRole } from '../session';
@@ -43,3 +44,15 @@ export function StockSwitch({ name, thing, soldOut }: Props) {
 export const SoldOutBadge = ({ label = 'Sold out today' }: { label?: string }) => (
   <Badge label={label} tone="danger" icon="cancel" />
 );
+
+/** Heads a column of the switches above. */
+export function StockCaption() {
+  if (!maySellOut(useRole(), useCurrentStore())) return null;
+  return (
+    <Text aria-hidden preset="caption" color="quiet" style={styles.caption}>
+      In stock
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ caption: { marginRight: space.sm } });

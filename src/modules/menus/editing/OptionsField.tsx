@@ -1,11 +1,24 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useField, useFormikContext } from 'formik';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ItemOption } from '../../../../domain/menu';
 import { MAX_OPTIONS } from '../../../../domain/schemas/menu';
-import { Button, Column, FieldError, IconButton, Row, Text, TextField } from '../../../components';
+import {
+  Button,
+  Column,
+  FieldError,
+  IconButton,
+  Row,
+  space,
+  Text,
+  TextField,
+  touch,
+} from '../../../components';
 import { MoneyField } from '../../money';
 import { useCurrentStore } from '../../session';
+import { useTextScale } from '../useTextScale';
+import { moved } from './changes';
 
 export interface OptionRow {
   id?: string;
@@ -28,73 +41,105 @@ export const optionsBody = (rows: OptionRow[] | undefined, saved: ItemOption[] =
     priceDeltaCents,
   }));
 
-export function OptionsField({ example }: { example: string }) {
+export function OptionsField() {
   const { currency } = useCurrentStore();
   const [{ value: rows }, { error }, { setValue }] = useField<OptionRow[]>('options');
-  const { submitCount, values } = useFormikContext<{ name: string }>();
+  const { submitCount, getFieldMeta } = useFormikContext();
+  const { scale, onLayout } = useTextScale();
+  const stacked = scale > 1.3;
+  const [addedKey, setAddedKey] = useState<string>();
+  const [reordering, setReordering] = useState(false);
+  const moving = reordering && rows.length > 1;
 
-  const raise = (index: number) =>
-    setValue(
-      rows.map((row, at) => rows[at === index ? at - 1 : at === index - 1 ? index : at] ?? row),
-    );
+  function add() {
+    const row = blankOption();
+    setAddedKey(row.key);
+    void setValue([...rows, row]);
+  }
 
   return (
     <Column gap="sm">
+      {rows.length > 0 && (
+        <Row aria-hidden style={styles.headings}>
+          <Text preset="label" numberOfLines={1} onLayout={onLayout} style={styles.name}>
+            Option
+          </Text>
+          {!stacked && (
+            <Text preset="label" numberOfLines={1} style={styles.price}>
+              Extra cost
+            </Text>
+          )}
+        </Row>
+      )}
       {rows.map((row, index) => {
-        const label = `Option ${index + 1}`;
+        const option = `option ${index + 1}`;
+        const price = `options[${index}].priceDeltaCents`;
+        const { touched, error: fault } = getFieldMeta(price);
+        // A message about the price needs the whole width.
+        const wide = stacked || (fault !== undefined && (touched || submitCount > 0));
         return (
-          <Row key={row.id ?? row.key} wrap align="flex-start" justify="flex-end">
-            <TextField
-              name={`options[${index}].name`}
-              label={label}
-              placeholder={index === 0 ? example : undefined}
-              autoFocus={!row.id && !row.name && (index > 0 || values.name !== '')}
-              style={styles.name}
-            />
-            <Row align="flex-start" gap="xs" style={styles.rest}>
+          <Row key={row.id ?? row.key} gap="none" align="flex-start" style={styles.row}>
+            <Row wrap grow align="flex-start">
+              <TextField
+                name={`options[${index}].name`}
+                label={`Option ${index + 1}`}
+                hideLabel
+                autoFocus={addedKey !== undefined && row.key === addedKey}
+                style={styles.name}
+              />
               <MoneyField
-                name={`options[${index}].priceDeltaCents`}
-                label="Extra cost"
-                aria-label={`Extra cost of ${label.toLowerCase()}`}
+                name={price}
+                label={`Extra cost of ${option}`}
+                hideLabel
                 currency={currency}
                 signed
-                style={styles.price}
+                style={[styles.price, wide && styles.wide]}
               />
-              <Column gap="xs">
-                {/* As tall as a label at any text size, so that the buttons line up with the boxes. */}
-                <Text preset="label"> </Text>
-                <Row gap="none">
-                  <IconButton
-                    icon="arrow-up"
-                    label={`Move ${label.toLowerCase()} up`}
-                    disabled={index === 0}
-                    onPress={() => void raise(index)}
-                  />
-                  <IconButton
-                    icon="close"
-                    label={`Remove ${label.toLowerCase()}`}
-                    onPress={() => void setValue(rows.filter((other) => other !== row))}
-                  />
-                </Row>
-              </Column>
             </Row>
+            {moving ? (
+              <IconButton
+                icon="arrow-up"
+                label={`Move ${option} up`}
+                disabled={index === 0}
+                onPress={() => void setValue(moved(rows, index, index - 1))}
+              />
+            ) : (
+              <IconButton
+                icon="close"
+                label={`Remove ${option}`}
+                onPress={() => void setValue(rows.filter((other) => other !== row))}
+              />
+            )}
           </Row>
         );
       })}
       {submitCount > 0 && typeof error === 'string' && <FieldError message={error} />}
-      <Button
-        label="Add option"
-        icon="plus"
-        variant="outline"
-        disabled={rows.length >= MAX_OPTIONS}
-        onPress={() => void setValue([...rows, blankOption()])}
-      />
+      <Row wrap>
+        <Button
+          label="Add option"
+          icon="plus"
+          variant="outline"
+          disabled={rows.length >= MAX_OPTIONS}
+          onPress={add}
+          style={styles.add}
+        />
+        {rows.length > 1 && (
+          <Button
+            label={moving ? 'Done' : 'Reorder'}
+            variant="plain"
+            onPress={() => setReordering(!moving)}
+          />
+        )}
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 4, flexShrink: 1, flexBasis: 200 },
-  rest: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
-  price: { flex: 1 },
+  headings: { marginRight: touch.min - space.md },
+  row: { marginRight: -space.md },
+  name: { flexGrow: 3, flexShrink: 1, flexBasis: 130 },
+  price: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  wide: { flexBasis: '100%' },
+  add: { flexGrow: 1 },
 });

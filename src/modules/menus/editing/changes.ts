@@ -32,3 +32,9 @@ export function without(ids: readonly string[], others: readonly string[]): stri
   const dropped = new Set(others);
   return ids.filter((id) => !dropped.has(id));
 }
+
+export function moved<Row>(rows: Row[], from: number, to: number): Row[] {
+  const next = [...rows];
+  next.splice(to, 0, ...next.splice(from, 1));
+  return next;
+}

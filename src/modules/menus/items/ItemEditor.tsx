@@ -1,15 +1,7 @@
 import { useRef, useState } from 'react';
 import type { Catalog } from '../../../../domain/menu';
 import { itemSchema, MAX_PREP_MIN } from '../../../../domain/schemas/menu';
-import {
-  Card,
-  Section,
-  StepperField,
-  SwitchField,
-  TextField,
-  toast,
-  type TextBoxHandle,
-} from '../../../components';
+import { Card, Section, StepperField, SwitchField, TextField, toast } from '../../../components';
 import { useAvailability } from '../../catalog';
 import { MoneyField } from '../../money';
 import { PhotoField } from '../../photos';
@@ -41,11 +33,12 @@ export function ItemEditor({ catalog, itemId, onClose }: Props) {
   const store = useCurrentStore();
   const { businessDay } = useAvailability(catalog.menus);
   const [uploading, setUploading] = useState(false);
-  const nameInput = useRef<TextBoxHandle>(null);
+  const [added, setAdded] = useState(0);
   const addAnother = useRef(false);
-  const madeMenuId = useRef<string | null>(null);
-  const withMadeMenu = (ids: string[]) =>
-    ids.map((id) => (id === NEW_MENU_ID ? (madeMenuId.current ?? id) : id));
+  const madeMenuId = useRef(NEW_MENU_ID);
+  const withMadeMenu = (ids: string[]) => [
+    ...new Set(ids.map((id) => (id === NEW_MENU_ID ? madeMenuId.current : id))),
+  ];
 
   const editor = useEditor<ItemValues>({
     kind: 'items',
@@ -54,11 +47,13 @@ export function ItemEditor({ catalog, itemId, onClose }: Props) {
     blank: blankItem(catalog),
     read: (from, id) => readItem(from, id, businessDay),
     schema: itemSchema,
-    async bodyOf(values, id) {
+    async bodyOf(values, id): Promise<object> {
       const body = itemBody(catalog, values, id);
       if (!values.menuIds?.includes(NEW_MENU_ID)) return body;
-      madeMenuId.current ??= (await addAllDayMenu(store.id)).id;
-      return { ...body, menuIds: [...new Set([...(body.menuIds ?? []), madeMenuId.current])] };
+      madeMenuId.current = (await addAllDayMenu(store.id)).id;
+      // Should the item now fail to save, the next try must not make a second menu.
+      await editor.form.setFieldValue('menuIds', withMadeMenu(values.menuIds));
+      return { ...body, menuIds: withMadeMenu([...(body.menuIds ?? []), NEW_MENU_ID]) };
     },
     onSaved(saved, before) {
       const name = saved.name.trim();
@@ -66,7 +61,7 @@ export function ItemEditor({ catalog, itemId, onClose }: Props) {
       if (addAnother.current) {
         const alike = { category: saved.category, menuIds: withMadeMenu(saved.menuIds) };
         editor.startOver({ ...blankItem(catalog), ...alike });
-        nameInput.current?.focus();
+        setAdded(added + 1);
         return;
       }
       onClose();
@@ -93,14 +88,8 @@ export function ItemEditor({ catalog, itemId, onClose }: Props) {
       onSave={() => save(false)}
       onClose={onClose}
     >
-      <Card>
-        <TextField
-          ref={nameInput}
-          name="name"
-          label="Name"
-          placeholder="Latte"
-          autoFocus={!itemId}
-        />
+      <Card key={added}>
+        <TextField name="name" label="Name" autoFocus={!itemId} />
         <MoneyField name="priceCents" label="Price" currency={store.currency} />
         <SwitchField name="soldOut" label="Sold out today" hint="It sells again tomorrow." />
       </Card>
@@ -110,7 +99,7 @@ export function ItemEditor({ catalog, itemId, onClose }: Props) {
       <Section title="Details">
         <Card>
           <TextField name="description" label="Description" optional multiline lines={2} />
-          <TextField name="category" label="Category" optional placeholder="Coffee" />
+          <TextField name="category" label="Category" optional placeholder="Such as Coffee" />
           <CategoryChips
             catalog={catalog}
             typed={values.category}
@@ -136,7 +125,7 @@ export function ItemEditor({ catalog, itemId, onClose }: Props) {
         hint="Extras for this item only. Customers tick any of them."
       >
         <Card>
-          <OptionsField example="Extra shot" />
+          <OptionsField />
         </Card>
       </Section>
     </EditorScreen>

@@ -7,6 +7,7 @@ import { useAvailability } from '../../catalog';
 import { useCurrentStore, useMay } from '../../session';
 import { endsOf, listContent, ListHeading, type Ends } from '../ListCell';
 import { byCategory, searchItems } from '../search';
+import { StockCaption } from '../StockSwitch';
 import { categoryText, counted, menuNames } from '../wording';
 import { BulkBar } from './BulkBar';
 import { ALL_ITEMS, itemFilters, stockOf } from './itemFilters';
@@ -20,7 +21,7 @@ type Line = { category: string; items: Item[] } | (Ends & { item: Item });
 function linesOf(found: Item[]): Line[] {
   const sections = byCategory(found);
   return sections.flatMap(([category, items]) => [
-    ...(category === '' && sections.length === 1 ? [] : [{ category, items }]),
+    { category: sections.length === 1 ? category || 'Items' : categoryText(category), items },
     ...items.map((item, index) => ({ item, ...endsOf(index, items) })),
   ]);
 }
@@ -103,7 +104,7 @@ export function ItemList({ catalog, filterId = ALL_ITEMS.id, onFilter }: Props) 
       <FlashList
         ref={list}
         data={lines}
-        keyExtractor={(line) => ('item' in line ? line.item.id : `category ${line.category}`)}
+        keyExtractor={(line) => ('item' in line ? line.item.id : `before ${line.items[0]?.id}`)}
         getItemType={(line) => ('item' in line ? 'item' : 'heading')}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -141,13 +142,15 @@ export function ItemList({ catalog, filterId = ALL_ITEMS.id, onFilter }: Props) 
               onPress={press}
             />
           ) : (
-            <ListHeading title={categoryText(line.category)} count={line.items.length}>
-              {selecting && (
+            <ListHeading title={line.category} count={line.items.length}>
+              {selecting ? (
                 <Button
                   variant="plain"
                   {...allOf(line.items)}
-                  accessibilityLabel={`${allOf(line.items).label} in ${categoryText(line.category)}`}
+                  accessibilityLabel={`${allOf(line.items).label} in ${line.category}`}
                 />
+              ) : (
+                <StockCaption />
               )}
             </ListHeading>
           )

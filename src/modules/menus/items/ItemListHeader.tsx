@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, Chip, Column, Row, space, Text } from '../../../components';
+import { Button, Chip, Column, Row, space, Text, useBreakpoint } from '../../../components';
 import type { ItemFilter } from './itemFilters';
 
 interface Props {
@@ -19,7 +19,7 @@ export function ItemListHeader({ filters, filterId, onFilter, summary, actions }
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
+        showsHorizontalScrollIndicator={useBreakpoint().desktop}
       >
         <Row role="radiogroup" aria-label="Show">
           {filters.slice(0, MOST_FILTERS).map(({ id, label }) => (

@@ -18,17 +18,12 @@ import {
 } from '../../../components';
 import { useOnline } from '../../api';
 import { useCurrentStore } from '../../session';
+import { moved } from '../editing/changes';
 import { endsOf, ListCell, listContent } from '../ListCell';
 import { byCategory } from '../search';
 import { useBusy } from '../useBusy';
 import { categoryText } from '../wording';
 import { orderItems } from '../writes';
-
-function moved<Row>(rows: Row[], from: number, to: number): Row[] {
-  const next = [...rows];
-  next.splice(to, 0, ...next.splice(from, 1));
-  return next;
-}
 
 interface Place {
   name: string;

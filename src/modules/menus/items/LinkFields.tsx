@@ -12,6 +12,7 @@ import {
   ListRow,
   useFormField,
 } from '../../../components';
+import { heldCatalog } from '../../catalog';
 import { useCurrentStore } from '../../session';
 import { without } from '../editing/changes';
 import { groupsByName } from '../options/optionLines';
@@ -58,7 +59,7 @@ export function MenusField({ catalog }: { catalog: Catalog }) {
 
 export function GroupsField({ catalog }: { catalog: Catalog }) {
   const navigation = useNavigation();
-  const { currency } = useCurrentStore();
+  const { id: storeId, currency } = useCurrentStore();
   const { ids, error, set } = useIdsField('optionGroupIds');
   const [open, setOpen] = useState(false);
   const hintOf = (group: OptionGroup) =>
@@ -71,8 +72,9 @@ export function GroupsField({ catalog }: { catalog: Catalog }) {
   const tickNewGroup = useEffectEvent(() => {
     const known = knownBefore.current;
     knownBefore.current = null;
-    const made = known && [...catalog.optionGroups.keys()].find((id) => !known.has(id));
-    if (made && !ids.includes(made)) set(made, true);
+    // The catalog that this render was given can be a frame behind.
+    const made = known && heldCatalog(storeId)?.optionGroups.find(({ id }) => !known.has(id));
+    if (made && !ids.includes(made.id)) set(made.id, true);
   });
   useEffect(() => {
     if (focused) tickNewGroup();

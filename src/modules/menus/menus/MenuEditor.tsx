@@ -33,7 +33,6 @@ const READY_MADE = [
   { name: 'Breakfast', start: '06:00', end: '11:00' },
   { name: 'Lunch', start: '11:00', end: '16:00' },
   { name: 'Dinner', start: '16:00', end: '22:00' },
-  { name: 'All day', start: '00:00', end: '00:00' },
 ];
 
 const WORDS: FieldWords<Values> = {
@@ -91,7 +90,7 @@ export function MenuEditor(props: { catalog: Catalog; menuId?: string; onClose: 
       onClose={onClose}
     >
       <Card>
-        <TextField name="name" label="Name" placeholder="Breakfast" />
+        <TextField name="name" label="Name" />
         {!editor.id && (
           <Row wrap>
             {READY_MADE.map((menu) => (

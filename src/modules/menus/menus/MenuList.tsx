@@ -12,6 +12,7 @@ import {
   ListCard,
   ListRow,
   radius,
+  Row,
   Section,
   space,
   Switch,
@@ -145,26 +146,25 @@ export function MenuList(props: { catalog: Catalog; onShowItems: (menuId: string
               />
             ))}
           </ListCard>
-          {mayEdit && (
-            <Button
-              label="Add menu"
-              icon="plus"
-              variant="outline"
-              onPress={() => navigation.navigate('MenuEditor')}
-            />
-          )}
-          <Section
-            title="The week"
-            hint={`In the store's time (${cityOf(store.timezone)})`}
-            action={
+          <Row wrap>
+            {mayEdit && (
               <Button
-                label="Preview"
-                icon="eye-outline"
-                variant="plain"
-                onPress={() => navigation.navigate('MenuPreview')}
+                label="Add menu"
+                icon="plus"
+                variant="outline"
+                onPress={() => navigation.navigate('MenuEditor')}
+                style={styles.action}
               />
-            }
-          >
+            )}
+            <Button
+              label="Preview"
+              icon="eye-outline"
+              variant="outline"
+              onPress={() => navigation.navigate('MenuPreview')}
+              style={styles.action}
+            />
+          </Row>
+          <Section title="The week" hint={`In the store's time (${cityOf(store.timezone)})`}>
             <WeekChart week={week} menus={catalog.menus} />
           </Section>
         </>
@@ -175,5 +175,6 @@ export function MenuList(props: { catalog: Catalog; onShowItems: (menuId: string
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.md, paddingBottom: space.xl },
+  action: { flexGrow: 1 },
   swatch: { alignSelf: 'stretch', width: 6, borderRadius: radius.pill },
 });

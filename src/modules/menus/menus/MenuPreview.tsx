@@ -89,7 +89,7 @@ export function MenuPreview({ catalog, onClose }: { catalog: Catalog; onClose: (
   return (
     <Screen
       title="Preview"
-      subtitle={`What customers can order, in the store's time (${cityOf(store.timezone)})`}
+      subtitle={`In the store's time (${cityOf(store.timezone)})`}
       width="form"
       scroll={false}
       onBack={onClose}

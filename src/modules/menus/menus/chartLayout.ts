@@ -7,20 +7,23 @@ import { daysText, spanText } from '../wording';
 const TONES: Tone[] = ['info', 'success', 'accent', 'primary'];
 
 export const toneOf = (menus: Menu[], menu: Menu) =>
-  TONES[menus.indexOf(menu) % TONES.length] ?? 'primary';
+  TONES[menus.filter((each) => each.active).indexOf(menu) % TONES.length] ?? 'primary';
 
-/** The hours worth drawing, in whole steps: the opening hours, and menus that do not run all day. */
+/** From the earliest opening to the latest closing, in whole steps. */
 export function axisOf(week: MenuDay[], step: number): Span {
-  const spans = week.flatMap((day) => [
-    ...day.open,
-    ...day.menus.filter(({ from, to }) => to - from < DAY_MIN),
-  ]);
+  const spans = week.flatMap((day) => day.open);
   if (spans.length === 0) return { from: 0, to: DAY_MIN };
   return {
     from: Math.floor(Math.min(...spans.map((each) => each.from)) / step) * step,
     to: Math.ceil(Math.max(...spans.map((each) => each.to)) / step) * step,
   };
 }
+
+/** The parts of a span that fall within the others. */
+export const within = (span: Span, others: Span[]): Span[] =>
+  others
+    .map(({ from, to }) => ({ from: Math.max(from, span.from), to: Math.min(to, span.to) }))
+    .filter(({ from, to }) => from < to);
 
 /** Packs spans into as few lanes as keep them from covering each other. */
 export function lanesOf<Bar extends Span>(bars: Bar[]): Bar[][] {
@@ -40,3 +43,10 @@ export function gapLines(week: MenuDay[]): string[] {
     ([hours, days]) => `${daysText(days.map((each) => each.weekday))} · ${hours}`,
   );
 }
+
+const percent = (share: number) => `${share * 100}%` as const;
+
+export const placed = (axis: Span, { from, to }: Span) => ({
+  left: percent((from - axis.from) / (axis.to - axis.from)),
+  width: percent((to - from) / (axis.to - axis.from)),
+});

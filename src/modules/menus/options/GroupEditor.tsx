@@ -78,11 +78,11 @@ export function GroupEditor(props: { catalog: Catalog; groupId?: string; onClose
       onClose={onClose}
     >
       <Card>
-        <TextField name="name" label="Name" placeholder="Size" />
+        <TextField name="name" label="Name" placeholder="Such as Size" />
       </Card>
       <Section title="Options">
         <Card>
-          <OptionsField example="Small" />
+          <OptionsField />
         </Card>
       </Section>
       <Section
