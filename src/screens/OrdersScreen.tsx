@@ -12,6 +12,7 @@ import {
   Text,
   useBreakpoint,
 } from '../components';
+import { SoundButton, useKeepAwake } from '../modules/alerts';
 import { Board, SidePanel, Totals, useCardHost, WideHeader } from '../modules/board';
 import { sendToOrders } from '../modules/chat';
 import type { PanelState } from '../modules/orderDetail';
@@ -54,6 +55,7 @@ export function OrdersScreen() {
     }, [panel]),
   );
   useAutoAccept();
+  useKeepAwake();
 
   const shows = (name: typeof tab) => (!wanted && (board || tab === name) ? store.id : undefined);
   const columns = (desktop && !(board && panel) ? 3 : 2) - (tablet ? 0 : 1);
@@ -61,6 +63,7 @@ export function OrdersScreen() {
   const controls = (
     <>
       <StoreSwitcher />
+      <SoundButton />
       <AccountButton />
       <OpenSwitch />
     </>
@@ -69,6 +72,7 @@ export function OrdersScreen() {
   const wideTop = (
     <>
       <WideHeader title={board ? store.name : 'Orders'}>
+        <LateBanner compact send={sendToOrders} />
         <SearchBox {...search} style={styles.search} />
         <Button
           label={board ? 'Tabs' : 'Board'}
@@ -107,6 +111,7 @@ export function OrdersScreen() {
   return (
     <Screen
       title={desktop ? undefined : 'Orders'}
+      subtitle={store.autoAccept ? 'Auto-accept is on' : undefined}
       actions={controls}
       scroll={false}
       width="full"
@@ -115,7 +120,7 @@ export function OrdersScreen() {
           {desktop ? wideTop : narrowTop}
           <StoreStatus />
           <OrderStrips arrivalsShown={shows('active')} newShown={shows('new')} />
-          {shows('active') && <LateBanner send={sendToOrders} />}
+          {!desktop && shows('active') && <LateBanner send={sendToOrders} />}
         </>
       }
     >

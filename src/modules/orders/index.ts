@@ -16,6 +16,7 @@ export {
   selectArrivedOrders,
   selectAttentionCount,
   selectDoneOrders,
+  selectNewIds,
   selectOpenOrders,
   selectOrder,
   selectWaitingOrders,
@@ -30,7 +31,7 @@ export { LateBanner } from './header/LateBanner';
 export { OpenSwitch } from './header/OpenSwitch';
 export { StoreStatus } from './header/StoreStatus';
 export { OrderStrips } from './header/Strips';
-export { selectNewIds } from './list/ids';
+
 export { OrderList } from './list/OrderList';
 export { OrderTabs, SearchResults, TabList, useOrdersTab } from './list/OrderTabs';
 export { Settling } from './list/Settling';

@@ -34,13 +34,13 @@ export function etaAge({ etaAt, arrivedAt }: Order, now: number): string | null 
   return age >= ETA_AGE_SHOWN_AFTER ? `ETA is ${Math.floor(age / MINUTE)} min old` : null;
 }
 
-export function carName({ colour, make }: Car): string {
-  const name = `${colour} ${make}`.trim() || 'Car not described';
-  return name.charAt(0).toUpperCase() + name.slice(1);
-}
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+export const carName = ({ colour, make }: Car) =>
+  `${capitalised(colour)} ${capitalised(make)}`.trim() || 'Car not described';
 
 /** Customers give "2" as well as "Bay 2" or "By the door". */
-export const bayName = (bay: string) => (/^[a-z]?\d*[a-z]?$/i.test(bay) ? `Bay ${bay}` : bay);
+export const bayName = (bay: string) => (/^[a-z]?\d*[a-z]?$/i.test(bay) ? `Bay\u00a0${bay}` : bay);
 
 export const dotted = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');

@@ -5,11 +5,12 @@ import { maySellOut } from '../../../../domain/roles';
 import { Banner, ListCard, ListRow, Sheet } from '../../../components';
 import { toFailure } from '../../api';
 import { setSoldOut } from '../../catalog';
-import { beginAction } from '../../orders';
+
 import { useCurrentStore, useRole } from '../../session';
 import { useAppDispatch } from '../../state';
 import { replaceLine, savingOf, savingText } from './lineChanges';
 import { SwapForm } from './SwapForm';
+import { useRefundLine } from './useRefundLine';
 
 interface Props {
   order: Order;
@@ -25,6 +26,7 @@ export function LineSheet({ order, line, swapOnly = false, onClose }: Props) {
   const navigation = useNavigation();
   const store = useCurrentStore();
   const sellsOut = maySellOut(useRole(), store);
+  const refundLine = useRefundLine();
   const [swapping, setSwapping] = useState(swapOnly);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string>();
@@ -40,13 +42,16 @@ export function LineSheet({ order, line, swapOnly = false, onClose }: Props) {
     }
   }
 
+  const remove = async (rest: OrderLine | null) => {
+    if (await refundLine(order, line, rest, rest ? `one ${line.name}` : line.name)) onClose();
+  };
   const removal = (title: string, rest: OrderLine | null) => (
     <ListRow
       icon="minus-circle-outline"
       title={title}
       subtitle={savingText(order, savingOf(order, line, rest))}
       disabled={busy}
-      onPress={() => run(() => dispatch(replaceLine(order, line, rest)))}
+      onPress={() => remove(rest)}
     />
   );
 
@@ -55,7 +60,7 @@ export function LineSheet({ order, line, swapOnly = false, onClose }: Props) {
       key={Object.values(target)[0]}
       icon="package-variant-remove"
       title={`Ran out of ${name}`}
-      subtitle={`${sellsOut ? 'Marks it sold out, and lists' : 'Lists'} the orders that have it`}
+      subtitle={sellsOut ? 'Sold out today; see who ordered it' : 'See who ordered it'}
       disabled={busy}
       onPress={() =>
         run(async () => {
@@ -65,11 +70,6 @@ export function LineSheet({ order, line, swapOnly = false, onClose }: Props) {
       }
     />
   );
-
-  function endOrder() {
-    onClose();
-    dispatch(beginAction(order.id, order.acceptedAt ? 'cancel' : 'decline'));
-  }
 
   const failed = problem && <Banner tone="danger" title={problem} />;
   if (swapping) {
@@ -83,7 +83,7 @@ export function LineSheet({ order, line, swapOnly = false, onClose }: Props) {
         <ListRow
           icon="swap-horizontal"
           title="Swap"
-          subtitle="For something that costs the same or less"
+          subtitle="For the same price or less"
           disabled={busy}
           onPress={() => setSwapping(true)}
         />
@@ -96,7 +96,7 @@ export function LineSheet({ order, line, swapOnly = false, onClose }: Props) {
             title={order.acceptedAt ? 'Cancel the order' : 'Decline the order'}
             subtitle="It has no other item"
             disabled={busy}
-            onPress={endOrder}
+            onPress={() => remove(null)}
           />
         )}
       </ListCard>

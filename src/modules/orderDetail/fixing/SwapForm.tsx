@@ -41,6 +41,8 @@ interface Props {
 
 /** The line that a choice would make, or why it cannot: the same rules as on the server. */
 function preview(catalog: Catalog, choice: Choice, { order, line }: Props, day: string) {
+  const chosen = (of: Choice) => [of.itemId, ...[...of.optionIds].sort()].join();
+  if (chosen(choice) === chosen(line)) return { text: 'Choose different options.' };
   try {
     const replacement = lineOf(catalog, choice, line.id, day);
     const saving = savingOf(order, line, replacement);

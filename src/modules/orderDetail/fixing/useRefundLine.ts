@@ -4,12 +4,16 @@ import { beginAction, showFailure } from '../../orders';
 import { useAppDispatch } from '../../state';
 import { replaceLine, savingOf, savingText } from './lineChanges';
 
-/** Takes a line, or part of one, off an order after asking. Without its last line it is ended. */
+/**
+ * Takes a line, or part of one, off an order after asking, and resolves with whether that was
+ * agreed. An order cannot lose its last line, so it is then cancelled or declined instead.
+ */
 export function useRefundLine() {
   const dispatch = useAppDispatch();
   return async (order: Order, line: OrderLine, rest: OrderLine | null, what: string) => {
     if (!rest && order.lines.length === 1) {
-      return dispatch(beginAction(order.id, order.acceptedAt ? 'cancel' : 'decline'));
+      dispatch(beginAction(order.id, order.acceptedAt ? 'cancel' : 'decline'));
+      return true;
     }
     const sure = await confirm({
       title: `Remove ${what} from ${order.code}?`,
@@ -18,5 +22,6 @@ export function useRefundLine() {
       tone: 'danger',
     });
     if (sure) await dispatch(replaceLine(order, line, rest)).catch(showFailure);
+    return sure;
   };
 }

@@ -82,6 +82,6 @@ export function NextActions({ order, tone, children }: ActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  decline: { flexGrow: 1, paddingHorizontal: space.md },
-  main: { flexGrow: 99, paddingHorizontal: space.sm },
+  decline: { flexGrow: 1, paddingHorizontal: space.sm },
+  main: { flexGrow: 4, paddingHorizontal: space.xs },
 });

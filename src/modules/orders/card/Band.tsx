@@ -1,6 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import type { Order } from '../../../../domain/order';
-import { Fill, Icon, Row, space, Text, Touchable, type Tone } from '../../../components';
+import {
+  Fill,
+  Icon,
+  radius,
+  Row,
+  space,
+  Text,
+  Touchable,
+  useTheme,
+  type Tone,
+} from '../../../components';
 import { useLive } from '../data/useLive';
 import { statusOf } from './status';
 
@@ -29,9 +39,10 @@ interface Props {
 }
 
 export function Band({ order, tone, onOpen }: Props) {
+  const { tones } = useTheme();
   const who = (
     <>
-      <Text preset="code">{order.code}</Text>
+      <Text preset="code">{`${order.code} `}</Text>
       <Text preset="strong" numberOfLines={1} style={styles.name}>
         {order.customerName}
       </Text>
@@ -44,7 +55,7 @@ export function Band({ order, tone, onOpen }: Props) {
           label={`Open order ${order.code}, ${order.customerName}`}
           testID="open-order"
           onPress={onOpen}
-          style={styles.who}
+          style={[styles.who, { outlineColor: tones[tone].onFill }]}
         >
           {who}
         </Touchable>
@@ -60,7 +71,7 @@ const styles = StyleSheet.create({
   band: {
     flexDirection: 'row',
     alignItems: 'center',
-    columnGap: space.sm,
+    columnGap: space.xs,
     paddingHorizontal: 14,
     paddingVertical: 7,
   },
@@ -72,7 +83,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: space.sm,
+    borderRadius: radius.sm,
   },
   name: { flexShrink: 1 },
   timer: { alignItems: 'flex-end', maxWidth: '58%' },

@@ -8,7 +8,7 @@ import { selectCounter } from '../data/counter';
 import { selectLookAlikes, selectPlan } from '../data/plan';
 import { selectOrder } from '../data/selectors';
 import { useLive } from '../data/useLive';
-import { clock, counted, dotted, etaAge } from '../words';
+import { capitalised, clock, counted, dotted, etaAge } from '../words';
 import { timeLeft } from './status';
 
 interface Kind {
@@ -28,7 +28,7 @@ function lookAlike({ id, car }: Order, _now: number, state: RootState) {
   const [other, ...more] = selectLookAlikes(state, id);
   if (!other) return null;
   if (more.length > 0) return `${more.length + 1} more cars look like this one. Check the plate.`;
-  const name = `${other.car.colour.toLowerCase()} ${other.car.make}`.trim();
+  const name = `${other.car.colour.toLowerCase()} ${capitalised(other.car.make)}`.trim();
   const here = selectOrder(state, other.id)?.arrivedAt;
   return `Another ${name} is ${here ? 'here' : 'due'}. Check the ${car.plate ? 'plate' : 'name'}.`;
 }

@@ -7,7 +7,7 @@ import { MINUTE } from '../../../../domain/time';
 import { selectStore } from '../../session';
 import type { RootState } from '../../state';
 import { selectCounter } from './counter';
-import { earliestBy, selectActiveOrders, selectOpenOrders } from './selectors';
+import { earliestBy, idsOf, selectActiveOrders, selectOpenOrders } from './selectors';
 
 const planOf = lruMemoize((orders: Order[], store: Store | null, now: number) => {
   const plan = store ? planKitchen(orders, store, now) : [];
@@ -27,8 +27,6 @@ export interface Lanes {
   /** Accepted, with time to spare. */
   later: string[];
 }
-
-const idsOf = (orders: Order[]) => orders.map(({ id }) => id);
 
 const lanesOf = lruMemoize(
   (orders: Order[], plan: ReturnType<typeof planOf>, now: number): Lanes => {

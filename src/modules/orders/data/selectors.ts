@@ -54,7 +54,7 @@ export const selectOpenOrders = createSelector(
   stable,
 );
 
-export const selectNewOrders = createSelector(
+const selectNewOrders = createSelector(
   [selectOpenOrders],
   (orders) => orders.filter((order) => order.state === 'pending'),
   stable,
@@ -79,3 +79,8 @@ export const selectDoneOrders = createSelector(
 /** False until the current store's orders have been listed once, in this run or an earlier one. */
 export const selectOrdersListed = (state: RootState) =>
   (selectStoreId(state) ?? '') in selectOrdersState(state).listed;
+
+export const idsOf = (orders: Order[]) => orders.map(({ id }) => id);
+
+export const selectNewIds = createSelector([selectNewOrders], idsOf, stable);
+export const selectDoneIds = createSelector([selectDoneOrders], idsOf, stable);

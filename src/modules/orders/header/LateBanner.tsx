@@ -1,6 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { delayToTellMin } from '../../../../domain/kitchen';
 import { MINUTE } from '../../../../domain/time';
-import { Banner, toast } from '../../../components';
+import { Banner, Button, radius, toast } from '../../../components';
 import { useAppDispatch, type AppThunk } from '../../state';
 import { delaysTold } from '../data/counter';
 import { selectUntoldLate } from '../data/plan';
@@ -22,18 +23,25 @@ const tellLateCustomers =
     toast(`Telling ${counted(late.length, 'customer')}`);
   };
 
-/** One tap tells each late customer their own delay. */
-export function LateBanner({ send }: { send: Send }) {
+/** One tap tells each late customer their own delay. `compact` fits in a header, and moves no card. */
+export function LateBanner({ send, compact }: { send: Send; compact?: boolean }) {
   const dispatch = useAppDispatch();
   const count = useLive((now, state) => selectUntoldLate(now, state).length);
+  const onPress = () => dispatch(tellLateCustomers(send));
   if (count === 0) return null;
+  if (compact) {
+    const label = `${count} late · Tell them`;
+    return <Button {...{ label, onPress }} tone="danger" icon="clock-alert" style={styles.pill} />;
+  }
   return (
     <Banner
       soft
       tone="danger"
       icon="clock-alert"
       title={`${counted(count, 'order')} will be late`}
-      action={{ label: 'Tell them', onPress: () => dispatch(tellLateCustomers(send)) }}
+      action={{ label: 'Tell them', onPress }}
     />
   );
 }
+
+const styles = StyleSheet.create({ pill: { borderRadius: radius.pill } });

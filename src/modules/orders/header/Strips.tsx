@@ -1,9 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Order } from '../../../../domain/order';
 import { carWaited } from '../../../../domain/orderClocks';
-import { Column, Fill, Icon, radius, space, Text, touch, Touchable } from '../../../components';
+import { Fill, Icon, radius, Row, space, Text, touch, Touchable } from '../../../components';
 import { openScreen } from '../../session';
-import { useAppDispatch, useAppSelector, type RootState } from '../../state';
+import { useAppDispatch, useAppSelector } from '../../state';
 import { timeLeft } from '../card/status';
 import { arrivalSeen, selectCounter, tabChosen } from '../data/counter';
 import { selectArrivedOrders, selectWaitingOrders } from '../data/selectors';
@@ -15,7 +15,7 @@ function Timer({ order }: { order: Order }) {
   return <Text preset="strong">{time}</Text>;
 }
 
-function Strip({ order, text }: { order: Order; text: string }) {
+function Strip({ order, title, detail }: { order: Order; title: string; detail?: string }) {
   const dispatch = useAppDispatch();
   const arrived = order.state === 'arrived';
   function show() {
@@ -24,12 +24,22 @@ function Strip({ order, text }: { order: Order; text: string }) {
     dispatch(openScreen({ path: '/', storeId: order.storeId }));
   }
   return (
-    <Touchable label={text} testID={arrived ? 'arrival-strip' : 'new-strip'} onPress={show}>
+    <Touchable
+      label={dotted(title, detail)}
+      style={styles.share}
+      testID={arrived ? 'arrival-strip' : 'new-strip'}
+      onPress={show}
+    >
       <Fill tone={arrived ? 'accent' : 'info'} style={styles.strip}>
         <Icon name={arrived ? 'car' : 'bell-ring'} size={22} />
-        <Text preset="strong" numberOfLines={2} style={styles.text}>
-          {text}
-        </Text>
+        <View style={styles.words}>
+          <Text preset="strong">{title}</Text>
+          {detail && (
+            <Text preset="caption" weight="medium" numberOfLines={1}>
+              {detail}
+            </Text>
+          )}
+        </View>
         <Timer order={order} />
       </Fill>
     </Touchable>
@@ -46,7 +56,7 @@ interface Props {
 
 /** The cars at the curb and the unanswered orders that the screen in front does not show. */
 export function OrderStrips({ arrivalsShown, newShown, inset }: Props) {
-  const viewing = useAppSelector((state: RootState) => selectCounter(state).viewing);
+  const viewing = useAppSelector((state) => selectCounter(state).viewing);
   const unseen = (storeShown?: string) => (order: Order) =>
     order.storeId !== storeShown && order.id !== viewing;
   const arrived = useAppSelector(selectArrivedOrders).filter(unseen(arrivalsShown));
@@ -57,24 +67,25 @@ export function OrderStrips({ arrivalsShown, newShown, inset }: Props) {
   const [first] = waiting;
   if (!car && !first) return null;
 
-  const carText = ({ code, car: it }: Order) =>
-    dotted(
-      `${code} is here`,
-      carName(it),
-      it.plate.toUpperCase(),
-      arrived.length > 1 && `${arrived.length - 1} more waiting`,
-    );
+  const more = arrived.length > 1 && `${arrived.length - 1} more`;
   return (
-    <Column gap="sm" style={inset && styles.inset}>
-      {car && <Strip order={car} text={carText(car)} />}
-      {first && <Strip order={first} text={`${counted(waiting.length, 'order')} to answer`} />}
-    </Column>
+    <Row wrap align="stretch" style={inset && styles.inset}>
+      {car && (
+        <Strip
+          order={car}
+          title={dotted(`${car.code} is here`, more)}
+          detail={dotted(car.car.plate.toUpperCase(), carName(car.car))}
+        />
+      )}
+      {first && <Strip order={first} title={`${counted(waiting.length, 'order')} to answer`} />}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.lg, paddingTop: space.sm },
   strip: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -83,5 +94,12 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxs,
     borderRadius: radius.lg,
   },
-  text: { flex: 1 },
+  share: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.md,
+  },
 });

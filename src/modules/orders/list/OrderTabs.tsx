@@ -1,14 +1,22 @@
 import { useMemo, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { EmptyState, Segmented } from '../../../components';
+import { useCurrentStore } from '../../session';
 import { useAppDispatch, useAppSelector } from '../../state';
 import type { CardHost } from '../card/OrderCard';
 import { selectCounter, tabChosen, type OrdersTab } from '../data/counter';
 import { selectLanes } from '../data/plan';
 import { searchOrders } from '../data/search';
-import { selectActiveOrders, selectDoneOrders, selectOpenOrders } from '../data/selectors';
+import {
+  idsOf,
+  selectActiveOrders,
+  selectDoneIds,
+  selectDoneOrders,
+  selectNewIds,
+  selectOpenOrders,
+} from '../data/selectors';
 import { useLive } from '../data/useLive';
-import { idsOf, selectDoneIds, selectNewIds } from './ids';
+
 import { OrderList } from './OrderList';
 
 export const useOrdersTab = () => useAppSelector((state) => selectCounter(state).tab);
@@ -49,10 +57,22 @@ const FIRST = {
 } as const;
 
 function Empty({ tab }: { tab: OrdersTab }) {
+  const dispatch = useAppDispatch();
+  const { autoAccept } = useCurrentStore();
+  const active = useAppSelector((state) => selectActiveOrders(state).length > 0);
   const any = useAppSelector(
     (state) => selectOpenOrders(state).length + selectDoneIds(state).length > 0,
   );
-  return <EmptyState {...(any ? EMPTY[tab] : FIRST)} />;
+  const words = any ? EMPTY[tab] : FIRST;
+  if (tab !== 'new') return <EmptyState {...words} />;
+  const onward = { label: 'See what is cooking', onPress: () => dispatch(tabChosen('active')) };
+  return (
+    <EmptyState
+      {...words}
+      message={autoAccept ? 'Auto-accept is on, so orders go straight to Active.' : words.message}
+      action={active ? onward : undefined}
+    />
+  );
 }
 
 interface ListProps {

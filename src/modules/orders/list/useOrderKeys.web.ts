@@ -65,8 +65,10 @@ export function useOrderKeys(onEscape: () => void): string | null {
         if (altKey || ctrlKey || metaKey || document.querySelector('[aria-modal="true"]')) return;
         // A key held down must not take an order through all its steps.
         if (repeat && !(key in DIRECTIONS)) return;
-        if (key === 'Escape') onEscape();
-        else if (target instanceof Element && handle(key, target)) event.preventDefault();
+        if (!(target instanceof HTMLElement)) return;
+        if (key !== 'Escape') return handle(key, target) && event.preventDefault();
+        if (target.role === 'searchbox') target.blur();
+        onEscape();
       }
       // Text inputs keep their keys from bubbling.
       document.addEventListener('keydown', onKey, true);

@@ -11,7 +11,7 @@ import { carName, dotted } from '../words';
 
 const carKey = ({ car, id }: Order) => plainPlate(car.plate) || `~${id}`;
 
-/** Before handing over to one of several like cars. Nothing gives the right answer away. */
+/** Before handing over to one of several like cars. The right plate has no special place. */
 export function PlateSheet({ order, onClose }: { order: Order; onClose: () => void }) {
   const dispatch = useAppDispatch();
   const online = useOnline();

@@ -1,0 +1,58 @@
+// A signed-in member of two stores, whose server is a list of orders.
+import axios from 'axios';
+import { isOpenOrder } from '../../../../domain/order';
+import { anOrder, PLACED_AT } from '../../../../domain/testing/orders';
+import { provideCredentials } from '../../api';
+import { sessionReceived } from '../../session/account';
+import { signedOut, store } from '../../state';
+
+// Sign-in has tests of its own. Import this file before anything that imports the session.
+jest.mock('../../session', () => ({
+  ...require('../../session/account'),
+  ...require('../../session/hooks'),
+}));
+
+export const orderOf = (id, fields = {}, basket = {}) => ({
+  ...anOrder(basket),
+  id,
+  code: id.toUpperCase(),
+  car: { make: `Make${id}`, colour: 'Red', plate: `PLATE${id}` },
+  ...fields,
+});
+
+export function openCounter() {
+  jest.useFakeTimers({ now: PLACED_AT });
+  const server = { orders: [], calls: [], down: false };
+
+  function answer({ url, params }) {
+    const [, , kind, id] = url.split('/');
+    if (kind === 'orders') return server.orders.find((order) => order.id === id);
+    const listed = (order) =>
+      order.storeId === id && isOpenOrder(order) === (params.view === 'open');
+    return { data: server.orders.filter(listed), next: null };
+  }
+
+  axios.defaults.adapter = async (call) => {
+    server.calls.push(call.url);
+    if (server.down) throw new Error('Network Error');
+    const data = answer(call);
+    return {
+      status: data ? 200 : 404,
+      data: data ?? { code: 'not_found', message: 'Order not found' },
+      headers: { 'x-server-time': String(Date.now()) },
+    };
+  };
+  provideCredentials({ idToken: async () => 'token', onRefused() {} });
+
+  const ids = ['store', 'other'];
+  const settings = { state: 'live', timezone: 'UTC', kitchenSlots: 50, prepBufferMin: 2 };
+  store.dispatch(signedOut());
+  store.dispatch(
+    sessionReceived({
+      user: { id: 'ana' },
+      memberships: ids.map((storeId) => ({ storeId, role: 'staff' })),
+      stores: ids.map((id) => ({ id, version: 1, ...settings })),
+    }),
+  );
+  return server;
+}
