@@ -1,6 +1,6 @@
 // Seven or more digits of any script, however people space them. A long number that is no phone
 // is hidden too, which costs less than a leak.
-const PHONE_LIKE = /[+＋]?[(（]?\p{Nd}(?:[\s\p{Pd}\p{Cf}().\/_·−（）]{0,3}\p{Nd}){6,}/gu;
+const PHONE_LIKE = /[+＋]?[(（]?\p{Nd}(?:[\s\p{Pd}\p{Cf}()./_·−（）]{0,3}\p{Nd}){6,}/gu;
 
 const HIDDEN = '[number hidden]';
 

@@ -30,6 +30,8 @@ export function iconsInUse(sourceFolder) {
     name: 'icons-in-use',
     enforce: 'pre',
     apply: 'build',
+    // The font is emitted below, so Vite need not look for it on disk.
+    config: () => ({ build: { rolldownOptions: { external: [/^\/assets\/icons-/] } } }),
     async buildStart() {
       glyphs = glyphsNamedIn(sourceFolder);
       font = await subsetFont(
