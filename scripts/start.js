@@ -1,6 +1,7 @@
 import { build } from './build/index.js';
 import { setUpCheckout } from './setup/checkout.js';
+import { SERVER_FLAGS } from './setup/node.js';
 
-await setUpCheckout();
+await setUpCheckout(SERVER_FLAGS);
 await build(['demo', 'web-demo', 'replies']);
 await import('../dist/demo/command.js');

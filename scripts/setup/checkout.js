@@ -17,9 +17,9 @@ function dependenciesAreInstalled() {
 }
 
 /** Makes a fresh clone ready for work: a recent Node, and the locked dependencies on PATH. */
-export async function setUpCheckout() {
+export async function setUpCheckout(nodeFlags) {
   process.chdir(root);
-  await useRecentNode(toolsDir);
+  await useRecentNode(toolsDir, nodeFlags);
   if (!dependenciesAreInstalled()) {
     console.error('Installing dependencies…');
     const quietly = ['--no-audit', '--no-fund', '--loglevel=error'];
