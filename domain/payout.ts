@@ -149,5 +149,5 @@ export function describeFee({ percent, fixedCents }: FeeTerms, currency: string)
     ...(fixedCents > 0 ? [formatMoney(fixedCents, currency)] : []),
   ];
   if (parts.length === 0) return 'There is no fee: you keep all that your customers pay.';
-  return `The only fee is ${parts.join(' + ')} of each order's charge, and none on an order that is cancelled or fully refunded.`;
+  return `The only fee is ${parts.join(' + ')} an order, and none if it is cancelled or fully refunded.`;
 }

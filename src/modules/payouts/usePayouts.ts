@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { BankAccount } from '../../../domain/bank';
 import { isOurFailure, type Payout } from '../../../domain/payout';
 import { toFailure } from '../api';
@@ -26,13 +26,16 @@ export function usePayouts(storeId: string) {
   const sending = account && payouts?.some((payout) => isBeingSent(payout, account));
 
   const [refetchWeek, refetchBank, refetchList] = [week.refetch, bank.refetch, list.refetch];
+  const refresh = useCallback(() => {
+    for (const refetch of [refetchWeek, refetchBank, refetchList]) void refetch();
+  }, [refetchWeek, refetchBank, refetchList]);
+
   useEffect(() => {
     if (!focused) return;
-    const refresh = () => [refetchWeek, refetchBank, refetchList].forEach((refetch) => refetch());
     refresh();
     const timer = setInterval(refresh, sending ? SENDING_POLL_MS : POLL_MS);
     return () => clearInterval(timer);
-  }, [focused, sending, refetchWeek, refetchBank, refetchList]);
+  }, [focused, sending, refresh]);
 
   const error = week.error ?? bank.error ?? list.error;
   return {
@@ -41,7 +44,7 @@ export function usePayouts(storeId: string) {
         ? { week: week.currentData, payouts, account }
         : undefined,
     error: error && toFailure(error).message,
-    retry: () => [refetchWeek, refetchBank, refetchList].forEach((refetch) => refetch()),
+    retry: refresh,
     earlier: list.hasNextPage
       ? { onPress: () => void list.fetchNextPage(), busy: list.isFetchingNextPage }
       : null,
