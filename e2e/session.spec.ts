@@ -146,7 +146,7 @@ test('a crashed screen is reported with the id of the user only, and leads back 
   await page.route('**/members*', async (route) =>
     route.fulfill({
       response: await route.fetch(),
-      json: { data: [{ userId: 'broken' }], next: null },
+      json: { data: [{ userId: 'broken', displayName: { not: 'text' } }], next: null },
     }),
   );
   await signIn(page, shop.owner.email);

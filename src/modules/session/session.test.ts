@@ -99,6 +99,23 @@ test("sign-out runs the modules' steps with the token, revokes it, and survives 
   expect((await phone.launch()).gate().status).toBe('signedOut');
 });
 
+test('a reply for the last person that arrives after the next one signed in is dropped', async () => {
+  const { phone, app } = await signedIn();
+  const [asked, held] = [Promise.withResolvers(), Promise.withResolvers()];
+  phone.storeDelay = () => (asked.resolve(null), held.promise);
+  const late = app.refreshSession().catch((failure) => failure.kind);
+  await asked.promise;
+  await app.signOut();
+  Object.assign(phone, { person: 'ben', memberships: [] });
+  await app.signIn();
+
+  held.resolve(null);
+  expect(await late).toBe('cancelled');
+  await app.saveState();
+  expect(app.memory()).toContain('ben@example.com');
+  expect(app.memory() + (await phone.diskText())).not.toMatch(/Corner Coffee|ana@/);
+});
+
 test('sign-out needs no network', async () => {
   const { phone, app } = await signedIn();
   phone.online = false;

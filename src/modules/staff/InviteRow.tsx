@@ -9,7 +9,7 @@ const DAY_MS = 86_400_000;
 
 function timeLeft(expiresAt: string) {
   const days = Math.round((Date.parse(expiresAt) - serverNow()) / DAY_MS);
-  return days > 1 ? `Expires in ${days} days` : 'Expires soon';
+  return days > 1 ? `${days} days left` : 'Expires soon';
 }
 
 export function InviteRow({
@@ -40,43 +40,39 @@ export function InviteRow({
   }
 
   return (
-    <Row wrap style={styles.row}>
-      <Column gap="xs" align="flex-start" style={styles.words}>
-        <Text preset="strong" style={styles.email}>
-          {email}
-        </Text>
+    <Column gap="none" style={styles.row}>
+      <Text preset="strong">{email}</Text>
+      <Row wrap gap="none" justify="space-between">
         {state === 'expired' ? (
           <Badge tone="danger" icon="clock-alert-outline" label="Expired" />
         ) : (
           <Badge tone="muted" icon="clock-outline" label={timeLeft(expiresAt)} />
         )}
-      </Column>
-      <Row wrap gap="none" style={styles.buttons}>
-        <Button
-          label="Resend"
-          accessibilityLabel={`Resend invite to ${email}`}
-          variant="plain"
-          busy={resending.isLoading}
-          disabled={!online}
-          onPress={sendAgain}
-        />
-        <Button
-          label="Revoke"
-          accessibilityLabel={`Revoke invite to ${email}`}
-          variant="plain"
-          tone="danger"
-          busy={revoking.isLoading}
-          disabled={!online}
-          onPress={askThenRevoke}
-        />
+        <Row wrap gap="none" style={styles.buttons}>
+          <Button
+            label="Resend"
+            accessibilityLabel={`Resend invite to ${email}`}
+            variant="plain"
+            busy={resending.isLoading}
+            disabled={!online}
+            onPress={sendAgain}
+          />
+          <Button
+            label="Revoke"
+            accessibilityLabel={`Revoke invite to ${email}`}
+            variant="plain"
+            tone="danger"
+            busy={revoking.isLoading}
+            disabled={!online}
+            onPress={askThenRevoke}
+          />
+        </Row>
       </Row>
-    </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  email: { maxWidth: '100%' },
+  row: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md },
   buttons: { flexShrink: 1 },
 });

@@ -31,6 +31,8 @@ export async function newPhone() {
     refreshError: null,
     memberships: [{ storeId: 's1', role: 'staff' }],
     storeStatus: 200,
+    /** Holds back the store's reply until it resolves. */
+    storeDelay: null,
     diskText: async () => JSON.stringify(await disk.multiGet(await disk.getAllKeys())),
     launch,
   };
@@ -67,6 +69,7 @@ export async function newPhone() {
         memberships: phone.memberships,
       });
     }
+    await phone.storeDelay?.();
     if (phone.storeStatus !== 200)
       return reply({ code: 'no', message: 'You were removed' }, phone.storeStatus);
     return reply({ id: 's1', name: 'Corner Coffee', state: 'live', version: 1 });
@@ -107,6 +110,7 @@ export async function newPhone() {
     return {
       ...session,
       saveState,
+      memory: () => JSON.stringify(store.getState()),
       request: require('../../api').request,
       gate: () => session.selectGate(store.getState()),
       storeName: () => session.selectStore(store.getState())?.name,
