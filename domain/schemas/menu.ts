@@ -106,5 +106,4 @@ export const bulkEditSchema = itemListSchema.shape({
 export type MenuInput = InferType<typeof menuSchema>;
 export type ItemInput = InferType<typeof itemSchema>;
 export type OptionInput = InferType<typeof option>;
-export type OptionGroupInput = InferType<typeof optionGroupSchema>;
 export type BulkEdit = InferType<typeof bulkEditSchema>;

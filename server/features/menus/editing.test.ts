@@ -117,7 +117,8 @@ describe.each([
     [{ menuIds: null }, 'menuIds'],
     [{ options: [null] }, 'options[0]'],
     [{ photoUrl: 'https://example.com/a.jpg' }, 'photoUrl'],
-    [{ storeId: randomUUID() }, 'storeId'],
+    [{ photoUrl: '/v1/photos/0192f0c1-7a00-7000-8000-000000000001.jpg' }, 'photoUrl'],
+    [{ storeId: '0192f0c1-7a00-7000-8000-000000000001' }, 'storeId'],
   ])('an item edit of %j is refused at its field', async (edit, field) => {
     const { owner, path, burger } = await world.openStore();
     const { status, body } = await owner.send('PATCH', `${path}/items/${burger.id}`, edit);

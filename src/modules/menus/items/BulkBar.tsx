@@ -11,6 +11,7 @@ import {
   Row,
   Sheet,
   space,
+  Text,
   TextField,
   toast,
 } from '../../../components';
@@ -156,6 +157,9 @@ export function BulkBar(props: { catalog: Catalog; items: Item[]; onDone: () => 
 
   return (
     <Row wrap gap="xs" style={styles.bar}>
+      <Text preset="label" aria-live="polite" style={styles.count}>
+        {`${items.length.toLocaleString()} selected`}
+      </Text>
       {SHEETS.map(([field, label]) => (
         <Button
           key={field}
@@ -185,5 +189,6 @@ export function BulkBar(props: { catalog: Catalog; items: Item[]; onDone: () => 
 
 const styles = StyleSheet.create({
   bar: { paddingBottom: space.md },
+  count: { width: '100%' },
   action: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -115,11 +115,7 @@ export function ItemList({ catalog, filterId = ALL_ITEMS.id, onFilter }: Props) 
             filters={filters}
             filterId={filter.id}
             onFilter={onFilter}
-            summary={
-              selecting
-                ? `${selected.length.toLocaleString()} selected`
-                : counted(found.length, 'item')
-            }
+            summary={counted(found.length, 'item')}
             actions={mayEdit && found.length > 0 ? ownerActions : []}
           />
         }

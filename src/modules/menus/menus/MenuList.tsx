@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { availabilityAt } from '../../../../domain/availability';
 import type { Catalog, Menu } from '../../../../domain/menu';
 import { menuWeek } from '../../../../domain/menuWeek';
 import { cityOf } from '../../../../domain/region';
@@ -19,7 +20,7 @@ import {
   useTheme,
 } from '../../../components';
 import { useOnline } from '../../api';
-import { useAvailability } from '../../catalog';
+import { useMinute } from '../../catalog';
 import { useCurrentStore, useMay } from '../../session';
 import { useBusy } from '../useBusy';
 import { counted, daysText, hoursText } from '../wording';
@@ -108,7 +109,7 @@ export function MenuList(props: { catalog: Catalog; onShowItems: (menuId: string
   const navigation = useNavigation();
   const store = useCurrentStore();
   const mayEdit = useMay('menus.edit');
-  const { runningMenuIds } = useAvailability(catalog.menus);
+  const now = availabilityAt({ ...store, state: 'live' }, catalog.menus, useMinute());
   const week = useMemo(() => menuWeek(store, catalog), [store, catalog]);
   const gaps = gapLines(week);
   const more = gaps.length > GAPS_LISTED ? [`and ${gaps.length - GAPS_LISTED} more`] : [];
@@ -137,7 +138,7 @@ export function MenuList(props: { catalog: Catalog; onShowItems: (menuId: string
                 key={menu.id}
                 catalog={catalog}
                 menu={menu}
-                running={runningMenuIds.includes(menu.id)}
+                running={now.open && now.runningMenuIds.includes(menu.id)}
                 onPress={() =>
                   mayEdit
                     ? navigation.navigate('MenuEditor', { menuId: menu.id })

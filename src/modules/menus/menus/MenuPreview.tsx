@@ -89,10 +89,11 @@ export function MenuPreview({ catalog, onClose }: { catalog: Catalog; onClose: (
   return (
     <Screen
       title="Preview"
-      subtitle={`In the store's time (${cityOf(store.timezone)})`}
+      subtitle={`${cityOf(store.timezone)} time`}
       width="form"
       scroll={false}
       onBack={onClose}
+      actions={picked && <Button label="Now" variant="outline" onPress={() => setPicked(null)} />}
     >
       <FlashList
         data={complete ? rows : []}
@@ -114,7 +115,6 @@ export function MenuPreview({ catalog, onClose }: { catalog: Catalog; onClose: (
                 onChange={(next) => setPicked({ date, time: next })}
                 style={styles.time}
               />
-              {picked && <Button label="Now" variant="outline" onPress={() => setPicked(null)} />}
             </Row>
             {complete ? status : <Banner soft tone="muted" title="Choose a day and a time" />}
           </Column>

@@ -35,7 +35,7 @@ const lineOf = (option: ItemOption): OptionLine => ({
 export const groupsByName = (catalog: Catalog) =>
   [...catalog.optionGroups.values()].sort((a, b) => a.name.localeCompare(b.name));
 
-export const groupText = (group: OptionGroup) =>
+const groupText = (group: OptionGroup) =>
   [group, ...group.options].map((each) => each.name).join(' ');
 
 /** Gives the rows for a search, with the plain options of the name `opened` listed item by item. */
