@@ -1,17 +1,27 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { MINUTE } from '../../../domain/time';
 import { toast, TopBanner } from '../../components';
-import { request, toFailure } from '../api';
+import { request, serverNow, toFailure } from '../api';
 import { useAppDispatch, useAppSelector } from '../state';
-import { selectAlerts, testAnswered } from './alertsState';
+import { selectAlerts, testEnded } from './alertsState';
 import { selectDevice } from './deviceState';
 import { openNotificationSettings } from './platform/notifications';
 import { registerDevice, turnOnNotifications } from './registration';
 import { preview } from './ringer';
 
+/** It then leaves by itself, so that nobody taps "I heard it" only to be rid of it. */
+const ASKED_AFTER_RINGING_FOR = MINUTE;
+
 function TestBanner() {
   const dispatch = useAppDispatch();
   const test = useAppSelector((state) => selectAlerts(state).test);
   const [busy, setBusy] = useState(false);
+  useEffect(() => {
+    if (!test) return;
+    const msLeft = Date.parse(test.until) + ASKED_AFTER_RINGING_FOR - serverNow();
+    const timer = setTimeout(() => dispatch(testEnded()), msLeft);
+    return () => clearTimeout(timer);
+  }, [dispatch, test]);
   if (!test) return null;
 
   async function confirmHeard() {
@@ -19,11 +29,11 @@ function TestBanner() {
     try {
       const url = `/v1/stores/${test?.storeId}/devices/${test?.deviceId}/heard`;
       await request({ method: 'POST', url });
-      dispatch(testAnswered());
+      dispatch(testEnded());
       toast('The alarm works on this device', { tone: 'success' });
     } catch (error) {
       const failure = toFailure(error);
-      if (failure.code === 'not_found') dispatch(testAnswered());
+      if (failure.code === 'not_found') dispatch(testEnded());
       toast(failure.message, { tone: 'danger' });
     } finally {
       setBusy(false);

@@ -27,7 +27,7 @@ const slice = createSlice({
     announced(state, { payload }: PayloadAction<{ keys: string[]; now: number }>) {
       for (const key of payload.keys) state.announced[key] = payload.now;
     },
-    testAnswered: (state) => void (state.test = null),
+    testEnded: (state) => void (state.test = null),
     pruned(state, { payload }: PayloadAction<{ current: string[]; now: number }>) {
       const longAgo = payload.now - REMEMBERED_FOR;
       for (const [tag, { until }] of Object.entries(state.pushes)) {
@@ -36,14 +36,13 @@ const slice = createSlice({
       for (const [key, at] of Object.entries(state.announced)) {
         if (at < longAgo && !payload.current.includes(key)) delete state.announced[key];
       }
-      if (state.test && Date.parse(state.test.until) < longAgo) state.test = null;
     },
   },
 });
 
 export const selectAlerts = addSlice(slice, { persist: { version: 1 } });
 
-export const { announced, pruned, pushReceived, testAnswered } = slice.actions;
+export const { announced, pruned, pushReceived, testEnded } = slice.actions;
 
 /** FCM may repeat a push, and deliver "new" after "handled". */
 export const isNews = (state: RootState, { tag, version }: PushData) =>

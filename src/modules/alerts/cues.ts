@@ -1,5 +1,5 @@
 import type { Order } from '../../../domain/order';
-import { tagOf, type PushData } from '../../../domain/push';
+import { tagOf, type PushData, type PushType } from '../../../domain/push';
 
 /** Something that sounds once. Its key is the same whether a push or the order told us of it. */
 export interface Cue {
@@ -27,3 +27,7 @@ export function cuesOf(order: Order): Cue[] {
 /** These two share their tag with the alarm that they replace, so their type tells them apart. */
 export const cueKeyOf = ({ type, tag, orderId }: PushData) =>
   type === 'order_cancelled' || type === 'order_auto_accepted' ? `${type}-${orderId}` : tag;
+
+const CUES: PushType[] = ['arrived', 'start_preparing', 'order_auto_accepted', 'order_cancelled'];
+
+export const soundsOnce = ({ type }: PushData) => CUES.includes(type);

@@ -6,7 +6,7 @@ import { fetchOrder, selectOrder } from '../orders';
 import { storeChanged } from '../session';
 import { saveState, stateOwner, stateRestored, store } from '../state';
 import { announced, isNews, pushReceived, selectAlerts } from './alertsState';
-import { cueKeyOf } from './cues';
+import { cueKeyOf, soundsOnce } from './cues';
 import { onBackgroundPush, onPush, onPushTap } from './platform/messaging';
 import {
   clearNotifications,
@@ -18,9 +18,16 @@ import type { PushListener } from './platform/types';
 import { retireToken } from './registration';
 import { afterLearning, chime, chimeForMessage } from './ringer';
 
+/** Android mutes an app's second sound within a second. This also lets a chime or the horn end. */
+const BETWEEN_SOUNDS_MS = 1500;
+
 const msLeftOf = (push: PushData) => Date.parse(push.until) - serverNow();
 
-const heard = (push: PushData) => announced({ keys: [cueKeyOf(push)], now: serverNow() });
+/** A notification has made its sound, so the app must not make it again when it opens. */
+function noteShown(push: PushData) {
+  store.dispatch(pushReceived(push));
+  if (soundsOnce(push)) store.dispatch(announced({ keys: [cueKeyOf(push)], now: serverNow() }));
+}
 
 /** A running app treats a push as a reason to fetch. The ringer follows from what comes back. */
 function receiveWhileRunning(push: PushData) {
@@ -42,33 +49,36 @@ function receiveWhileRunning(push: PushData) {
   store.dispatch(fetchOrder(orderId)).catch(() => push.sound && stateOwner() && tell());
 }
 
+/** The pushes of the orders that still wait for an answer, as far as this device knows. */
+function waitingAlarms(): PushData[] {
+  const state = store.getState();
+  return Object.values(selectAlerts(state).pushes).filter((push) => {
+    if (!push.orderId || !keepsRinging(push.type) || msLeftOf(push) <= 0) return false;
+    return (selectOrder(state, push.orderId)?.stage ?? 'pending') === 'pending';
+  });
+}
+
+const show = (push: PushData) => showNotification(push, msLeftOf(push));
+
+/** Android plays one notification's sound at a time, so another push may have ended the loop. */
+async function resumeAlarm() {
+  if (waitingAlarms().length === 0) return;
+  await new Promise<void>((done) => setTimeout(done, BETWEEN_SOUNDS_MS));
+  const newest = waitingAlarms().at(-1);
+  if (newest && AppState.currentState !== 'active') await show(newest);
+}
+
 /** Also runs in an app that was killed, with nothing drawn and only the disk to go by. */
 async function receiveInBackground(push: PushData) {
   await stateRestored();
   // Someone signed out while offline, and the server still has the token.
   if (!stateOwner()) return retireToken();
-  const state = store.getState();
-  if (!isNews(state, push)) return;
+  if (!isNews(store.getState(), push)) return;
   const soundedAlready =
-    !keepsRinging(push.type) &&
-    push.orderId &&
-    push.type !== 'message' &&
-    push.sound &&
-    cueKeyOf(push) in selectAlerts(state).announced;
-  store.dispatch(pushReceived(push));
-  if (push.sound && !keepsRinging(push.type)) store.dispatch(heard(push));
-  await showNotification(soundedAlready ? { ...push, sound: undefined } : push, msLeftOf(push));
-  await saveState();
-}
-
-/** The app's own alarm ends with the foreground, so notifications take over what still waits. */
-function handOverAlarms() {
-  const state = store.getState();
-  for (const push of Object.values(selectAlerts(state).pushes)) {
-    if (!push.orderId || !keepsRinging(push.type) || msLeftOf(push) <= 0) continue;
-    const stage = selectOrder(state, push.orderId)?.stage ?? 'pending';
-    if (stage === 'pending') void showNotification(push, msLeftOf(push));
-  }
+    soundsOnce(push) && cueKeyOf(push) in selectAlerts(store.getState()).announced;
+  noteShown(push);
+  await show(soundedAlready ? { ...push, sound: undefined } : push);
+  await Promise.all([saveState(), keepsRinging(push.type) || resumeAlarm()]);
 }
 
 export function listenForPushes(): () => void {
@@ -76,7 +86,8 @@ export function listenForPushes(): () => void {
   if (AppState.currentState === 'active') takeOver();
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') takeOver();
-    if (state === 'background') handOverAlarms();
+    // The app's own alarm ends with the foreground, so notifications take over what still waits.
+    if (state === 'background') waitingAlarms().forEach(show);
   });
   const stop = onPush(receiveWhileRunning);
   return () => {
@@ -92,7 +103,7 @@ let open: PushListener | undefined;
 async function tapped(push: PushData) {
   await stateRestored();
   // iOS shows an alert without waking the app, so this may be the first that we see of it.
-  if (isNews(store.getState(), push)) store.dispatch(pushReceived(push));
+  if (isNews(store.getState(), push)) noteShown(push);
   if (open) open(push);
   else waitingTap = push;
 }

@@ -34,7 +34,7 @@ export function ConnectionBanner() {
         tone="danger"
         icon="wifi-off"
         title="You're offline"
-        message="New orders can't reach this device. Reconnecting…"
+        message="New orders can't reach this device."
       />
     );
   }

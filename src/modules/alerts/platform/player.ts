@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import Sound from 'react-native-sound';
 import { SOUNDS, type SoundName } from '../../../../domain/device';
 
@@ -22,8 +22,8 @@ export const mayPlay = () => AppState.currentState === 'active';
 
 /** Loads the sounds. `onLocked` is for browsers: a phone never holds sound back. */
 export function preparePlayer(_onLocked: (locked: boolean) => void): () => void {
-  // Heard with the mute switch on, and over whatever music the kitchen plays.
-  Sound.setCategory('Playback', true);
+  // Heard with the mute switch on or the media volume down, and over the kitchen's music.
+  Sound.setCategory(Platform.OS === 'android' ? 'Alarm' : 'Playback', true);
   SOUNDS.forEach(load);
   return () => {};
 }

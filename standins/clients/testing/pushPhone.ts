@@ -1,0 +1,129 @@
+// A phone that is handed the very messages that the server builds. Its native libraries are mocks.
+import { anOrder, PLACED_AT } from '../../../domain/testing/orders';
+import { messageFor } from '../../../server/features/push/message';
+
+const disk = require('@react-native-async-storage/async-storage');
+
+export const orderOf = (id, fields = {}) => ({ ...anOrder({ etaMin: 60 }), id, ...fields });
+
+/** Runs what is due within `ms`, promises included. */
+export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+
+export async function newPhone() {
+  jest.useFakeTimers({ now: PLACED_AT });
+  await disk.clear();
+  await disk.setItem('state/owner', 'ana');
+  const server = { orders: {}, calls: [], online: true };
+
+  async function answer({ method, url, data }) {
+    if (!server.online) throw new Error('Network Error');
+    const body = data && JSON.parse(data);
+    server.calls.push({ method, url, body });
+    const reply =
+      url === '/v1/devices' ? { id: `id-of-${body.token}` } : server.orders[url.split('/')[3]];
+    return { status: 200, data: reply, headers: { 'x-server-time': Date.now() } };
+  }
+
+  /** Starts the app's JavaScript afresh, as Android does for a push to a killed app. */
+  async function launch() {
+    await pass(1000);
+    jest.clearAllTimers();
+    jest.resetModules();
+    jest.doMock('@react-native-async-storage/async-storage', () => ({
+      __esModule: true,
+      default: disk,
+    }));
+    jest.doMock('react-native-keychain', () => ({
+      ACCESSIBLE: {},
+      STORAGE_TYPE: {},
+      resetGenericPassword() {},
+    }));
+    // Nothing is drawn here, and loading what draws would be most of each launch.
+    jest.doMock('../../../src/components', () => ({ toast() {} }));
+    jest.doMock('../../../src/modules/orders', () => ({
+      ...require('../../../src/modules/orders/data/reducer'),
+      ...require('../../../src/modules/orders/data/selectors'),
+      ...require('../../../src/modules/orders/data/fetching'),
+    }));
+    const { AppState, Platform } = require('react-native');
+    const stateListeners = new Set<(state: string) => void>();
+    AppState.currentState = 'background';
+    AppState.addEventListener = (_, listener) => {
+      stateListeners.add(listener);
+      return { remove: () => stateListeners.delete(listener) };
+    };
+    require('axios').defaults.adapter = answer;
+
+    const firebase = require('@react-native-firebase/messaging');
+    const notifee = require('@notifee/react-native').default;
+    const tray = new Map();
+    notifee.displayNotification.mockImplementation(async (shown) => tray.set(shown.id, shown));
+    notifee.getDisplayedNotifications.mockImplementation(async () => [...tray.values()]);
+    notifee.cancelDisplayedNotifications.mockImplementation(async () => tray.clear());
+    const { played } = require('react-native-sound');
+    const alerts = {
+      ...require('../../../src/modules/alerts/pushes'),
+      ...require('../../../src/modules/alerts/ringer'),
+    };
+    const { store, stateRestored } = require('../../../src/modules/state');
+    const { ordersReceived } = require('../../../src/modules/orders');
+    require('../../../src/modules/api').provideCredentials({ idToken: async () => 'token' });
+    alerts.registerBackgroundHandlers();
+
+    function messageOf(type, order = undefined, sound = 'alarm_bell') {
+      const device = { id: 'device', token: 'push-token', platform: Platform.OS, sound };
+      const push = { type, storeId: 'store', orderId: order?.id };
+      return messageFor(
+        { push, at: Date.now(), order, device, storeName: 'Fish & <Chips>' },
+        Date.now(),
+      );
+    }
+
+    async function deliver({ data }, wait = 2000) {
+      const active = AppState.currentState === 'active';
+      const handler = (active ? firebase.onMessage : firebase.setBackgroundMessageHandler).mock
+        .lastCall[1];
+      await Promise.all([handler({ data }), pass(wait)]);
+    }
+
+    async function setAppState(state) {
+      AppState.currentState = state;
+      [...stateListeners].forEach((listener) => listener(state));
+      await pass();
+    }
+
+    return {
+      alerts,
+      firebase,
+      notifee,
+      tray,
+      messageOf,
+      deliver,
+      setAppState,
+      registration: require('../../../src/modules/alerts/registration'),
+      device: () =>
+        require('../../../src/modules/alerts/deviceState').selectDevice(store.getState()),
+      endSession: require('../../../src/modules/session').endSession,
+      push(type, order = undefined, sound = undefined) {
+        if (order) server.orders[order.id] = order;
+        return deliver(messageOf(type, order, sound));
+      },
+      /** As the live link or a poll would. */
+      async learn(...orders) {
+        store.dispatch(ordersReceived(orders));
+        await pass();
+      },
+      async open() {
+        await stateRestored();
+        AppState.currentState = 'active';
+        alerts.listenForPushes();
+        alerts.startRinger();
+        await pass();
+      },
+      played: () => played.map(({ file }) => file),
+      ringing: () => played.filter(({ loop, stopped }) => loop && !stopped).map(({ file }) => file),
+    };
+  }
+
+  return { server, launch, disk };
+}
