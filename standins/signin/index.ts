@@ -8,7 +8,7 @@ import { openRefreshTokens } from './refreshTokens';
 import { newSignIn, openTokenIssuer, USER_POOL_ID } from './tokens';
 import { userPoolRoutes } from './userPool';
 
-export { CLIENT_ID, subjectOf, USER_POOL_ID } from './tokens';
+export { CLIENT_ID, USER_POOL_ID } from './tokens';
 
 interface TokenRequest {
   email: string;

@@ -40,7 +40,7 @@ export function newSignIn(email: string): SignIn {
 }
 
 /** The `sub` that an address gets, the same on every run. */
-export const subjectOf = (email: string) =>
+const subjectOf = (email: string) =>
   idFromName(`mailto:${email.trim().toLowerCase()}`, idFromName.URL);
 
 async function loadKey(file: string): Promise<JWK> {
