@@ -48,15 +48,15 @@ test("acceptance check 10: a removed member's next action is refused, and they r
   const staff = await shop.addStaff();
   const order = await shop.placeOrder();
   const phone = await newDevice();
-  // Without these the phone would learn of the removal before anyone could act on it.
+  // With its live link and polls left on, the phone would sign out before anyone could act.
   await phone.routeWebSocket(/./, (socket) => socket.close());
   await signIn(phone, staff.email);
   const accept = phone.getByRole('button', { name: /^Accept/ });
   await expect(accept).toBeEnabled();
-  await phone.route(/\/v1\/(stores|session)/, () => {});
 
   await signIn(page, shop.owner.email, '/staff');
   await button(page, `Remove ${staff.email}`).click();
+  await phone.route(/\/v1\/(stores|session)/, () => {});
   await button(page.getByRole('dialog'), 'Remove').click();
   await expect(page.getByText(staff.email, { exact: true })).toHaveCount(0);
 

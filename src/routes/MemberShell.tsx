@@ -11,16 +11,20 @@ import {
 } from '../modules/orders';
 import { useFreshSession } from '../modules/session';
 
-// All that runs or shows on every screen of a store. Both start anew when the store is switched.
-
-/** The modules' background work: one hook each. */
-export function Workers() {
+/** What runs for anyone who is signed in, also before they have a store. */
+export function SessionWorkers() {
   useFreshSession();
+  useConnection();
+
+  return null;
+}
+
+/** The modules' background work, one hook each. It starts anew when the store is switched. */
+export function Workers() {
   useOrderPolling();
   useOrderAnnouncements();
   useLiveLink();
   useChat();
-  useConnection();
   useAlerts();
 
   return null;

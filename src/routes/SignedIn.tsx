@@ -11,7 +11,7 @@ import { EdgesTaken, useTheme } from '../components';
 import { selectStoreId } from '../modules/session';
 import { useAppSelector } from '../modules/state';
 import { linking } from './linking';
-import { Strips, Workers } from './MemberShell';
+import { SessionWorkers, Strips, Workers } from './MemberShell';
 import { Navigator } from './Navigator';
 import type { RootParams } from './params';
 import { useDestination } from './useDestination';
@@ -51,6 +51,7 @@ export function SignedIn() {
       // A link to a screen that this role does not have leads nowhere.
       onUnhandledAction={() => {}}
     >
+      <SessionWorkers />
       <View key={storeId} style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
         {storeId && <Workers />}
         {storeId && <Strips screen={screen} />}

@@ -10,7 +10,11 @@ import { SignedIn } from './SignedIn';
 
 jest.mock('../modules/session/tokenStorage', () => ({}));
 // The real table and navigators, with a line of text in place of each screen and no background work.
-jest.mock('./MemberShell', () => ({ Workers: () => null, Strips: () => null }));
+jest.mock('./MemberShell', () => ({
+  SessionWorkers: () => null,
+  Workers: () => null,
+  Strips: () => null,
+}));
 jest.mock('./screens', () => {
   const { Text } = require('react-native');
   const named = (entry) => ({

@@ -3,6 +3,6 @@ export { api } from './api';
 export { loadAppConfig, useAppConfig } from './appConfig';
 export { failure, showFailureOnForm, toFailure } from './failure';
 export type { Failure, FailureKind } from './failure';
-export { onlineChanged, selectOnline, setOnline, useOnline } from './reachability';
+export { onlineChanged, selectOnline, useOnline } from './reachability';
 export { provideCredentials, request, requestAll } from './request';
 export { serverNow } from './serverClock';

@@ -17,4 +17,4 @@ export {
   useAppDispatch,
   useAppSelector,
 } from './store';
-export type { AppDispatch, AppThunk, RootState } from './store';
+export type { AppThunk, RootState } from './store';

@@ -10,7 +10,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 /** Modules add their own slices, and read them through the selector that `addSlice` returns. */
 export type RootState = Readonly<Record<string, unknown>>;
-export type AppDispatch = ThunkDispatch<RootState, unknown, UnknownAction>;
+type AppDispatch = ThunkDispatch<RootState, unknown, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, unknown, UnknownAction>;
 
 /** Every slice but the device's own is back at its initial state once this has been dispatched. */
