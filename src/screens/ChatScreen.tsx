@@ -16,7 +16,6 @@ export function ChatScreen({ route }: StaticScreenProps<ReactNavigation.RootPara
       onBack={navigation.goBack}
       actions={order && <CallButton order={order} variant="pill" />}
       scroll={false}
-      width="form"
     >
       <Thread orderId={orderId} />
     </Screen>

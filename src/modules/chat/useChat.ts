@@ -2,6 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { toast } from '../../components';
+import { chimeForMessage } from '../alerts';
 import { onlineChanged, selectOnline } from '../api';
 import { linkChanged, threadChanged } from '../live';
 import { selectOrder } from '../orders';
@@ -10,18 +11,17 @@ import { startListening, store } from '../state';
 import { drainQueue } from './queue/queue';
 import { readQueue } from './queue/storage';
 import { onOtherTabWrite } from './queue/tabs';
-import { customerWrote, forgetListing, syncThreads } from './threads/sync';
+import { customerWrote, fetchMessages, forgetListing, syncThreads } from './threads/sync';
 import { isWatched } from './threads/watching';
 import { usePreloadedThread } from './ui/Thread';
 
 const POLL_MS = 10_000;
 
-function catchUp() {
-  void drainQueue();
-  void syncThreads();
-}
+// In turn: a send that fails beside a fetch that works would flip "online", and so call this again.
+const catchUp = () => syncThreads().then(drainQueue);
 
 function pointToMessage(orderId: string) {
+  chimeForMessage(orderId);
   const order = selectOrder(store.getState(), orderId);
   if (!order || isWatched(orderId)) return;
   const open = openScreen({ path: `/orders/${orderId}/chat`, storeId: order.storeId });
@@ -36,12 +36,18 @@ export function useChat() {
   useEffect(() => {
     const showQueue = () => void readQueue().catch(() => {});
     showQueue();
-    catchUp();
+    void catchUp();
     const poll = setInterval(catchUp, POLL_MS);
     const resume = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
     const stops = [
       onOtherTabWrite((key) => key.includes('chatQueue') && showQueue()),
-      startListening({ actionCreator: threadChanged, effect: () => syncThreads() }),
+      startListening({
+        actionCreator: threadChanged,
+        effect({ payload: { orderId } }) {
+          if (isWatched(orderId)) fetchMessages(orderId).catch(() => {});
+          void syncThreads();
+        },
+      }),
       startListening({
         actionCreator: customerWrote,
         effect: ({ payload }) => pointToMessage(payload.orderId),

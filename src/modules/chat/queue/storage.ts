@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { sessionSignal, stateOwner, store } from '../../state';
+import { sessionSignal, store, userKey } from '../../state';
 import { queueRead, selectQueue, type Outgoing } from './queueState';
 
 // One key a message, not a persisted slice: two browser tabs would overwrite each other's list.
@@ -25,8 +25,7 @@ async function readAll(prefix: string): Promise<Outgoing[]> {
 function change(write: (prefix: string) => Promise<unknown>): Promise<Outgoing[]> {
   const session = sessionSignal();
   const turn = lastTurn.then(async () => {
-    // Among the person's own keys, so that signing out wipes them.
-    const prefix = stateOwner() && `state/user/${stateOwner()}/chatQueue/`;
+    const prefix = userKey('chatQueue/');
     if (!prefix || session.aborted) return [];
     await write(prefix);
     const queue = await readAll(prefix);

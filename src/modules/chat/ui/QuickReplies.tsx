@@ -1,11 +1,10 @@
 import { useRef } from 'react';
-import { Chip, Row } from '../../../components';
+import { Chip, Column, Row, Text } from '../../../components';
 
 const QUICK_REPLIES = ['Running 5 min late', 'Where are you?', 'Item unavailable — substitute?'];
 
 const DOUBLE_TAP_MS = 700;
 
-/** One tap sends. */
 export function QuickReplies({ onSend }: { onSend: (text: string) => void }) {
   const lastTapAt = useRef(0);
 
@@ -16,10 +15,15 @@ export function QuickReplies({ onSend }: { onSend: (text: string) => void }) {
   }
 
   return (
-    <Row wrap role="group" aria-label="Quick replies">
-      {QUICK_REPLIES.map((text) => (
-        <Chip key={text} label={text} onPress={() => send(text)} />
-      ))}
-    </Row>
+    <Column gap="sm" role="group" aria-label="Quick replies">
+      <Text preset="label" color="quiet">
+        Tap to send
+      </Text>
+      <Row wrap>
+        {QUICK_REPLIES.map((text) => (
+          <Chip key={text} label={text} onPress={() => send(text)} />
+        ))}
+      </Row>
+    </Column>
   );
 }
