@@ -101,7 +101,9 @@ test('a long note can be read in full before Accept and while cooking, and steps
   await tab(page, 'Active 1').click();
   await expect(own).toContainText('Start in 14 min');
 
+  await tab(page, 'New').click();
   await pass({ world, shop }, 14);
+  await button(page, `Start preparing ${order.code}`).click();
   await expect(own).toContainText(/Start now.*ETA 6 min.*ETA is 14 min old/);
   await button(own, 'Start preparing').click();
   await expect(own).toContainText('Preparing');

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -31,7 +31,7 @@ import {
   useOrdersTab,
   WhenListed,
 } from '../modules/orders';
-import { useCurrentStore } from '../modules/session';
+import { useCurrentStore, useMay } from '../modules/session';
 import { AccountButton, StoreSwitcher } from '../modules/settings';
 import { useAppDispatch, useAppSelector } from '../modules/state';
 
@@ -42,12 +42,16 @@ export function OrdersScreen() {
   const store = useCurrentStore();
   const { tablet, desktop } = useBreakpoint();
   const board = useAppSelector((state) => selectCounter(state).board) && desktop;
+  const owner = useMay('store.edit');
   const tab = useOrdersTab();
   /** Null while a narrow screen shows the tabs in place of the search box. */
   const [query, setQuery] = useState<string | null>(null);
   const [panel, setPanel] = useState<PanelState | null>(null);
   const host = useCardHost(board ? setPanel : undefined);
-  const wanted = query?.trim();
+  // A tap is answered first, and the cards that it brings are drawn after.
+  const wanted = useDeferredValue(query?.trim());
+  const listed = useDeferredValue(tab);
+  const beside = useDeferredValue(board ? panel : null);
   const keys = useOrderKeys(
     useCallback(() => {
       if (!panel) setQuery(null);
@@ -58,12 +62,13 @@ export function OrdersScreen() {
   useKeepAwake();
 
   const shows = (name: typeof tab) => (!wanted && (board || tab === name) ? store.id : undefined);
-  const columns = (desktop && !(board && panel) ? 3 : 2) - (tablet ? 0 : 1);
+  const columns = (desktop && !beside ? 3 : 2) - (tablet ? 0 : 1);
   const search = { label: SEARCH, value: query ?? '', onChangeText: setQuery };
   const controls = (
     <>
-      <StoreSwitcher />
-      <SoundButton />
+      {tablet && <StoreSwitcher />}
+      {/* On a phone, staff have room only for the account button, which has the sounds too. */}
+      {(tablet || owner) && <SoundButton />}
       <AccountButton />
       <OpenSwitch />
     </>
@@ -117,9 +122,10 @@ export function OrdersScreen() {
       width="full"
       pinned={
         <>
+          {!tablet && <StoreSwitcher />}
           {desktop ? wideTop : narrowTop}
           <StoreStatus />
-          <OrderStrips arrivalsShown={shows('active')} newShown={shows('new')} />
+          <OrderStrips activeShown={shows('active')} newShown={shows('new')} />
           {!desktop && shows('active') && <LateBanner send={sendToOrders} />}
         </>
       }
@@ -132,7 +138,7 @@ export function OrdersScreen() {
             ) : board ? (
               <Board host={host} />
             ) : (
-              <TabList tab={tab} host={host} columns={columns} />
+              <TabList tab={listed} host={host} columns={columns} />
             )}
           </WhenListed>
           {board && keys && (
@@ -141,7 +147,7 @@ export function OrdersScreen() {
             </Text>
           )}
         </View>
-        {board && panel && <SidePanel {...panel} onChange={setPanel} />}
+        {beside && <SidePanel {...beside} onChange={setPanel} />}
       </Row>
     </Screen>
   );

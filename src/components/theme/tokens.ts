@@ -22,7 +22,7 @@ export interface TypeStep {
 const steps = {
   figure: { size: 36, line: 44, weight: 'bold', tracking: -0.8 },
   plate: { size: 32, line: 40, weight: 'bold', tracking: 2 },
-  code: { size: 28, line: 34, weight: 'bold' },
+  code: { size: 28, line: 34, weight: 'bold', maxScale: 1.4 },
   // A title stays in view while the rest scrolls, so at twice its size it would crowd it out.
   title: { size: 26, line: 32, weight: 'bold', tracking: -0.5, maxScale: 1.4 },
   timer: { size: 21, line: 26, weight: 'bold' },
@@ -33,6 +33,9 @@ const steps = {
   label: { size: 14, line: 20, weight: 'semibold' },
   caption: { size: 14, line: 20, weight: 'regular' },
   // Five tabs share a phone's width.
+  // A strip stays above every screen, so it must leave room for them.
+  strip: { size: 16, line: 22, weight: 'semibold', maxScale: 1.3 },
+  stripDetail: { size: 14, line: 20, weight: 'medium', maxScale: 1.3 },
   tab: { size: 12, line: 16, weight: 'semibold', maxScale: 1.3 },
 } satisfies Record<string, TypeStep>;
 

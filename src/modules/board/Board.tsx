@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Heading, Icon, radius, Row, space, Text, useTheme } from '../../components';
 import type { IconName } from '../../components';
@@ -6,7 +6,7 @@ import { OrderList, selectLanes, selectNewIds, useLive, type CardHost } from '..
 import { useAppSelector } from '../state';
 
 /** A card is readable from this width. */
-const LANE_WIDTH = 215;
+const LANE_WIDTH = 250;
 
 interface Lane {
   title: string;
@@ -53,7 +53,7 @@ function Vacant({ icon, empty }: Lane) {
   );
 }
 
-export function Board({ host }: { host: CardHost }) {
+export const Board = memo(function Board({ host }: { host: CardHost }) {
   const [room, setRoom] = useState(4);
   const lanes = useLanes(room);
   return (
@@ -66,8 +66,8 @@ export function Board({ host }: { host: CardHost }) {
         if (layout.width) setRoom(Math.floor((layout.width + space.md) / (LANE_WIDTH + space.md)));
       }}
     >
-      {lanes.map((lane) => (
-        <View key={lane.title} role="region" aria-label={lane.title} style={styles.lane}>
+      {lanes.map((lane, index) => (
+        <View key={index} role="region" aria-label={lane.title} style={styles.lane}>
           <Row gap="sm">
             <Heading preset="strong" color="quiet">
               {lane.title}
@@ -81,7 +81,7 @@ export function Board({ host }: { host: CardHost }) {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   board: { flex: 1 },

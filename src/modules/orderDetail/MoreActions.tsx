@@ -1,10 +1,14 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../domain/money';
 import { isOpenOrder, type Order } from '../../../domain/order';
+import { mayRefund } from '../../../domain/refund';
 import { mayAct, NO_SHOW_AFTER_MIN, type Action } from '../../../domain/transitions';
 import { Button, confirm, Row, Text, toast, type IconName } from '../../components';
+import { useOnline } from '../api';
 import { ActionButton, beginAction, useLive } from '../orders';
-import { useCurrentStore } from '../session';
+import { RefundSheet } from '../refunds';
+import { useCurrentStore, useRole } from '../session';
 import { useAppDispatch } from '../state';
 import { printPage } from './ticket/print';
 import { ticketHtml } from './ticket/ticket';
@@ -19,7 +23,10 @@ function useMayAct(order: Order, action: Action) {
 export function MoreActions({ order }: { order: Order }) {
   const dispatch = useAppDispatch();
   const store = useCurrentStore();
+  const online = useOnline();
+  const [refunding, setRefunding] = useState(false);
   const may = {
+    refund: mayRefund(order, useRole()),
     ready: useMayAct(order, 'ready') && order.stage === 'accepted',
     undoStart: useMayAct(order, 'undo-start'),
     undoReady: useMayAct(order, 'undo-ready'),
@@ -53,6 +60,14 @@ export function MoreActions({ order }: { order: Order }) {
         {may.undoStart && <ActionButton order={order} action="undo-start" {...look('undo')} />}
         {may.undoReady && <ActionButton order={order} action="undo-ready" {...look('undo')} />}
         <Button label="Print ticket" {...look('printer-outline')} onPress={print} />
+        {may.refund && (
+          <Button
+            label="Refund"
+            {...look('cash-refund')}
+            disabled={!online}
+            onPress={() => setRefunding(true)}
+          />
+        )}
         {may.noShow && (
           <ActionButton order={order} action="no-show" {...look('car-off')} onPress={markNoShow} />
         )}
@@ -60,6 +75,7 @@ export function MoreActions({ order }: { order: Order }) {
           <ActionButton order={order} action="cancel" tone="danger" {...look('cancel')} />
         )}
       </Row>
+      <RefundSheet order={order} visible={refunding} onClose={() => setRefunding(false)} />
       {order.stage === 'ready' && coming && !may.noShow && (
         <Text preset="caption" color="quiet">
           If the car never comes, you can mark a no-show {NO_SHOW_AFTER_MIN} minutes after ready.

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { isOpenOrder, type Order } from '../../../domain/order';
-import { Card, Column, Fill, radius, Row, space, Text } from '../../components';
+import { Card, Column, Fill, radius, space, Text } from '../../components';
 import { serverNow } from '../api';
 import {
   Band,
@@ -39,10 +39,8 @@ export function Summary({ order }: { order: Order }) {
         {reason && <Text preset="strong">{reason}</Text>}
         <CarAtCurb order={order} />
         <Flags order={order} />
-        <Row wrap justify="space-between">
-          <Arrival order={order} />
-          <Clocks order={order} />
-        </Row>
+        <Arrival order={order} />
+        <Clocks order={order} />
       </Column>
     </>
   );

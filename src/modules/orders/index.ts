@@ -1,20 +1,18 @@
 export { ActionButton, NextActions } from './card/Actions';
 export { Band, useTone } from './card/Band';
-export { CarAtCurb, CarLine } from './card/Car';
+export { CarAtCurb } from './card/Car';
 export { Flags } from './card/Flags';
-export { Line, Lines } from './card/Lines';
+export { Line } from './card/Lines';
 export type { CardHost } from './card/OrderCard';
 export { Clocks } from './card/Outcome';
 export { beginAction, changeOrder, showFailure } from './data/actions';
-export { boardToggled, selectCounter, selectUnseenArrivals } from './data/counter';
+export { boardToggled, selectCounter } from './data/counter';
 export { fetchOrder, refetchOrders } from './data/fetching';
 export { selectLanes } from './data/plan';
 export { orderEventReceived, ordersReceived } from './data/reducer';
 export { linesNeeding } from './data/search';
 export {
   selectAllOpenOrders,
-  selectArrivedOrders,
-  selectAttentionCount,
   selectDoneOrders,
   selectNewIds,
   selectOpenOrders,

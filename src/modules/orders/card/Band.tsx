@@ -22,11 +22,15 @@ function Timer({ order }: { order: Order }) {
   const timer = useLive((now, state) => statusOf(order, now, state).timer);
   return (
     <View role="timer" accessible style={styles.timer}>
-      <Row gap="xs">
+      <Row gap="xs" style={styles.label}>
         <Icon name={icon} size={16} />
-        <Text preset="label">{label}</Text>
+        <Text preset="label" align="right" style={styles.shrink}>
+          {label}
+        </Text>
       </Row>
-      <Text preset="timer">{timer}</Text>
+      <Text preset={/\d/.test(timer) ? 'timer' : 'strong'} align="right">
+        {timer}
+      </Text>
     </View>
   );
 }
@@ -43,7 +47,7 @@ export function Band({ order, tone, onOpen }: Props) {
   const who = (
     <>
       <Text preset="code">{`${order.code} `}</Text>
-      <Text preset="strong" numberOfLines={1} style={styles.name}>
+      <Text preset="strong" numberOfLines={1} style={styles.shrink}>
         {order.customerName}
       </Text>
     </>
@@ -85,6 +89,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     borderRadius: radius.sm,
   },
-  name: { flexShrink: 1 },
-  timer: { alignItems: 'flex-end', maxWidth: '58%' },
+  shrink: { flexShrink: 1 },
+  timer: { alignItems: 'flex-end', maxWidth: '56%' },
+  label: { maxWidth: '100%' },
 });

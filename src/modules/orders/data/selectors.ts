@@ -41,12 +41,6 @@ export const selectArrivedOrders = createSelector(
   stable,
 );
 
-/** How many orders of one store need someone: those unanswered, and cars at the curb. */
-export const selectAttentionCount = (state: RootState, storeId: string) =>
-  selectAllOpenOrders(state).filter(
-    (order) => order.storeId === storeId && (order.stage === 'pending' || order.arrivedAt),
-  ).length;
-
 /** Of the current store, oldest first. */
 export const selectOpenOrders = createSelector(
   [selectAllOpenOrders, selectStoreId],

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { toFailure, useOnline, type Failure } from '../../api';
+import { failure, toFailure, useOnline, type Failure } from '../../api';
 import { useAppDispatch, useAppSelector } from '../../state';
 import { fetchOrder } from './fetching';
 import { selectOrder } from './selectors';
@@ -18,7 +18,11 @@ export function useOrder(orderId: string) {
   const refetch = useCallback(() => {
     dispatch(fetchOrder(orderId)).then(
       () => setFailed(undefined),
-      (error) => setFailed({ orderId, failure: toFailure(error) }),
+      (error) => {
+        // The only input is the id, so a link that was cut short is an order that is not there.
+        const why = toFailure(error);
+        setFailed({ orderId, failure: why.kind === 'invalid' ? failure('notFound') : why });
+      },
     );
   }, [dispatch, orderId]);
   useEffect(refetch, [refetch, online]);

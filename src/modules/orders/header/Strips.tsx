@@ -1,41 +1,50 @@
 import { StyleSheet, View } from 'react-native';
 import type { Order } from '../../../../domain/order';
-import { carWaited } from '../../../../domain/orderClocks';
 import { Fill, Icon, radius, Row, space, Text, touch, Touchable } from '../../../components';
-import { openScreen } from '../../session';
-import { useAppDispatch, useAppSelector } from '../../state';
-import { timeLeft } from '../card/status';
-import { arrivalSeen, selectCounter, tabChosen } from '../data/counter';
-import { selectArrivedOrders, selectWaitingOrders } from '../data/selectors';
+import { openScreen, selectAccount, selectStoreId } from '../../session';
+import { useAppDispatch, useAppSelector, type RootState } from '../../state';
+import { statusOf } from '../card/status';
+import { arrivalSeen, selectCounter, selectUnseenArrivals, tabChosen } from '../data/counter';
+import { selectLanes } from '../data/plan';
+import { selectArrivedOrders, selectOrder, selectWaitingOrders } from '../data/selectors';
 import { useLive } from '../data/useLive';
-import { carName, clock, counted, dotted } from '../words';
+import { carName, counted, dotted } from '../words';
+
+const KINDS = {
+  arrival: { tone: 'accent', icon: 'car', tab: 'active' },
+  new: { tone: 'info', icon: 'bell-ring', tab: 'new' },
+  start: { tone: 'warning', icon: 'fire', tab: 'active' },
+} as const;
 
 function Timer({ order }: { order: Order }) {
-  const time = useLive((now) => clock(carWaited(order, now) ?? timeLeft(order, now)));
-  return <Text preset="strong">{time}</Text>;
+  return <Text preset="strip">{useLive((now, state) => statusOf(order, now, state).timer)}</Text>;
 }
 
-function Strip({ order, title, detail }: { order: Order; title: string; detail?: string }) {
+function Strip(props: { kind: keyof typeof KINDS; order: Order; title: string; detail?: string }) {
+  const { kind, order, title } = props;
+  const { tone, icon, tab } = KINDS[kind];
   const dispatch = useAppDispatch();
-  const arrived = order.state === 'arrived';
+  const otherStore = useAppSelector(
+    (state) =>
+      order.storeId !== selectStoreId(state) && selectAccount(state).stores[order.storeId]?.name,
+  );
+  const detail = dotted(otherStore, props.detail);
+
   function show() {
-    if (arrived) dispatch(arrivalSeen(order.id));
-    dispatch(tabChosen(arrived ? 'active' : 'new'));
+    if (kind === 'arrival') dispatch(arrivalSeen(order.id));
+    dispatch(tabChosen(tab));
     dispatch(openScreen({ path: '/', storeId: order.storeId }));
   }
   return (
-    <Touchable
-      label={dotted(title, detail)}
-      style={styles.share}
-      testID={arrived ? 'arrival-strip' : 'new-strip'}
-      onPress={show}
-    >
-      <Fill tone={arrived ? 'accent' : 'info'} style={styles.strip}>
-        <Icon name={arrived ? 'car' : 'bell-ring'} size={22} />
+    <Touchable label={null} testID={`${kind}-strip`} onPress={show} style={styles.share}>
+      <Fill tone={tone} style={styles.strip}>
+        <Icon name={icon} size={22} />
         <View style={styles.words}>
-          <Text preset="strong">{title}</Text>
-          {detail && (
-            <Text preset="caption" weight="medium" numberOfLines={1}>
+          <Text preset="strip" style={styles.shrink}>
+            {title}
+          </Text>
+          {detail !== '' && (
+            <Text preset="stripDetail" numberOfLines={1} style={styles.shrink}>
               {detail}
             </Text>
           )}
@@ -46,44 +55,61 @@ function Strip({ order, title, detail }: { order: Order; title: string; detail?:
   );
 }
 
+/** The first order that is due. One that was due at Accept is left out: whoever accepted it knows. */
+const selectPrompted = (now: number, state: RootState) =>
+  selectLanes(now, state)
+    .due.map((id) => selectOrder(state, id))
+    .find((order) => order?.promptedAt && order.promptedAt !== order.acceptedAt);
+
 interface Props {
-  /** The store whose cars, or whose new orders, are on the screen already and need no strip. */
-  arrivalsShown?: string;
+  /** The store whose active orders, or whose new ones, are on the screen already. */
+  activeShown?: string;
   newShown?: string;
   /** For the top of the app, where nothing else keeps it off the edges. */
   inset?: boolean;
 }
 
-/** The cars at the curb and the unanswered orders that the screen in front does not show. */
-export function OrderStrips({ arrivalsShown, newShown, inset }: Props) {
+/** What needs someone and is not on the screen in front. At most two, so that the screen stays usable. */
+export function OrderStrips({ activeShown, newShown, inset }: Props) {
   const viewing = useAppSelector((state) => selectCounter(state).viewing);
-  const unseen = (storeShown?: string) => (order: Order) =>
+  const hidden = (storeShown?: string) => (order: Order) =>
     order.storeId !== storeShown && order.id !== viewing;
-  const arrived = useAppSelector(selectArrivedOrders).filter(unseen(arrivalsShown));
-  const waiting = useAppSelector(selectWaitingOrders).filter(
-    (order) => !order.arrivedAt && unseen(newShown)(order),
-  );
-  const [car] = arrived;
-  const [first] = waiting;
-  if (!car && !first) return null;
+  const arrived = useAppSelector(selectArrivedOrders).filter(hidden(activeShown));
+  const justArrived = useAppSelector(selectUnseenArrivals).filter(hidden(activeShown)).pop();
+  const waiting = useAppSelector(selectWaitingOrders)
+    .filter(hidden(newShown))
+    .filter((order) => !order.arrivedAt);
+  const prompted = useLive(selectPrompted);
 
-  const more = arrived.length > 1 && `${arrived.length - 1} more`;
+  const here = justArrived ?? arrived[0];
+  const [unanswered] = waiting;
+  const due = !unanswered && prompted && hidden(activeShown)(prompted) && prompted;
+  if (!here && !unanswered && !due) return null;
   return (
     <Row wrap align="stretch" style={inset && styles.inset}>
-      {car && (
+      {here && (
         <Strip
-          order={car}
-          title={dotted(`${car.code} is here`, more)}
-          detail={dotted(car.car.plate.toUpperCase(), carName(car.car))}
+          kind="arrival"
+          order={here}
+          title={dotted(`${here.code} is here`, arrived.length > 1 && `${arrived.length - 1} more`)}
+          detail={dotted(here.car.plate.toUpperCase(), carName(here.car))}
         />
       )}
-      {first && <Strip order={first} title={`${counted(waiting.length, 'order')} to answer`} />}
+      {unanswered && (
+        <Strip
+          kind="new"
+          order={unanswered}
+          title={`${counted(waiting.length, 'order')} to answer`}
+        />
+      )}
+      {due && <Strip kind="start" order={due} title={`Start preparing ${due.code}`} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  share: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   strip: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -94,7 +120,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xxs,
     borderRadius: radius.lg,
   },
-  share: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   words: {
     flex: 1,
     flexDirection: 'row',
@@ -102,4 +127,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: space.md,
   },
+  shrink: { flexShrink: 1 },
 });

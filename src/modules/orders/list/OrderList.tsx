@@ -63,9 +63,9 @@ export const OrderList = memo(function OrderList(props: Props) {
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.cell}
-      initialNumToRender={5}
-      maxToRenderPerBatch={4}
-      windowSize={7}
+      initialNumToRender={3}
+      maxToRenderPerBatch={2}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onLayout={({ nativeEvent: { layout } }) => setViewport(Math.round(layout.height))}
