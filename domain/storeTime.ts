@@ -68,8 +68,7 @@ export const businessDay = (schedule: Schedule, now: number) =>
   businessDayOf(schedule, wallClock(schedule.timezone, now));
 
 export function endOfBusinessDay(schedule: Schedule, now: number): number {
-  const tomorrow = addDays(businessDay(schedule, now), 1);
-  return instantOf(schedule.timezone, tomorrow, lastNightEnds(schedule, tomorrow));
+  return startOfBusinessDay(schedule, addDays(businessDay(schedule, now), 1));
 }
 
 /** When the next shift starts, or null if none does within a year. */
@@ -82,4 +81,16 @@ export function nextOpening(schedule: Schedule, now: number): number | null {
     if (starts.length > 0) return instantOf(schedule.timezone, clock.date, Math.min(...starts));
   }
   return null;
+}
+
+export const startOfBusinessDay = (schedule: Schedule, date: string) =>
+  instantOf(schedule.timezone, date, lastNightEnds(schedule, date));
+
+/** The minutes by which the store's clock is ahead of UTC at `from`, and after each change until `to`. */
+export function utcOffsets(timezone: string, from: number, to: number) {
+  const changes = moment.tz.zone(timezone)?.untils.filter((at) => at > from && at <= to) ?? [];
+  return [from, ...changes].map((since) => ({
+    since,
+    minutes: moment.tz(since, timezone).utcOffset(),
+  }));
 }

@@ -2,6 +2,7 @@ import type { Feature } from '../feature';
 import { calls } from './calls';
 import { chat } from './chat';
 import { bank } from './bank';
+import { insights } from './insights';
 import { live } from './live';
 import { discovery } from './discovery';
 import { mail } from './mail';
@@ -32,6 +33,7 @@ export const features: Feature[] = [
   refunds,
   bank,
   payouts,
+  insights,
   live,
   chat,
   calls,

@@ -8,6 +8,7 @@ import { alerts } from './0007-alerts';
 import { staff } from './0008-staff';
 import { production } from './0011-production';
 import { listings } from './0009-listings';
+import { pastOrders } from './0012-past-orders';
 
 /** Lists of SQL statements. A released migration never changes; add another. */
 export const migrations: Record<string, string[]> = {
@@ -21,4 +22,5 @@ export const migrations: Record<string, string[]> = {
   '0008-staff': staff,
   '0011-production': production,
   '0009-listings': listings,
+  '0012-past-orders': pastOrders,
 };

@@ -1,2 +1,9 @@
-export { dailyTotals, statementRows, statementTotals, weeklyTotals, type Weeks } from './read';
+export {
+  dailyTotals,
+  statementRows,
+  statementTotals,
+  totalsSince,
+  weeklyTotals,
+  type Weeks,
+} from './read';
 export { recordOrderChange, recordPayoutMove } from './write';

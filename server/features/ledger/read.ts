@@ -56,6 +56,12 @@ export async function statementTotals(db: Db, weeks: Weeks): Promise<Breakdown> 
   return rows[0] as Breakdown;
 }
 
+/** What was entered in these weeks from an instant on. */
+export async function totalsSince(db: Db, weeks: Weeks, since: string): Promise<Breakdown> {
+  const query = sql<Breakdown>`select ${breakdown} from ${entriesIn(weeks)} and at >= ${since}`;
+  return (await query.execute(db)).rows[0] as Breakdown;
+}
+
 // A refund's row has its own reason, and a sale's those of the refunds made while it was open.
 const note = sql`(
   select string_agg(reason, '; ' order by refunds.order_version) from refunds

@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import type { Figures } from '../../../domain/insights';
+import { utcOffsets } from '../../../domain/storeTime';
+import { DAY, iso } from '../../../domain/time';
+import type { Db } from '../../db';
+import { finishedIn, msBetween, SALE_CENTS, SOLD, type Days } from './finished';
+
+/** From our own zone data, as every other rule is: the database may lack a zone, or be behind. */
+function hourEnded(timezone: string, { firstDay, lastDay }: Days) {
+  const offsets = utcOffsets(timezone, Date.parse(firstDay) - DAY, Date.parse(lastDay) + 3 * DAY);
+  const minutes = sql`(${offsets.map((each) => each.minutes)}::integer[])
+    [width_bucket(ended_at, ${offsets.map((each) => iso(each.since))}::timestamptz[])]`;
+  return sql`floor((date_part('epoch', ended_at) / 60 + ${minutes}) / 60)::integer % 24`;
+}
+
+const clockFigures = (name: string) => {
+  const ms = sql.ref(name);
+  return sql`case when count(${ms}) > 0 then json_build_object(
+    'orders', count(${ms}),
+    'medianMs', percentile_cont(0.5) within group (order by ${ms}),
+    'p90Ms', percentile_disc(0.9) within group (order by ${ms})) end as ${ms}`;
+};
+
+type Row = Figures & {
+  day: string | null;
+  hour: number | null;
+  taxCents: number;
+  tipCents: number;
+};
+
+/** A row for each day and each hour in which an order ended, and one with neither for the whole. */
+export async function readFigures(db: Db, days: Days, timezone: string): Promise<Row[]> {
+  const { rows } = await sql<Row>`
+    with finished as materialized (
+      select business_day as day, ${hourEnded(timezone, days)} as hour, ${SOLD} as sold,
+        ${SALE_CENTS} as sale_cents, tax_cents, tip_cents,
+        case stage when 'completed' then ${msBetween('arrived_at', 'ended_at')} end as car_waited,
+        case stage when 'completed' then ${msBetween('ready_at', 'ended_at')} end as food_sat
+      from orders where ${finishedIn(days)})
+    select day, hour,
+      count(*) filter (where sold) as sold,
+      count(*) filter (where not sold) as missed,
+      coalesce(sum(sale_cents) filter (where sold), 0) as sales_cents,
+      coalesce(sum(tax_cents) filter (where sold), 0) as tax_cents,
+      coalesce(sum(tip_cents) filter (where sold), 0) as tip_cents,
+      ${clockFigures('car_waited')}, ${clockFigures('food_sat')}
+    from finished group by grouping sets (day, hour, ())`.execute(db);
+  return rows;
+}
+
+export async function salesUntil(db: Db, days: Days, until: number): Promise<number> {
+  const { rows } = await sql<{ cents: number | null }>`
+    select sum(${SALE_CENTS}) as cents from orders
+    where ${finishedIn(days)} and ${SOLD} and ended_at <= ${iso(until)}`.execute(db);
+  return rows[0]?.cents ?? 0;
+}

@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+import type { TopItem } from '../../../domain/insights';
+import type { OrderLine } from '../../../domain/order';
+import { lineCents } from '../../../domain/pricing';
+import type { Db } from '../../db';
+import { finishedIn, SOLD, type Days } from './finished';
+
+const SHOWN = 10;
+
+type Lines = Pick<OrderLine, 'itemId' | 'name' | 'qty' | 'unitCents' | 'optionDeltaCents'>;
+
+/** The most sold first. An item that was renamed is one item, under its present name. */
+export async function readTopItems(db: Db, days: Days): Promise<TopItem[]> {
+  const { rows } = await sql<Lines>`
+    with priced as (
+      select line ->> 'itemId' as item_id, line ->> 'name' as name,
+        (line -> 'unitCents')::integer as unit_cents, line -> 'optionDeltaCents' as option_delta_cents,
+        sum((line -> 'qty')::integer) as qty
+      from (select jsonb_array_elements(lines) as line from orders
+        where ${finishedIn(days)} and ${SOLD}) as sold
+      group by 1, 2, 3, 4),
+    top as (
+      select item_id, row_number() over (order by sum(qty) desc, item_id) as place
+      from priced group by item_id order by place limit ${SHOWN})
+    select item_id, coalesce(items.name, priced.name) as name, qty, unit_cents, option_delta_cents
+    from top join priced using (item_id) left join items on items.id = item_id::uuid
+    order by place, qty desc`.execute(db);
+
+  const items = new Map<string, TopItem>();
+  for (const lines of rows) {
+    const { itemId, name } = lines;
+    const item = items.get(itemId) ?? { itemId, name, qty: 0, cents: 0 };
+    item.qty += lines.qty;
+    item.cents += lineCents(lines);
+    items.set(itemId, item);
+  }
+  return [...items.values()];
+}
