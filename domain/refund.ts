@@ -9,7 +9,7 @@ import { may, type Role } from './roles';
 export const mayRefund = (order: Order, role: Role) =>
   refundableCents(order) > 0 && (isOpenOrder(order) || may(role, 'money.manage'));
 
-function whyNothing(order: Order): string {
+export function whyNothingToRefund(order: Order): string {
   if (order.paymentStatus === 'failed') return 'The payment failed, so there is nothing to refund';
   if (order.paymentStatus === 'disputed')
     return "The customer's bank already took this payment back";
@@ -20,7 +20,8 @@ export const tooMuch = (order: Order) =>
   `At most ${formatMoney(refundableCents(order), order.currency)} can be refunded`;
 
 export function refund(order: Order, role: Role, amountCents: number, reason: string): Step {
-  if (refundableCents(order) === 0) throw new Refusal('nothing_to_refund', whyNothing(order));
+  if (refundableCents(order) === 0)
+    throw new Refusal('nothing_to_refund', whyNothingToRefund(order));
   // Not a 403, which would sign out someone whose order was handed over a moment ago.
   if (!mayRefund(order, role)) {
     throw new Refusal('owner_refunds', 'Only the owner can refund a finished order');

@@ -14,7 +14,7 @@ interface Call {
   account: string | undefined;
 }
 
-export class ApiError extends Error {
+class ApiError extends Error {
   readonly status: number;
   readonly detail: { type?: string; code?: string; param?: string };
 

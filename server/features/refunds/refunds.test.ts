@@ -43,7 +43,7 @@ test('twenty different refunds at once never go above the charge, and the last t
   expect(replies.filter(({ status }) => status === 200)).toHaveLength(4);
   expect(await refund(shop.owner, order, 101)).toMatchObject(refusal('above_charge'));
   const key = newKey();
-  for (const _ of ['first', 'repeat']) {
+  for (let sent = 0; sent < 2; sent++) {
     const { body } = await refund(shop.owner, order, 100, key);
     expect(body).toMatchObject({ chargedCents: 900, refundedCents: 900, feeCents: 0 });
   }

@@ -47,10 +47,17 @@ export function AccountOnFile({ account, onBack }: { account: BankAccount; onBac
       )}
       <IdentityBanner account={account} />
       <ListCard>
-        <ListRow title="Account holder" value={account.holder} />
-        <ListRow title="Bank" value={account.bankName} />
-        <ListRow title="Account" value={`Ending in ${account.accountLast4}`} />
-        <ListRow title="Identity check" value={IDENTITY[account.identityCheck]} />
+        <ListRow
+          icon="bank"
+          title={account.bankName}
+          subtitle={`Ending in ${account.accountLast4} · ${account.currency}`}
+        />
+        <ListRow icon="account-outline" title={account.holder} subtitle="Account holder" />
+        <ListRow
+          icon="shield-account-outline"
+          title="Identity check"
+          value={IDENTITY[account.identityCheck]}
+        />
       </ListCard>
     </Screen>
   );

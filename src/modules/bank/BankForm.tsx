@@ -66,7 +66,7 @@ export function BankForm({ current, onBack, onSaved }: Props) {
       try {
         const saved = await dispatch(saveBankAccount(store.id, details));
         release();
-        toast(`Payouts go to ${describeAccount(saved)}`, { tone: 'success' });
+        toast('Bank account saved', { tone: 'success' });
         onSaved(saved);
       } catch (error) {
         setFailure(showFailureOnForm(error, helpers));

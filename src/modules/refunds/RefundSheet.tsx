@@ -2,7 +2,7 @@ import { FormikProvider, useFormik } from 'formik';
 import { formatMoney } from '../../../domain/money';
 import { isOpenOrder, refundableCents, type Order } from '../../../domain/order';
 import { lineCents, priceLines } from '../../../domain/pricing';
-import { tooMuch } from '../../../domain/refund';
+import { tooMuch, whyNothingToRefund } from '../../../domain/refund';
 import { refundSchema } from '../../../domain/schemas/refund';
 import {
   Button,
@@ -75,6 +75,15 @@ function RefundForm({ order, onClose }: Omit<Props, 'visible'>) {
   const close = async () => (!form.dirty || (await confirmDiscard())) && onClose();
   const refunded =
     order.refundedCents > 0 ? `, and ${money(order.refundedCents)} is already refunded` : '';
+
+  if (left === 0 && !form.isSubmitting) {
+    const done = <Button label="Done" size="main" onPress={onClose} />;
+    return (
+      <Sheet visible title={`Refund ${order.code}`} onClose={onClose} footer={done}>
+        <Text>{whyNothingToRefund(order)}.</Text>
+      </Sheet>
+    );
+  }
 
   const footer = (
     <>

@@ -10,7 +10,7 @@ export const OTHER_ACCOUNT = {
 };
 
 /** What an owner, a customer and the bank do about one store's money. */
-export function moneyOf(world, shop) {
+function moneyOf(world, shop) {
   const { owner, path, store } = shop;
   const payouts = async () => (await owner.get(`${path}/payouts`)).data;
   const monday = (weeks = 0) =>
