@@ -79,8 +79,9 @@ function replyOf(handler) {
   const declared = handler.getCallSignatures()[0].getReturnType();
   const returned = declared.flags & Is.Substitution ? declared.baseType : declared; // NoInfer<T>
   const type = checker.getAwaitedType(returned) ?? returned;
-  if (membersOf(type).every(isAbsent)) return 'none';
-  return membersOf(type).some(isRaw) ? 'raw' : schemaOf(type);
+  const mayBeEmpty = membersOf(type).some(isAbsent);
+  if (membersOf(type).every(isAbsent)) return { reply: null, mayBeEmpty };
+  return { reply: membersOf(type).some(isRaw) ? 'raw' : schemaOf(type), mayBeEmpty };
 }
 
 const routes = {};
@@ -95,7 +96,7 @@ function visit(node) {
   const needsKey = /\bidempotencyKey\(\)/.test(node.getText());
   for (const url of membersOf(field('url')).filter((each) => each.isStringLiteral())) {
     routes[`${field('method').value} ${url.value}`] ??= {
-      reply: replyOf(field('handle')),
+      ...replyOf(field('handle')),
       needsKey,
     };
   }

@@ -28,6 +28,7 @@ export function listChecks(reports) {
   const vitest = [
     'vitest',
     'run',
+    '--maxWorkers=100%',
     '--reporter=default',
     '--reporter=json',
     `--outputFile.json=${server}`,

@@ -7,8 +7,15 @@ import type { Settings } from '../../settings';
 
 /** What scripts/build/replySchemas.js reads from the handlers' types. */
 interface Derived {
-  routes: Record<string, { reply: object | 'none' | 'raw'; needsKey: boolean }>;
+  routes: Record<string, DerivedRoute>;
   named: Record<string, object>;
+}
+
+interface DerivedRoute {
+  /** Null if it never has a body, and `raw` if that is not JSON. */
+  reply: object | 'raw' | null;
+  mayBeEmpty: boolean;
+  needsKey: boolean;
 }
 
 const text = { type: 'string' };
@@ -72,11 +79,14 @@ function requestBodyOf({ body, maxBytes }: Route) {
   return maxBytes && { required: true, description, content: { 'application/octet-stream': {} } };
 }
 
-function successOf({ status = 200, url }: Route, reply?: object | 'none' | 'raw') {
-  if (reply === 'none') return { 204: { description: 'Done' } };
+function successOf({ status = 200, url, access }: Route, derived?: DerivedRoute) {
+  const empty = derived?.mayBeEmpty && { 204: { description: 'Done, with nothing to send' } };
+  if (derived?.reply === null) return empty;
+  // A provider is answered in its own format.
+  const reply = access === 'provider' ? 'raw' : derived?.reply;
   const file = { [url.endsWith('.csv') ? 'text/csv' : '*/*']: { schema: text } };
   const content = reply === 'raw' ? file : reply && json(reply);
-  return { [status]: { description: status === 201 ? 'Created' : 'Done', content } };
+  return { [status]: { description: status === 201 ? 'Created' : 'Done', content }, ...empty };
 }
 
 export function describeApi(routes: Route[], { publicUrl, replySchemas }: Settings) {
@@ -86,15 +96,15 @@ export function describeApi(routes: Route[], { publicUrl, replySchemas }: Settin
 
   const paths: Record<string, Record<string, object>> = {};
   for (const route of routes) {
-    const { reply, needsKey } = derived.routes[`${route.method} ${route.url}`] ?? {};
+    const known = derived.routes[`${route.method} ${route.url}`];
     const path = route.url.replace(/:(\w+)/g, '{$1}');
     (paths[path] ??= {})[route.method.toLowerCase()] = {
       summary: route.summary,
       ...callersOf(route),
-      parameters: parametersOf(route, needsKey),
+      parameters: parametersOf(route, known?.needsKey),
       requestBody: requestBodyOf(route),
       responses: {
-        ...successOf(route, reply),
+        ...successOf(route, known),
         default: { $ref: '#/components/responses/Failure' },
       },
     };
