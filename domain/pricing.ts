@@ -37,7 +37,7 @@ export function share(cents: number, parts: number, of: number): number {
 
 export const sum = (amounts: readonly number[]) => amounts.reduce((a, b) => a + b, 0);
 
-export const lineCents = (line: PricedLine) =>
+export const lineCents = (line: Omit<PricedLine, 'taxExempt'>) =>
   line.qty * Math.max(0, line.unitCents + sum(line.optionDeltaCents));
 
 export function priceLines(lines: readonly PricedLine[], tax: TaxTerms, tipCents: number) {
