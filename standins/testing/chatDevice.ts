@@ -36,6 +36,9 @@ export async function chatDevice(world, { userId, userSig }) {
         },
       }),
     texts: () => frames.flatMap(({ message }) => message?.MsgBody[0].MsgContent.Text ?? []),
+    /** What the server has posted in store groups. */
+    events: () =>
+      frames.flatMap(({ message }) => JSON.parse(message?.MsgBody[0].MsgContent.Data ?? '[]')),
     kicks: () => frames.flatMap(({ reason }) => reason ?? []),
   };
 }

@@ -1,0 +1,95 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { build } from 'esbuild';
+import { findPostgres, startPrivateCluster } from '../../scripts/setup/postgres.js';
+import { connectPostgres } from '../../server/db';
+import { hashKey } from '../../server/http';
+import { buildStandIns } from '../../standins';
+import { LOCAL_ORDERING_KEY, localSettings } from '../../standins/local/settings';
+import { callersOf, freePorts } from '../../standins/testing/world';
+
+async function bundleServer(folder) {
+  symlinkSync(resolve('node_modules'), join(folder, 'node_modules'));
+  const outfile = join(folder, 'server.mjs');
+  const entryPoints = [join(import.meta.dirname, 'serverProcess.ts')];
+  const forNode = { bundle: true, packages: 'external', platform: 'node', format: 'esm' };
+  await build({ entryPoints, outfile, ...forNode });
+  return outfile;
+}
+
+/** The child's next message. A server must never end unless we end it. */
+const answerOf = (child) =>
+  new Promise((answered, ended) => {
+    const onExit = () => ended(new Error('A server ended by itself'));
+    if (!child.connected) return onExit();
+    child.once('exit', onExit).once('message', () => answered(child.off('exit', onExit)));
+  });
+
+/** Two server processes on a durable cluster of their own, and stand-ins that outlive both. */
+export async function startFleet() {
+  const folder = mkdtempSync(join(tmpdir(), 'drive-thru-fleet-'));
+  const script = await bundleServer(folder);
+  const cluster = await startPrivateCluster(findPostgres(), { durable: true });
+  const first = await freePorts();
+  let second = first;
+  while (second === first) second = await freePorts();
+  const ports = [first, second];
+  const [standInsUrl, ...urls] = [first + 1, ...ports].map((port) => `http://127.0.0.1:${port}`);
+  const addresses = { serverUrl: urls[0], standInsUrl, smtpPort: first + 2, webDir: null };
+  const settings = localSettings(addresses);
+  settings.tencent.callsPerSecond /= ports.length;
+
+  const taken = [];
+  const standIns = await buildStandIns({ url: standInsUrl, settings, dataDir: folder });
+  standIns.addHook('onSend', async ({ url, body }, { statusCode }) => {
+    if (statusCode < 300) taken.push({ url, body });
+  });
+  await standIns.listen({ host: '127.0.0.1', port: first + 1 });
+
+  let now = Date.now();
+  const children = [];
+
+  function start(index) {
+    children[index] = fork(script, { execArgv: [], stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
+    children[index].send({ databaseUrl: cluster.url, settings, port: ports[index], startsAt: now });
+    return answerOf(children[index]);
+  }
+
+  async function kill(index) {
+    const child = children[index];
+    if (!child.kill('SIGKILL')) throw new Error('A server ended by itself');
+    await once(child, 'exit');
+  }
+
+  async function moveClock(by) {
+    now += by;
+    for (const child of children) child.send(now, () => {});
+    await Promise.all(children.map(answerOf));
+    return now;
+  }
+
+  await Promise.all([start(0), start(1)]);
+  const db = connectPostgres(cluster.url, 1);
+  const key = { id: crypto.randomUUID(), name: 'Proof', sha256: hashKey(LOCAL_ORDERING_KEY) };
+  await db
+    .insertInto('orderingKeys')
+    .values({ ...key, createdAt: new Date() })
+    .execute();
+
+  async function close() {
+    await Promise.allSettled([kill(0), kill(1)]);
+    await Promise.all([db.destroy(), standIns.close()]);
+    cluster.remove();
+    rmSync(folder, { recursive: true });
+  }
+
+  return {
+    ...callersOf(urls[0], standInsUrl),
+    ...{ urls, settings, db, cluster, start, kill, moveClock, close },
+    /** The bodies that the stand-ins accepted at an address. */
+    takenAt: (path) => taken.filter(({ url }) => url.includes(path)).map(({ body }) => body),
+  };
+}
