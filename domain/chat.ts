@@ -31,7 +31,7 @@ export const THREAD_OPEN_AFTER_END = 2 * HOUR;
 
 export const READ_ONLY_REASON = 'This chat closed two hours after the order ended';
 
-export const threadClosesAt = ({ endedAt }: Pick<Order, 'endedAt'>) =>
+const threadClosesAt = ({ endedAt }: Pick<Order, 'endedAt'>) =>
   endedAt ? Date.parse(endedAt) + THREAD_OPEN_AFTER_END : Infinity;
 
 export const isThreadOpen = (order: Pick<Order, 'endedAt'>, now: number) =>

@@ -1,8 +1,15 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { Order } from '../../domain/order';
 import { Screen } from '../components';
 import { CallButton } from '../modules/call';
 import { Thread } from '../modules/chat';
 import { useOrder } from '../modules/orders';
+
+/** A longer name would push Call onto a line of its own on a phone. The thread shows it anyway. */
+const LONGEST_TITLE_NAME = 10;
+
+const titleOf = ({ code, customerName }: Order) =>
+  customerName.length > LONGEST_TITLE_NAME ? `Order ${code}` : `${code} ${customerName}`;
 
 export function ChatScreen({ route }: StaticScreenProps<ReactNavigation.RootParamList['Chat']>) {
   const { orderId } = route.params;
@@ -11,7 +18,7 @@ export function ChatScreen({ route }: StaticScreenProps<ReactNavigation.RootPara
   const car = order && `${order.car.colour} ${order.car.make}`.trim();
   return (
     <Screen
-      title={order ? `${order.code} ${order.customerName}` : 'Chat'}
+      title={order ? titleOf(order) : 'Chat'}
       subtitle={[car, order?.car.plate].filter(Boolean).join(' · ')}
       onBack={navigation.goBack}
       actions={order && <CallButton order={order} variant="pill" />}

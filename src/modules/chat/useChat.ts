@@ -40,7 +40,12 @@ export function useChat() {
     const poll = setInterval(catchUp, POLL_MS);
     const resume = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
     const stops = [
-      onOtherTabWrite((key) => key.includes('chatQueue') && showQueue()),
+      onOtherTabWrite((key) => {
+        if (!key.includes('chatQueue')) return;
+        showQueue();
+        // What that tab sent has left the queue, and must show as sent here too.
+        void syncThreads();
+      }),
       startListening({
         actionCreator: threadChanged,
         effect({ payload: { orderId } }) {

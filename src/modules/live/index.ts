@@ -1,3 +1,3 @@
 export { reconnectLink, sendToGroup } from './link';
-export { linkChanged, selectLink, threadChanged, useLink, type LinkState } from './linkState';
+export { linkChanged, selectLink, threadChanged, useLink } from './linkState';
 export { useLiveLink } from './useLiveLink';
