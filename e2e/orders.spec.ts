@@ -12,10 +12,13 @@ test('acceptance check 3: of two staff who tap Accept, one is told that the othe
   const order = await shop.placeOrder();
   const devices = [page, await newDevice()];
   const staff = [await shop.addStaff(), await shop.addStaff()];
-  // Both taps are made before either reaches the server.
-  const held = [];
+
   for (const [index, device] of devices.entries()) {
     await openOrders({ page: device, world, shop }, staff[index].email, index + 1);
+  }
+  // Both taps are made before either reaches the server.
+  const held = [];
+  for (const device of devices) {
     await device.route('**/accept', (route) => held.push(route));
     await button(card(device, order), 'Accept · $9.00').click();
   }

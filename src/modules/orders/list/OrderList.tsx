@@ -1,5 +1,5 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { space } from '../../../components';
 import { OrderCard, type CardHost } from '../card/OrderCard';
 import { Settling } from './Settling';
@@ -23,13 +23,18 @@ interface CellProps {
   setHeights: (update: (heights: Record<string, number>) => Record<string, number>) => void;
 }
 
+// In a browser, all that is under another screen measures zero. It has not moved.
+const onHeight =
+  (note: (height: number) => void) =>
+  ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (layout.height > 0) note(Math.round(layout.height));
+  };
+
 const Cell = memo(function Cell({ id, place, host, columns, setHeights }: CellProps) {
   return (
     <Settling orderId={id} place={place} style={[styles.cell, { width: `${100 / columns}%` }]}>
       <View
-        onLayout={({ nativeEvent: { layout } }) =>
-          setHeights((heights) => ({ ...heights, [id]: Math.round(layout.height) }))
-        }
+        onLayout={onHeight((height) => setHeights((heights) => ({ ...heights, [id]: height })))}
       >
         <OrderCard orderId={id} host={host} />
       </View>
@@ -68,7 +73,7 @@ export const OrderList = memo(function OrderList(props: Props) {
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      onLayout={({ nativeEvent: { layout } }) => setViewport(Math.round(layout.height))}
+      onLayout={onHeight(setViewport)}
       style={styles.list}
       contentContainerStyle={styles.content}
     />
