@@ -33,6 +33,7 @@ export type StackParams = {
 
   MenuImport: undefined;
   Insights: undefined;
+  PastOrders: { q?: string } | undefined;
 
   /** `change` is where the second sign-in comes back to. */
   BankAccount: { step?: 'change' } | undefined;

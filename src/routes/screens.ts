@@ -46,6 +46,10 @@ export const stackScreens = [
 
   // Import and insights
 
+  // Looking back
+  stackScreen('Insights', 'insights', 'insights.view', async () => (await import('../screens/InsightsScreen')).InsightsScreen),
+  stackScreen('PastOrders', 'past-orders', 'orders.handle', async () => (await import('../screens/PastOrdersScreen')).PastOrdersScreen),
+
   // Money
   stackScreen('PayoutDetail', 'payouts/:payoutId', 'money.manage', async () => (await import('../screens/PayoutDetailScreen')).PayoutDetailScreen),
   stackScreen('BankAccount', 'bank-account', 'money.manage', async () => (await import('../screens/BankAccountScreen')).BankAccountScreen),

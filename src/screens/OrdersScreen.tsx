@@ -15,6 +15,7 @@ import {
 import { SoundButton, useKeepAwake } from '../modules/alerts';
 import { Board, SidePanel, Totals, useCardHost, WideHeader } from '../modules/board';
 import { sendToOrders } from '../modules/chat';
+import { LookBackButton, PastOrdersLink } from '../modules/lookBack';
 import type { PanelState } from '../modules/orderDetail';
 import {
   boardToggled,
@@ -36,6 +37,7 @@ import { AccountButton, StoreSwitcher } from '../modules/settings';
 import { useAppDispatch, useAppSelector } from '../modules/state';
 
 const SEARCH = 'Plate, name or code';
+const PAST_ORDERS = <PastOrdersLink />;
 
 export function OrdersScreen() {
   const dispatch = useAppDispatch();
@@ -69,6 +71,7 @@ export function OrdersScreen() {
       {tablet && <StoreSwitcher />}
       {/* On a phone, staff have room only for the account button, which has the sounds too. */}
       {(tablet || owner) && <SoundButton />}
+      {(tablet || owner) && <LookBackButton />}
       <AccountButton />
       <OpenSwitch />
     </>
@@ -134,11 +137,21 @@ export function OrdersScreen() {
         <View style={styles.fill}>
           <WhenListed>
             {wanted ? (
-              <SearchResults query={wanted} host={host} columns={columns} />
+              <SearchResults
+                query={wanted}
+                host={host}
+                columns={columns}
+                footer={<PastOrdersLink q={wanted} />}
+              />
             ) : board ? (
               <Board host={host} />
             ) : (
-              <TabList tab={listed} host={host} columns={columns} />
+              <TabList
+                tab={listed}
+                host={host}
+                columns={columns}
+                header={listed === 'done' ? PAST_ORDERS : undefined}
+              />
             )}
           </WhenListed>
           {board && keys && (

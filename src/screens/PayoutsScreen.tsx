@@ -52,6 +52,14 @@ export function PayoutsScreen() {
                     />
                   </ListCard>
                 )}
+                <ListCard>
+                  <ListRow
+                    icon="chart-bar"
+                    title="Insights"
+                    subtitle="Sales by hour, top items and waiting times"
+                    onPress={() => navigation.navigate('Insights')}
+                  />
+                </ListCard>
                 <Text preset="caption" color="quiet">
                   {describeFee(fee, store.currency)}
                 </Text>

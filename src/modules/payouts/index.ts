@@ -5,4 +5,4 @@ export { usePayoutQuery } from './payoutsApi';
 export { PayoutSummary } from './PayoutSummary';
 export { usePayouts } from './usePayouts';
 export { WeekCard } from './WeekCard';
-export { formatPeriod } from './wording';
+export { formatDay, formatPeriod, shortDay, signedMoney } from './wording';

@@ -1,13 +1,11 @@
-import { plainPlate } from '../../../../domain/lookAlike';
 import type { Order } from '../../../../domain/order';
-
-const plain = (text: string) => plainPlate(text.normalize('NFD').replace(/[\u0300-\u036f]/g, ''));
+import { searchPattern } from '../../../../domain/orderSearch';
 
 /** By any part of a plate, name or code, whatever its case, spacing or accents. */
 export function searchOrders(orders: Order[], query: string): Order[] {
-  const wanted = plain(query);
+  const wanted = new RegExp(searchPattern(query));
   return orders.filter(({ code, customerName, car }) =>
-    [code, customerName, car.plate].some((text) => plain(text).includes(wanted)),
+    [code, customerName, car.plate].some((text) => wanted.test(text.normalize('NFD'))),
   );
 }
 

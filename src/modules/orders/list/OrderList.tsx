@@ -12,6 +12,7 @@ interface Props {
   host: CardHost;
   columns?: number;
   empty?: ReactElement;
+  header?: ReactElement;
   footer?: ReactElement;
 }
 
@@ -44,7 +45,7 @@ const Cell = memo(function Cell({ id, place, host, columns, setHeights }: CellPr
 
 /** Every tab and lane. A FlatList, since a recycled cell would change orders under a finger. */
 export const OrderList = memo(function OrderList(props: Props) {
-  const { ids, host, columns = 1, empty, footer } = props;
+  const { ids, host, columns = 1, empty, header, footer } = props;
   const [heights, setHeights] = useState<Record<string, number>>({});
   // The list fills what the header leaves, so a banner that pushes it down changes its height.
   const [viewport, setViewport] = useState(0);
@@ -66,6 +67,8 @@ export const OrderList = memo(function OrderList(props: Props) {
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <Cell {...item} {...{ host, columns, setHeights }} />}
       ListEmptyComponent={empty}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.cell}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.cell}
       initialNumToRender={3}

@@ -78,6 +78,7 @@ function Empty({ tab }: { tab: OrdersTab }) {
 interface ListProps {
   host: CardHost;
   columns: number;
+  header?: ReactElement;
   footer?: ReactElement;
 }
 

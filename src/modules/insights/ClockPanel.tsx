@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import type { Figures } from '../../../domain/insights';
+import { Column, Row, Text, useTheme } from '../../components';
+import { clock, counted } from '../orders';
+import { ColumnChart, FAINT } from './ColumnChart';
+import { Note, Panel } from './Panel';
+import { durationTop } from './scale';
+import type { Slot } from './wording';
+
+const CLOCKS = {
+  carWaited: {
+    title: 'Car waited',
+    runs: 'From arrival to Handed over',
+    tone: 'accent',
+    empty: 'No car was marked as arrived before its order was handed over.',
+  },
+  foodSat: {
+    title: 'Food sat',
+    runs: 'From Mark ready to Handed over',
+    tone: 'info',
+    empty: 'No order was marked ready before it was handed over.',
+  },
+} as const;
+
+interface Props {
+  which: keyof typeof CLOCKS;
+  total: Figures;
+  slots: Slot[];
+}
+
+export function ClockPanel({ which, total, slots }: Props) {
+  const { title, runs, tone, empty } = CLOCKS[which];
+  const { fill } = useTheme().tones[tone];
+  const whole = total[which];
+  if (!whole) {
+    return (
+      <Panel title={title}>
+        <Note>{empty}</Note>
+      </Panel>
+    );
+  }
+
+  const keys = [
+    { name: 'Median', ms: whole.medianMs, opacity: 1 },
+    { name: '90th percentile', ms: whole.p90Ms, opacity: FAINT },
+  ];
+  const describe = ({ [which]: own }: Slot) =>
+    own ? `median ${clock(own.medianMs)}, 90th ${clock(own.p90Ms)}` : 'no orders';
+  return (
+    <Panel title={title} hint={runs}>
+      <Row wrap gap="xl">
+        {keys.map(({ name, ms, opacity }) => (
+          <Column key={name} gap="none" accessible>
+            <Row>
+              <View style={[styles.swatch, { backgroundColor: fill, opacity }]} />
+              <Note>{name}</Note>
+            </Row>
+            <Text preset="code">{clock(ms)}</Text>
+          </Column>
+        ))}
+      </Row>
+      <ColumnChart
+        {...{ tone, slots, describe }}
+        label={title}
+        valueOf={(slot) => slot[which]?.medianMs ?? 0}
+        upperOf={(slot) => slot[which]?.p90Ms ?? 0}
+        scale={{ topFor: durationTop, format: clock }}
+      />
+      <Note>
+        From {counted(whole.orders, 'order')}. Nine in ten took {clock(whole.p90Ms)} or less.
+      </Note>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ swatch: { width: 12, height: 12, borderRadius: 3 } });

@@ -1,0 +1,93 @@
+import { StyleSheet } from 'react-native';
+import { ENOUGH_TIMED_ORDERS, PREP_DAYS, type PrepSuggestion } from '../../../domain/prepTimes';
+import { Badge, Button, Column, Divider, Loaded, Row, Text, toast, touch } from '../../components';
+import { toFailure, useOnline } from '../api';
+import { clock, counted } from '../orders';
+import { useCurrentStore } from '../session';
+import { usePrepTimesQuery, useSetPrepTimeMutation } from './insightsApi';
+import { Note, Panel } from './Panel';
+
+function Suggestion({ itemId, name, prepMin, suggestedMin, measuredMs, orders }: PrepSuggestion) {
+  const storeId = useCurrentStore().id;
+  const online = useOnline();
+  const [save, { isLoading }] = useSetPrepTimeMutation();
+
+  const set = (minutes: number, undo?: () => void) =>
+    save({ storeId, itemId, prepMin: minutes })
+      .unwrap()
+      .then(
+        () =>
+          toast(`${name} now takes ${minutes} min`, {
+            action: undo && { label: 'Undo', onPress: undo },
+          }),
+        (error) => toast(toFailure(error).message, { tone: 'danger' }),
+      );
+
+  const applied = prepMin === suggestedMin;
+  return (
+    <Row wrap gap="md" style={styles.row}>
+      <Column gap="xxs" style={styles.words}>
+        <Text preset="strong">{name}</Text>
+        <Note>
+          Took {clock(measuredMs)} in {counted(orders, 'order')}
+        </Note>
+        {!applied && <Note>Set to {prepMin} min now</Note>}
+      </Column>
+      {applied ? (
+        <Badge tone="success" icon="check" label={`Set to ${prepMin} min`} />
+      ) : (
+        <Button
+          label={`Use ${suggestedMin} min`}
+          accessibilityLabel={`Use ${suggestedMin} min for ${name}`}
+          variant="outline"
+          busy={isLoading}
+          disabled={!online}
+          onPress={() => set(suggestedMin, () => set(prepMin))}
+        />
+      )}
+    </Row>
+  );
+}
+
+const whyNone = (measuredItems: number) =>
+  measuredItems > 0
+    ? `Nothing to change. The prep times match what was measured for ${counted(measuredItems, 'item')}.`
+    : `Not enough yet. Tap Start preparing and Mark ready as you cook: an item needs ${ENOUGH_TIMED_ORDERS} timed orders.`;
+
+export function PrepSuggestions() {
+  const online = useOnline();
+  const { currentData, error, refetch } = usePrepTimesQuery(useCurrentStore().id, {
+    refetchOnMountOrArgChange: true,
+  });
+  return (
+    <Panel
+      title="Suggested prep times"
+      hint={`The median from Start preparing to Mark ready, over the last ${PREP_DAYS} days`}
+    >
+      <Loaded
+        data={currentData}
+        error={error && toFailure(error).message}
+        offline={!online}
+        onRetry={refetch}
+      >
+        {({ suggestions, measuredItems }) =>
+          suggestions.length === 0 ? (
+            <Text>{whyNone(measuredItems)}</Text>
+          ) : (
+            suggestions.map((suggestion) => (
+              <Column key={suggestion.itemId}>
+                <Divider />
+                <Suggestion {...suggestion} />
+              </Column>
+            ))
+          )
+        }
+      </Loaded>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: touch.min + 16 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -1,0 +1,81 @@
+import { StyleSheet } from 'react-native';
+import type { Insights } from '../../../domain/insights';
+import { formatMoney } from '../../../domain/money';
+import { BREAKDOWN } from '../../../domain/payout';
+import { Column, Divider, Icon, Row, Text } from '../../components';
+import { counted, dotted } from '../orders';
+import { signedMoney } from '../payouts';
+import { ColumnChart } from './ColumnChart';
+import { Line, Note, Panel } from './Panel';
+import { amountTop } from './scale';
+import { describeChange, roundMoney, type Slot } from './wording';
+
+function Change({ percent, text }: { percent: number; text: string }) {
+  const color = percent > 0 ? 'success' : 'quiet';
+  const sloped = percent > 0 ? 'trending-up' : 'trending-down';
+  return (
+    <Row gap="xs">
+      <Icon name={percent === 0 ? 'trending-neutral' : sloped} size={20} color={color} />
+      <Text preset="label" color={color} style={styles.change}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+/** The total, and how it becomes what is paid out, in a statement's own words. */
+export function SalesSummary({ insights }: { insights: Insights }) {
+  const { total, money, currency } = insights;
+  const change = describeChange(insights);
+  const others = BREAKDOWN.filter(({ field }) => field !== 'salesCents' && money[field] !== 0);
+  const average =
+    total.sold > 0 && formatMoney(Math.round(total.salesCents / total.sold), currency);
+  return (
+    <Panel title="Sales">
+      <Column gap="xs">
+        <Text preset="figure">{formatMoney(total.salesCents, currency)}</Text>
+        <Note>{dotted(counted(total.sold, 'order'), average && `${average} on average`)}</Note>
+        {change && <Change {...change} />}
+      </Column>
+      {others.length > 0 && (
+        <>
+          <Divider />
+          <Column gap="xs">
+            {others.map(({ field, label }) => (
+              <Line key={field} name={label} figure={signedMoney(money[field], currency)} />
+            ))}
+            <Line
+              strong
+              name="Net, for your payouts"
+              figure={signedMoney(money.netCents, currency)}
+            />
+          </Column>
+        </>
+      )}
+    </Panel>
+  );
+}
+
+export function SalesChart(props: { title: string; slots: Slot[]; currency: string }) {
+  const { title, slots, currency } = props;
+  return (
+    <Panel title={title}>
+      {slots.some(({ salesCents }) => salesCents > 0) ? (
+        <ColumnChart
+          label={title}
+          tone="success"
+          slots={slots}
+          valueOf={({ salesCents }) => salesCents}
+          describe={({ salesCents, sold }) =>
+            `${formatMoney(salesCents, currency)} from ${counted(sold, 'order')}`
+          }
+          scale={{ topFor: amountTop, format: (cents) => roundMoney(cents, currency) }}
+        />
+      ) : (
+        <Note>An order counts here once it is handed over.</Note>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ change: { flexShrink: 1 } });

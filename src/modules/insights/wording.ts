@@ -1,0 +1,78 @@
+import type { Figures, Insights, MissedKind, Period } from '../../../domain/insights';
+import { decimalsOf } from '../../../domain/money';
+import { HOUR } from '../../../domain/time';
+import { formatDay, formatPeriod, shortDay } from '../payouts';
+
+export const PERIOD_OPTIONS: { value: Period; label: string }[] = [
+  { value: 'today', label: 'Today' },
+  { value: '7d', label: '7 days' },
+  { value: '30d', label: '30 days' },
+];
+
+export const MISSED_NAMES: Record<MissedKind, string> = {
+  expired: 'Not answered in time',
+  declined: 'Declined',
+  cancelled: 'Cancelled after accepting',
+  withdrawn: 'Customer cancelled first',
+};
+
+export const describeDays = ({ firstDay, lastDay }: Insights) =>
+  firstDay === lastDay
+    ? shortDay(lastDay)
+    : formatPeriod({ periodStart: firstDay, periodEnd: lastDay }, lastDay.slice(0, 4));
+
+/** Null while there is nothing earlier to compare with. */
+export function describeChange({ period, days, lastDay, total, comparedSalesCents }: Insights) {
+  if (comparedSalesCents <= 0) return null;
+  const percent = Math.round((100 * (total.salesCents - comparedSalesCents)) / comparedSalesCents);
+  const earlier =
+    period === 'today'
+      ? `last ${formatDay(lastDay, { weekday: 'long' })} at this time`
+      : `the ${days.length} days before`;
+  const change =
+    percent === 0 ? 'Level with' : `${percent > 0 ? 'Up' : 'Down'} ${Math.abs(percent)}% on`;
+  return { percent, text: `${change} ${earlier}` };
+}
+
+/** For a chart's scale, whose steps are round: `$250`. */
+export function roundMoney(cents: number, currency: string) {
+  const digits = decimalsOf(currency);
+  const shown = cents % 10 ** digits === 0 ? 0 : digits;
+  return (cents / 10 ** digits).toLocaleString(undefined, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: shown,
+    maximumFractionDigits: shown,
+  });
+}
+
+/** A day or an hour of a chart. */
+export interface Slot extends Figures {
+  name: string;
+  /** Under its column. Empty where there is no room for all. */
+  label: string;
+}
+
+const hourName = (hour: number) =>
+  new Date(hour * HOUR).toLocaleTimeString(undefined, { hour: 'numeric', timeZone: 'UTC' });
+
+export function hourSlots({ hours }: Insights): Slot[] {
+  const every = Math.ceil(hours.length / 4);
+  return hours.map(({ hour, ...figures }, index) => ({
+    ...figures,
+    name: hourName(hour),
+    label: index % every === Math.floor(every / 3) ? hourName(hour) : '',
+  }));
+}
+
+export function daySlots({ days }: Insights): Slot[] {
+  const labelOf = (day: string, daysAgo: number) => {
+    if (days.length <= 7) return formatDay(day, { weekday: 'short' });
+    return daysAgo % 7 === 4 ? formatDay(day, { month: 'short', day: 'numeric' }) : '';
+  };
+  return days.map(({ day, ...figures }, index) => ({
+    ...figures,
+    name: shortDay(day),
+    label: labelOf(day, days.length - 1 - index),
+  }));
+}

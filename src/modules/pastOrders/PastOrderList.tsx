@@ -1,0 +1,100 @@
+import { FlatList, StyleSheet } from 'react-native';
+import type { Order } from '../../../domain/order';
+import {
+  Column,
+  EmptyState,
+  ErrorState,
+  Heading,
+  Loaded,
+  LoadingState,
+  space,
+} from '../../components';
+import { useOnline } from '../api';
+import { ordersReceived } from '../orders';
+import { formatDay } from '../payouts';
+import { useAppDispatch } from '../state';
+import { PastOrderRow } from './PastOrderRow';
+import { usePastOrders, type Search } from './usePastOrders';
+
+const DAY_PARTS = { weekday: 'long', month: 'short', day: 'numeric', year: 'numeric' } as const;
+
+function NoOrders({ q, date }: Search) {
+  if (q) {
+    const message = `Names and plates are erased after 30 days. Find an older order by its whole code${date ? ', or try any day' : ' or its day'}.`;
+    return <EmptyState icon="magnify" title="No order matches" message={message} />;
+  }
+  return date ? (
+    <EmptyState
+      icon="calendar-blank-outline"
+      title="No orders that day"
+      message="Try another day."
+    />
+  ) : (
+    <EmptyState
+      icon="history"
+      title="No past orders yet"
+      message="Every finished order is kept here."
+    />
+  );
+}
+
+export function PastOrderList(props: { search: Search; onOpen: (orderId: string) => void }) {
+  const dispatch = useAppDispatch();
+  const offline = !useOnline();
+  const { asked, orders, stale, error, hasMore, more, retry } = usePastOrders(props.search);
+
+  function open(order: Order) {
+    // Order detail then has it at once.
+    dispatch(ordersReceived([order]));
+    props.onOpen(order.id);
+  }
+
+  const end = error ? (
+    <ErrorState message={error} offline={offline} onRetry={retry} />
+  ) : hasMore ? (
+    <LoadingState label="Loading earlier orders" />
+  ) : undefined;
+
+  return (
+    <Loaded
+      data={orders}
+      {...{ error, offline }}
+      onRetry={retry}
+      empty={stale ? <LoadingState /> : <NoOrders {...asked} />}
+    >
+      {(found) => (
+        <FlatList
+          // A new search starts at its top.
+          key={`${asked.date} ${asked.q}`}
+          data={found}
+          keyExtractor={({ id }) => id}
+          onEndReached={() => !error && more()}
+          onEndReachedThreshold={1}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          ListFooterComponent={end}
+          aria-busy={stale}
+          style={stale && styles.stale}
+          contentContainerStyle={styles.content}
+          renderItem={({ item: order, index }) => (
+            <Column gap="sm" style={styles.cell}>
+              {order.businessDay !== found[index - 1]?.businessDay && (
+                <Heading preset="strong" color="quiet" style={index > 0 && styles.nextDay}>
+                  {formatDay(order.businessDay, DAY_PARTS)}
+                </Heading>
+              )}
+              <PastOrderRow order={order} onPress={() => open(order)} />
+            </Column>
+          )}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.xl },
+  stale: { opacity: 0.5 },
+  cell: { paddingBottom: space.sm },
+  nextDay: { marginTop: space.md },
+});

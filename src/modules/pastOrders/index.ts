@@ -1,0 +1,3 @@
+export { PastOrderList } from './PastOrderList';
+export { SearchFields } from './SearchFields';
+export type { Search } from './usePastOrders';

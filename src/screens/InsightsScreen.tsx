@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { Period } from '../../domain/insights';
+import { Banner, IconButton, Loaded, Screen, Segmented } from '../components';
+import { useOnline } from '../modules/api';
+import { describeDays, PERIOD_OPTIONS, Report, useInsights } from '../modules/insights';
+
+export function InsightsScreen() {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const [period, setPeriod] = useState<Period>('today');
+  const { insights, error, refetch } = useInsights(period);
+  return (
+    <Screen
+      title="Insights"
+      subtitle={insights ? describeDays(insights) : ' '}
+      onBack={navigation.goBack}
+      actions={
+        <IconButton
+          icon="history"
+          label="Past orders"
+          variant="pill"
+          onPress={() => navigation.navigate('PastOrders')}
+        />
+      }
+      pinned={
+        <Segmented label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+      }
+    >
+      {insights && error && online && (
+        <Banner
+          soft
+          tone="warning"
+          title="These figures may be behind"
+          message={error}
+          action={{ label: 'Try again', onPress: refetch }}
+        />
+      )}
+      <Loaded data={insights} error={error} offline={!online} onRetry={refetch}>
+        {(shown) => <Report insights={shown} />}
+      </Loaded>
+    </Screen>
+  );
+}
