@@ -61,6 +61,7 @@ export const page = (appUrl: string, title: string, content: Html) =>
         <h1 class="grow">${title}</h1>
         <a href="/">Stores</a>
         <a href="/mailbox">Mailbox</a>
+        <a href="/phone">Phone</a>
         <a href="${appUrl}" target="vendor">Vendor app</a>
       </header>
       <main>${content}</main>
