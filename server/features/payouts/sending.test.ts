@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import Stripe from 'stripe';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { bankDetailsIn, clientOf, startWorld } from '../../../standins/testing';
@@ -138,6 +139,23 @@ test('with no webhooks at all, a payment and its later failure are found by aski
   await shop.bank('fail');
   await world.advance(10 * 24 * HOUR);
   expect((await shop.latest()).state).toBe('failed');
+});
+
+test('a week that is closed again after a restore from a backup gets no second transfer', async () => {
+  const shop = await paidShop();
+  const { id, periodStart } = await shop.latest();
+  await world.db.transaction().execute(async (tx) => {
+    // Turns off the triggers that forbid this.
+    await sql`set local session_replication_role = replica`.execute(tx);
+    await tx.deleteFrom('ledgerEntries').where('payoutId', '=', id).execute();
+    await tx.deleteFrom('payouts').where('id', '=', id).execute();
+    const reopened = { openFrom: periodStart, unpaidFrom: periodStart };
+    await tx.updateTable('books').set(reopened).where('storeId', '=', shop.id).execute();
+  });
+  await world.standIns.post('/bank/forget-keys');
+  await world.advance(HOUR);
+  expect(await shop.payouts()).toMatchObject([{ id, state: 'scheduled' }]);
+  expect(await shop.movements()).toEqual([1, 'paid']);
 });
 
 test('a webhook must be signed, unaltered and fresh, and is believed only as far as Stripe confirms it', async () => {

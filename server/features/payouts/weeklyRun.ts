@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { v7 } from 'uuid';
+import { v5 } from 'uuid';
 import { mondayOf, payoutsFor } from '../../../domain/payout';
 import { wallClock } from '../../../domain/storeTime';
 import { addDays, HOUR, iso, SECOND } from '../../../domain/time';
@@ -19,6 +19,9 @@ interface Due {
   currency: string;
   unpaidFrom: string;
 }
+
+/** The same again after a restore from a backup, so that the week's transfer is found at Stripe. */
+const payoutIdOf = (storeId: string, monday: string) => v5(`payout ${storeId} ${monday}`, v5.URL);
 
 /** Stores whose open week is over, under the Monday that it now is on their calendar. */
 async function storesDue(db: Db, now: number) {
@@ -54,7 +57,12 @@ async function closeWeeks(tx: Db, storeIds: string[], monday: string, now: numbe
     const { payouts, carried } = payoutsFor(weeksOf.get(storeId) ?? []);
     return {
       book: { storeId, unpaidFrom: carried[0]?.week ?? monday },
-      payouts: payouts.map((payout) => ({ ...payout, id: v7(), storeId, currency })),
+      payouts: payouts.map((payout) => ({
+        ...payout,
+        id: payoutIdOf(storeId, payout.periodStart),
+        storeId,
+        currency,
+      })),
     };
   });
   await sql`
