@@ -10,7 +10,7 @@ import {
 } from '../../../domain/schemas/menu';
 import type { Db } from '../../db';
 import { route } from '../../http';
-import { editCatalog } from './catalog';
+import { editCatalog, type Unchanged } from './catalog';
 import { lowerCase, refuseUnknown } from './guards';
 
 function editor(add?: string[], remove?: string[]) {
@@ -18,7 +18,7 @@ function editor(add?: string[], remove?: string[]) {
   return (ids: string[]) => [...new Set([...ids, ...added])].filter((id) => !removed.has(id));
 }
 
-async function editMany(tx: Db, storeId: string, edit: BulkEdit) {
+async function editMany(tx: Db, storeId: string, edit: BulkEdit, unchanged: Unchanged) {
   await refuseUnknown(tx, 'items', storeId, 'itemIds', edit.itemIds);
   await refuseUnknown(tx, 'menus', storeId, 'addMenuIds', edit.addMenuIds);
   await refuseUnknown(tx, 'optionGroups', storeId, 'addOptionGroupIds', edit.addOptionGroupIds);
@@ -37,6 +37,7 @@ async function editMany(tx: Db, storeId: string, edit: BulkEdit) {
       optionGroupIds: editGroups(item.optionGroupIds),
     }))
     .filter((item, index) => !isDeepStrictEqual(item, items[index]));
+  if (changed.length === 0) return unchanged({ changed: 0 });
   const full = changed.find((item) => item.optionGroupIds.length > MAX_GROUPS_PER_ITEM);
   if (full) {
     const fault = `${full.name} would have more than ${MAX_GROUPS_PER_ITEM} option groups`;
@@ -52,7 +53,7 @@ async function editMany(tx: Db, storeId: string, edit: BulkEdit) {
   return { changed: changed.length };
 }
 
-async function putInOrder(tx: Db, storeId: string, moved: string[]) {
+async function putInOrder(tx: Db, storeId: string, moved: string[], unchanged: Unchanged) {
   await refuseUnknown(tx, 'items', storeId, 'itemIds', moved);
   const items = await tx
     .selectFrom('items')
@@ -65,6 +66,7 @@ async function putInOrder(tx: Db, storeId: string, moved: string[]) {
     items.map((item) => item.id),
     lowerCase(moved),
   );
+  if (itemIds.every((id, index) => id === items[index]?.id)) return unchanged({ itemIds });
   await sql`
     update items set position = place - 1
     from unnest(${itemIds}::uuid[]) with ordinality as placed (id, place)
@@ -80,7 +82,7 @@ export const bulkRoutes = [
     access: 'menus.edit',
     body: bulkEditSchema,
     handle: ({ ctx, params: { storeId }, body }) =>
-      editCatalog(ctx, storeId, (tx) => editMany(tx, storeId, body)),
+      editCatalog(ctx, storeId, (tx, _store, unchanged) => editMany(tx, storeId, body, unchanged)),
   }),
   route({
     method: 'PUT',
@@ -89,7 +91,9 @@ export const bulkRoutes = [
     access: 'menus.edit',
     body: itemListSchema,
     handle: ({ ctx, params: { storeId }, body }) =>
-      editCatalog(ctx, storeId, (tx) => putInOrder(tx, storeId, body.itemIds)),
+      editCatalog(ctx, storeId, (tx, _store, unchanged) =>
+        putInOrder(tx, storeId, body.itemIds, unchanged),
+      ),
   }),
   route({
     method: 'POST',
@@ -98,10 +102,11 @@ export const bulkRoutes = [
     access: 'menus.edit',
     body: itemListSchema,
     handle: ({ ctx, params: { storeId }, body }) =>
-      editCatalog(ctx, storeId, async (tx) => {
-        await sql`delete from items where store_id = ${storeId} and id = any(${body.itemIds})`.execute(
-          tx,
-        );
+      editCatalog(ctx, storeId, async (tx, _store, unchanged) => {
+        const { rows } = await sql`
+          delete from items where store_id = ${storeId} and id = any(${body.itemIds})
+          returning id`.execute(tx);
+        if (rows.length === 0) unchanged(undefined);
       }),
   }),
 ];

@@ -89,15 +89,22 @@ export async function currentCatalog(ctx: Context, storeId: string): Promise<Sto
   return catalog;
 }
 
-/** Every write to menus, items or options runs in here. */
+/** Marks the result of an edit that wrote nothing, such as a repeat. */
+export type Unchanged = <T>(result: T) => T;
+
+/** Every write to menus, items or options runs in here. Unless unchanged, all devices refetch. */
 export function editCatalog<T>(
   ctx: Context,
   storeId: string,
-  edit: (tx: Db, store: Store) => Promise<T>,
+  edit: (tx: Db, store: Store, unchanged: Unchanged) => Promise<T>,
 ): Promise<T> {
   return editStore(ctx, storeId, async (tx, store) => {
-    const result = await edit(tx, store);
-    await updateStore(ctx, tx, storeId, {});
+    let changed = true;
+    const result = await edit(tx, store, (same) => {
+      changed = false;
+      return same;
+    });
+    if (changed) await updateStore(ctx, tx, storeId, {});
     return result;
   });
 }

@@ -44,9 +44,10 @@ export const groupRoutes = [
     body: optionGroupSchema,
     status: 201,
     handle: ({ ctx, params: { storeId }, body, newId }) =>
-      editCatalog(ctx, storeId, async (tx) => {
+      editCatalog(ctx, storeId, async (tx, _store, unchanged) => {
         const id = newId();
-        if (!(await isNew(tx, 'optionGroups', storeId, id))) return readGroup(tx, storeId, id);
+        if (!(await isNew(tx, 'optionGroups', storeId, id)))
+          return unchanged(readGroup(tx, storeId, id));
         refuseUnknownOptions([], body.options);
         const options = editedOptions([], body.options, id);
         return writeGroup(tx, { ...body, id, storeId, options, version: 1 });
@@ -63,10 +64,10 @@ export const groupRoutes = [
       params: { storeId, groupId },
       body: { version, options: wanted, ...fields },
     }) =>
-      editCatalog(ctx, storeId, async (tx) => {
+      editCatalog(ctx, storeId, async (tx, _store, unchanged) => {
         const group = await readGroup(tx, storeId, groupId);
         const options = wanted ? editedOptions(group.options, wanted, groupId) : group.options;
-        if (!changesAnything(group, { ...fields, options }, version)) return group;
+        if (!changesAnything(group, { ...fields, options }, version)) return unchanged(group);
         refuseUnknownOptions(group.options, wanted);
         return writeGroup(tx, { ...group, ...fields, options, version: group.version + 1 });
       }),

@@ -58,9 +58,9 @@ export const itemRoutes = [
     body: itemSchema,
     status: 201,
     handle: ({ ctx, params: { storeId }, body, newId }) =>
-      editCatalog(ctx, storeId, async (tx, store) => {
+      editCatalog(ctx, storeId, async (tx, store, unchanged) => {
         const id = newId();
-        if (!(await isNew(tx, 'items', storeId, id))) return readItem(tx, storeId, id);
+        if (!(await isNew(tx, 'items', storeId, id))) return unchanged(readItem(tx, storeId, id));
         await refuseUnknownLinks(tx, storeId, body);
         refuseUnknownOptions([], body.options);
         const position = sql<number>`
@@ -83,20 +83,21 @@ export const itemRoutes = [
     access: 'menus.edit',
     body: itemEditSchema,
     handle: ({ ctx, params: { storeId, itemId }, body: { version, ...edit } }) =>
-      editCatalog(ctx, storeId, async (tx, store) => {
+      editCatalog(ctx, storeId, async (tx, store, unchanged) => {
         const item = await readOwnItem(tx, storeId, itemId);
         const columns = columnsOf(ctx, store, edit);
         const options = edit.options && editedOptions(item.options, edit.options, null);
-        if (changesAnything(item, { ...columns, options: options ?? item.options }, version)) {
-          await refuseUnknownLinks(tx, storeId, edit);
-          refuseUnknownOptions(item.options, edit.options);
-          await tx
-            .updateTable('items')
-            .set({ ...columns, version: item.version + 1 })
-            .where('id', '=', itemId)
-            .execute();
-          if (options) await writeOptions(tx, storeId, { itemId, groupId: null }, options);
+        if (!changesAnything(item, { ...columns, options: options ?? item.options }, version)) {
+          return unchanged(readItem(tx, storeId, itemId));
         }
+        await refuseUnknownLinks(tx, storeId, edit);
+        refuseUnknownOptions(item.options, edit.options);
+        await tx
+          .updateTable('items')
+          .set({ ...columns, version: item.version + 1 })
+          .where('id', '=', itemId)
+          .execute();
+        if (options) await writeOptions(tx, storeId, { itemId, groupId: null }, options);
         return readItem(tx, storeId, itemId);
       }),
   }),

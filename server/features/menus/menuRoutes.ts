@@ -23,14 +23,13 @@ export const menuRoutes = [
     body: menuSchema,
     status: 201,
     handle: ({ ctx, params: { storeId }, body, newId }) =>
-      editCatalog(ctx, storeId, async (tx) => {
+      editCatalog(ctx, storeId, async (tx, _store, unchanged) => {
         const id = newId();
-        if (await isNew(tx, 'menus', storeId, id)) {
-          await tx
-            .insertInto('menus')
-            .values({ ...body, id, storeId })
-            .execute();
-        }
+        if (!(await isNew(tx, 'menus', storeId, id))) return unchanged(readMenu(tx, storeId, id));
+        await tx
+          .insertInto('menus')
+          .values({ ...body, id, storeId })
+          .execute();
         return readMenu(tx, storeId, id);
       }),
   }),
@@ -41,9 +40,9 @@ export const menuRoutes = [
     access: 'menus.edit',
     body: menuEditSchema,
     handle: ({ ctx, params: { storeId, menuId }, body: { version, ...edit } }) =>
-      editCatalog(ctx, storeId, async (tx) => {
+      editCatalog(ctx, storeId, async (tx, _store, unchanged) => {
         const menu = await readMenu(tx, storeId, menuId);
-        if (!changesAnything(menu, edit, version)) return menu;
+        if (!changesAnything(menu, edit, version)) return unchanged(menu);
         return tx
           .updateTable('menus')
           .set({ ...edit, version: menu.version + 1 })

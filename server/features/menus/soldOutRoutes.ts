@@ -5,7 +5,7 @@ import { optionSoldOutSchema, soldOutSchema } from '../../../domain/schemas/menu
 import type { Context } from '../../context';
 import type { Db } from '../../db';
 import { route, type Member } from '../../http';
-import { editCatalog, optionColumns } from './catalog';
+import { editCatalog, optionColumns, type Unchanged } from './catalog';
 import { readItem, soldOutDateOf } from './itemRoutes';
 
 /** Leaves versions alone, so that running out of something never clashes with an open editor. */
@@ -13,13 +13,13 @@ function markSoldOut<T>(
   ctx: Context,
   caller: Member,
   soldOut: boolean,
-  write: (tx: Db, soldOutDate: string | null) => Promise<T>,
+  write: (tx: Db, soldOutDate: string | null, unchanged: Unchanged) => Promise<T>,
 ): Promise<T> {
-  return editCatalog(ctx, caller.storeId, (tx, store) => {
+  return editCatalog(ctx, caller.storeId, (tx, store, unchanged) => {
     if (!maySellOut(caller.role, store)) {
       throw new Refusal('sold_out_owner_only', 'Only the owner can mark things sold out here');
     }
-    return write(tx, soldOutDateOf(ctx, store, soldOut));
+    return write(tx, soldOutDateOf(ctx, store, soldOut), unchanged);
   });
 }
 
@@ -31,8 +31,9 @@ export const soldOutRoutes = [
     access: 'menus.view',
     body: soldOutSchema,
     handle: ({ ctx, caller, params: { storeId, itemId }, body }) =>
-      markSoldOut(ctx, caller, body.soldOut, async (tx, soldOutDate) => {
+      markSoldOut(ctx, caller, body.soldOut, async (tx, soldOutDate, unchanged) => {
         const item = await readItem(tx, storeId, itemId);
+        if (item.soldOutDate === soldOutDate) return unchanged(item);
         await tx.updateTable('items').set({ soldOutDate }).where('id', '=', itemId).execute();
         return { ...item, soldOutDate };
       }),
@@ -44,19 +45,20 @@ export const soldOutRoutes = [
     access: 'menus.view',
     body: optionSoldOutSchema,
     handle: ({ ctx, caller, params: { storeId, optionId }, body }) =>
-      markSoldOut(ctx, caller, body.soldOut, async (tx, soldOutDate) => {
-        const mark = tx
-          .updateTable('itemOptions')
-          .set({ soldOutDate })
-          .where('storeId', '=', storeId);
-        const option = await mark
+      markSoldOut(ctx, caller, body.soldOut, async (tx, soldOutDate, unchanged) => {
+        const option = await tx
+          .selectFrom('itemOptions')
+          .select(optionColumns)
+          .where('storeId', '=', storeId)
           .where('id', '=', optionId)
-          .returning(optionColumns)
           .executeTakeFirstOrThrow(() => notFound('Option'));
-        if (body.everywhere) {
-          await mark.where(sql<boolean>`item_id is not null and name = ${option.name}`).execute();
-        }
-        return option;
+        const namesake = body.everywhere ? option.name : null;
+        const { rows } = await sql`
+          update item_options set sold_out_date = ${soldOutDate}
+          where store_id = ${storeId} and sold_out_date is distinct from ${soldOutDate}
+            and (id = ${optionId} or item_id is not null and name = ${namesake})
+          returning id`.execute(tx);
+        return rows.length > 0 ? { ...option, soldOutDate } : unchanged(option);
       }),
   }),
 ];

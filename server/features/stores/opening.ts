@@ -28,6 +28,10 @@ function pauseEnd(store: Store, { minutes, restOfDay }: PauseInput, now: number)
   return minutes ? iso(now + minutes * MINUTE) : null;
 }
 
+/** A repeated "Pause for 15 minutes" comes a moment later, and must not move the end. */
+const isSameEnd = (a: string | null, b: string | null) =>
+  a && b ? Math.abs(Date.parse(a) - Date.parse(b)) < MINUTE : a === b;
+
 export const openingRoutes = [
   route({
     method: 'GET',
@@ -62,7 +66,8 @@ export const openingRoutes = [
       editStore(ctx, params.storeId, async (tx, store) => {
         refuseUnlessLiveOrPaused(store);
         const pausedUntil = pauseEnd(store, body, ctx.now());
-        if (store.pauseReason === 'manual' && store.pausedUntil === pausedUntil) return store;
+        if (store.pauseReason === 'manual' && isSameEnd(store.pausedUntil, pausedUntil))
+          return store;
         const paused = { state: 'paused', pauseReason: 'manual', pausedUntil } as const;
         return updateStore(ctx, tx, store.id, paused);
       }),

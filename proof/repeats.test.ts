@@ -1,0 +1,103 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import * as fc from 'fast-check';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { features } from '../server/features';
+import { startWorld } from '../standins/testing';
+import { SEED, sized, TIME_LIMIT } from './size';
+import { CALLS, nameOf, validCall } from './testing/calls';
+import { effectOf, startJournal } from './testing/journal';
+import { setScene } from './testing/scene';
+import { encode, send, sendAndDropReply } from './testing/wire';
+
+const COPIES = 20;
+const BURSTS = sized(1, 10);
+
+const isWrite = ({ method }) => method !== 'GET';
+const writes = features.flatMap(({ routes = [] }) => routes).filter(isWrite);
+
+/** These are POSTs that only answer. Every other write must be seen to do something. */
+const WITHOUT_EFFECT = [
+  'POST /v1/ordering/quotes',
+  'POST /v1/stores/:storeId/live',
+  'POST /v1/stores/:storeId/identity-check',
+  'POST /v1/webhooks/twilio/announce/:orderId',
+  'POST /v1/webhooks/twilio/accepted',
+  'POST /v1/webhooks/twilio/ended',
+];
+
+/** A repeat of any other write succeeds. These find that the account or the thing is gone. */
+const REPEAT_REFUSED = {
+  'DELETE /v1/account': 401,
+  'DELETE /v1/stores/:storeId/menus/:menuId': 404,
+  'DELETE /v1/stores/:storeId/items/:itemId': 404,
+  'DELETE /v1/stores/:storeId/option-groups/:groupId': 404,
+};
+
+let world;
+let scene;
+let takeChanges;
+beforeAll(async () => {
+  world = await startWorld();
+  takeChanges = await startJournal(world.db);
+  scene = await setScene(world);
+});
+afterAll(() => world.close());
+
+async function seenOutside() {
+  const { accounts, transfers, payouts } = await scene.shop.atBank();
+  const bankAccounts = accounts.flatMap((account) => account.external_accounts.data);
+  return [accounts, bankAccounts, transfers, payouts].map((list) => list.length);
+}
+
+/** What `deliver` does with a new valid call: to every table, to the outbox and at the bank. */
+async function effectOfCall(route, deliver) {
+  // Unanswered orders of earlier calls expire now, and not while we count.
+  await world.advance(11 * 60);
+  const call = encode(world, route, await validCall(scene, route));
+  await world.advance(0);
+  const before = await seenOutside();
+  await takeChanges();
+  await deliver(call);
+  await world.advance(0);
+  // Each opening of a thread has Tencent's history read once more, for the send that follows it.
+  const { 'chat-reconcile tasks': _reads, ...rows } = effectOf(await takeChanges());
+  return { rows, atBank: (await seenOutside()).map((count, index) => count - before[index]) };
+}
+
+test('every write that the server registers has a call here, and every call a route', () => {
+  const names = world.server.routes.map(nameOf);
+  expect(world.server.routes.filter(isWrite)).toEqual(writes);
+  expect(writes.map(nameOf).filter((name) => !CALLS[name])).toEqual([]);
+  expect(Object.keys(CALLS).filter((name) => !names.includes(name))).toEqual([]);
+});
+
+test.for(writes.map((route, index) => [nameOf(route), route, index]))(
+  `%s, sent ${COPIES} times at once with replies dropped, has one effect`,
+  { timeout: TIME_LIMIT },
+  async ([name, route, index]) => {
+    let success;
+    const once = await effectOfCall(route, async (call) => {
+      const { status, text } = await send(call);
+      expect(status, text).toBeLessThan(300);
+      success = status;
+    });
+    expect(Object.keys(once.rows).length === 0).toBe(WITHOUT_EFFECT.includes(name));
+
+    // Most copies leave together, and a few straggle in while the first is being committed.
+    const delay = fc.oneof({ weight: 3, arbitrary: fc.constant(0) }, fc.nat(30));
+    const delays = fc.array(delay, { minLength: COPIES, maxLength: COPIES });
+    for (const burst of await fc.sample(delays, { seed: SEED + index, numRuns: BURSTS })) {
+      const statuses = [];
+      const repeated = await effectOfCall(route, async (call) => {
+        const copies = burst.map((ms) => sleep(ms).then(() => sendAndDropReply(call)));
+        statuses.push(...(await Promise.all(copies)));
+        // The caller has heard nothing, so it tries once more.
+        statuses.push((await send(call)).status);
+      });
+      expect(repeated).toEqual(once);
+      expect(statuses.filter((each) => ![success, REPEAT_REFUSED[name]].includes(each))).toEqual(
+        [],
+      );
+    }
+  },
+);

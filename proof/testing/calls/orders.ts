@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+
+const VENDOR = '/v1/orders/:orderId';
+const CUSTOMER = '/v1/ordering/orders/:orderId';
+const reason = { reason: 'Out of buns' };
+
+/** A call about an order that has been through `actions`. */
+const after =
+  (actions, bodyOf = () => undefined) =>
+  async (scene) => ({
+    params: { orderId: (await scene.order(...actions)).id, line: 1 },
+    body: bodyOf(scene),
+  });
+
+const message = () => ({ id: randomUUID(), body: 'Running 5 min late' });
+
+const placing = ({ shop, orderBody }) => ({
+  body: {
+    ...orderBody({ etaMin: 8 }),
+    lines: [{ itemId: shop.burger.id, qty: 1, optionIds: [shop.burger.options[0].id] }],
+  },
+});
+
+export const orderCalls = {
+  'POST /v1/ordering/orders': placing,
+  'POST /v1/ordering/quotes': placing,
+  [`POST ${CUSTOMER}/events`]: after([], () => ({ type: 'eta', etaMin: 7 })),
+  [`POST ${CUSTOMER}/cancel`]: after([]),
+  [`POST ${CUSTOMER}/payment`]: after(['accept', 'ready', 'hand-over'], () => ({
+    status: 'disputed',
+  })),
+  [`POST ${CUSTOMER}/messages`]: after(['accept'], message),
+
+  [`POST ${VENDOR}/accept`]: after([]),
+  [`POST ${VENDOR}/decline`]: after([], () => reason),
+  [`POST ${VENDOR}/start`]: after(['accept']),
+  [`POST ${VENDOR}/undo-start`]: after(['accept', 'start']),
+  [`POST ${VENDOR}/ready`]: after(['accept']),
+  [`POST ${VENDOR}/undo-ready`]: after(['accept', 'ready']),
+  [`POST ${VENDOR}/arrived`]: after(['accept']),
+  [`POST ${VENDOR}/hand-over`]: after(['accept', 'ready']),
+  [`POST ${VENDOR}/cancel`]: after(['accept'], () => reason),
+  async [`POST ${VENDOR}/no-show`](scene) {
+    const call = await after(['accept', 'ready'])(scene);
+    await scene.world.advance(30 * 60);
+    return call;
+  },
+  [`PUT ${VENDOR}/lines/:line`]: after(['accept'], ({ shop }) => ({
+    itemId: shop.shake.id,
+    qty: 1,
+  })),
+  async [`DELETE ${VENDOR}/lines/:line`]({ shop }) {
+    const lines = [shop.burger, shop.shake, shop.soda].map(({ id }) => ({ itemId: id, qty: 1 }));
+    const { id } = await shop.advance(await shop.placeOrder({ lines }), 'accept');
+    return { params: { orderId: id, line: 1 } };
+  },
+  [`POST ${VENDOR}/refunds`]: after(['accept', 'ready', 'hand-over'], () => ({
+    amountCents: 10,
+    ...reason,
+  })),
+  'PUT /v1/stores/:storeId/watch': async ({ world }) => {
+    await world.db.deleteFrom('storeWatch').execute();
+    return { body: { watching: true } };
+  },
+
+  [`POST ${VENDOR}/messages`]: after(['accept'], message),
+  [`POST ${VENDOR}/thread`]: after(['accept']),
+  async [`PUT ${VENDOR}/thread/read`]({ order, customerSays }) {
+    const { orderId, position } = await customerSays(await order('accept'), 'No onions, please');
+    return { params: { orderId }, body: { position } };
+  },
+  [`POST ${VENDOR}/call`]: after(['accept']),
+};
