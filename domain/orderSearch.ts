@@ -1,7 +1,7 @@
 export const MAX_SEARCH_LENGTH = 60;
 
 /** What people leave out or put in as they please: spaces, dots, dashes, apostrophes and accents. */
-const OPTIONAL = "[\\s\\u00a0.\\u00b7'\\u2019#\\u2010-\\u2015\\u0300-\\u036f-]";
+const OPTIONAL = "[\\u0300-\\u036f\\s\\u00a0.\\u00b7'\\u2019#\\u2010-\\u2015-]";
 
 /** The signs of a search that count: "7kj b-402" is 7kjb402. */
 export const searchSigns = (typed: string) =>

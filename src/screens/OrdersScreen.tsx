@@ -12,7 +12,7 @@ import {
   Text,
   useBreakpoint,
 } from '../components';
-import { SoundButton, useKeepAwake } from '../modules/alerts';
+import { SoundButton, SoundSettings, useKeepAwake } from '../modules/alerts';
 import { Board, SidePanel, Totals, useCardHost, WideHeader } from '../modules/board';
 import { sendToOrders } from '../modules/chat';
 import { LookBackButton, PastOrdersLink } from '../modules/lookBack';
@@ -69,9 +69,9 @@ export function OrdersScreen() {
   const controls = (
     <>
       {tablet && <StoreSwitcher />}
-      {/* On a phone, staff have room only for the account button, which has the sounds too. */}
-      {(tablet || owner) && <SoundButton />}
-      {(tablet || owner) && <LookBackButton />}
+      {/* A phone has room for one button, the owner's or the account's. It has the sounds too. */}
+      {tablet && <SoundButton />}
+      {(tablet || owner) && <LookBackButton more={tablet ? undefined : <SoundSettings />} />}
       <AccountButton />
       <OpenSwitch />
     </>

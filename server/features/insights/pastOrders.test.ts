@@ -24,7 +24,7 @@ describe.each([
     erased = await sell(who('José', '7KJB402'));
     await world.advance((31 * DAY) / 1000);
     jose = await sell(who('José Ruiz', '7KJ B-402'));
-    await world.advance(DAY / 1000);
+    await world.advance((2 * DAY) / 1000);
     anna = await sell(who('Анна', 'M-AB 1001'));
     obrien = await sell(who('O’Brien', '100%(1)'));
     declined = await shop.advance(await shop.placeOrder(who('Jose', '5PLM-001')), 'decline');

@@ -10,13 +10,13 @@ import type { Slot } from './wording';
 const CLOCKS = {
   carWaited: {
     title: 'Car waited',
-    runs: 'From arrival to Handed over',
+    runs: 'Minutes from arrival to Handed over',
     tone: 'accent',
     empty: 'No car was marked as arrived before its order was handed over.',
   },
   foodSat: {
     title: 'Food sat',
-    runs: 'From Mark ready to Handed over',
+    runs: 'Minutes from Ready to Handed over',
     tone: 'info',
     empty: 'No order was marked ready before it was handed over.',
   },
@@ -67,7 +67,7 @@ export function ClockPanel({ which, total, slots }: Props) {
         scale={{ topFor: durationTop, format: clock }}
       />
       <Note>
-        From {counted(whole.orders, 'order')}. Nine in ten took {clock(whole.p90Ms)} or less.
+        {counted(whole.orders, 'order')} · 9 in 10 within {clock(whole.p90Ms)}
       </Note>
     </Panel>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row, space, Text, useTheme, type Tone } from '../../components';
 import type { Slot } from './wording';
 
-export const FAINT = 0.35;
+export const FAINT = 0.42;
 const HEIGHT = 112;
 const LEAST_HEIGHT = 2;
 

@@ -31,7 +31,7 @@ function Suggestion({ itemId, name, prepMin, suggestedMin, measuredMs, orders }:
         <Note>
           Took {clock(measuredMs)} in {counted(orders, 'order')}
         </Note>
-        {!applied && <Note>Set to {prepMin} min now</Note>}
+        {!applied && <Note>Your menu says {prepMin} min</Note>}
       </Column>
       {applied ? (
         <Badge tone="success" icon="check" label={`Set to ${prepMin} min`} />

@@ -52,7 +52,7 @@ export function Report({ insights }: { insights: Insights }) {
   const { period, total, money, days, currency } = insights;
   const quiet = total.sold + total.missed === 0 && BREAKDOWN.every(({ field }) => !money[field]);
   return (
-    <>
+    <Column>
       {quiet ? (
         <Card>
           <EmptyState
@@ -78,6 +78,6 @@ export function Report({ insights }: { insights: Insights }) {
         </>
       )}
       <PrepSuggestions />
-    </>
+    </Column>
   );
 }

@@ -9,9 +9,7 @@ export function TopItems({ insights: { topItems, currency } }: { insights: Insig
   return (
     <Panel
       title="Top items"
-      hint={
-        topItems.length > 0 ? 'How many sold, and for how much at menu prices' : 'Nothing was sold.'
-      }
+      hint={topItems.length > 0 ? 'Sold, at menu prices' : 'Nothing was sold.'}
     >
       {topItems.map(({ itemId, name, qty, cents }) => (
         <Column key={itemId} gap="xs" accessible>

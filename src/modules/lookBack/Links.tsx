@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button, IconButton, ListCard, ListRow, Sheet } from '../../components';
 import { useMay } from '../session';
 
@@ -16,8 +16,8 @@ export function PastOrdersLink({ q }: { q?: string }) {
   );
 }
 
-/** For the Orders header: past orders, and for the owner a menu with Insights too. */
-export function LookBackButton() {
+/** For the Orders header: past orders, and for the owner a menu with Insights and any `more`. */
+export function LookBackButton({ more }: { more?: ReactElement }) {
   const navigation = useNavigation();
   const [open, setOpen] = useState(false);
   const go = (screen: 'Insights' | 'PastOrders') => () => {
@@ -29,11 +29,11 @@ export function LookBackButton() {
       <IconButton icon="history" label="Past orders" variant="pill" onPress={go('PastOrders')} />
     );
   }
-  const title = 'Insights and past orders';
+  const title = more ? 'Insights and more' : 'Insights and past orders';
   return (
     <>
       <IconButton icon="chart-bar" label={title} variant="pill" onPress={() => setOpen(true)} />
-      <Sheet visible={open} title="Look back" onClose={() => setOpen(false)}>
+      <Sheet visible={open} title={title} onClose={() => setOpen(false)}>
         <ListCard>
           <ListRow
             icon="chart-bar"
@@ -48,6 +48,7 @@ export function LookBackButton() {
             onPress={go('PastOrders')}
           />
         </ListCard>
+        {more}
       </Sheet>
     </>
   );

@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet } from 'react-native';
 import type { Order } from '../../../domain/order';
 import {
+  Button,
   Column,
   EmptyState,
   ErrorState,
@@ -41,7 +42,7 @@ function NoOrders({ q, date }: Search) {
 export function PastOrderList(props: { search: Search; onOpen: (orderId: string) => void }) {
   const dispatch = useAppDispatch();
   const offline = !useOnline();
-  const { asked, orders, stale, error, hasMore, more, retry } = usePastOrders(props.search);
+  const { asked, orders, stale, error, hasMore, busy, more, retry } = usePastOrders(props.search);
 
   function open(order: Order) {
     // Order detail then has it at once.
@@ -52,16 +53,11 @@ export function PastOrderList(props: { search: Search; onOpen: (orderId: string)
   const end = error ? (
     <ErrorState message={error} offline={offline} onRetry={retry} />
   ) : hasMore ? (
-    <LoadingState label="Loading earlier orders" />
+    <Button label="Show earlier orders" variant="outline" busy={busy} onPress={more} />
   ) : undefined;
 
   return (
-    <Loaded
-      data={orders}
-      {...{ error, offline }}
-      onRetry={retry}
-      empty={stale ? <LoadingState /> : <NoOrders {...asked} />}
-    >
+    <Loaded data={orders} {...{ error, offline }} onRetry={retry}>
       {(found) => (
         <FlatList
           // A new search starts at its top.
@@ -72,6 +68,7 @@ export function PastOrderList(props: { search: Search; onOpen: (orderId: string)
           onEndReachedThreshold={1}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
+          ListEmptyComponent={stale ? <LoadingState /> : <NoOrders {...asked} />}
           ListFooterComponent={end}
           aria-busy={stale}
           style={stale && styles.stale}
@@ -93,7 +90,7 @@ export function PastOrderList(props: { search: Search; onOpen: (orderId: string)
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: space.xl },
+  content: { flexGrow: 1, paddingBottom: space.xl },
   stale: { opacity: 0.5 },
   cell: { paddingBottom: space.sm },
   nextDay: { marginTop: space.md },

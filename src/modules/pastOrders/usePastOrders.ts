@@ -56,6 +56,7 @@ export function usePastOrders({ q, date }: Search) {
     /** The orders are still those of the search before. */
     stale: !currentData,
     error: error && !isFetching ? toFailure(error).message : undefined,
+    busy: isFetching,
     hasMore: hasNextPage,
     more: () => void (hasNextPage && currentData && fetchNextPage()),
     retry: () => void (currentData && hasNextPage ? fetchNextPage() : refetch()),
