@@ -13,6 +13,13 @@ export interface Menu extends MenuWindow {
   version: number;
 }
 
+export const ALL_DAY_MENU = {
+  name: 'All day',
+  days: [0, 1, 2, 3, 4, 5, 6],
+  start: '00:00',
+  end: '00:00',
+};
+
 export interface ItemOption {
   id: string;
   /** Null for a plain option of one item. */

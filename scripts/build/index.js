@@ -1,18 +1,21 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
-import { join } from 'node:path';
+import { join, parse } from 'node:path';
 import { promisify } from 'node:util';
 import { stop } from '../setup/shell.js';
 import { compressFolder } from './compress.js';
 
 const run = (...args) => promisify(execFile)(process.execPath, args, { maxBuffer: Infinity });
 
+const SHEET_WORKER = 'server/features/menu-import/file/sheetWorker.js';
+
 /** npm packages stay outside the bundle, and `await import()` stays lazy. */
-async function bundle(outdir, entryPoints) {
+async function bundle(outdir, entries) {
   const esbuild = await import('esbuild');
   await esbuild.build({
-    entryPoints,
+    // Side by side, so that the bundle finds the worker thread's file where its source does.
+    entryPoints: [...entries, SHEET_WORKER].map((path) => ({ in: path, out: parse(path).name })),
     outdir,
     bundle: true,
     splitting: true,

@@ -6,6 +6,7 @@ import { insights } from './insights';
 import { live } from './live';
 import { discovery } from './discovery';
 import { mail } from './mail';
+import { menuImport } from './menu-import';
 import { menus } from './menus';
 import { ordering } from './ordering';
 import { orders } from './orders';
@@ -28,6 +29,7 @@ export const features: Feature[] = [
   photos,
   discovery,
   menus,
+  menuImport,
   orders,
   ordering,
   refunds,

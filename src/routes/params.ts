@@ -32,6 +32,7 @@ export type StackParams = {
   MenuPreview: undefined;
 
   MenuImport: undefined;
+  MenuCopy: undefined;
   Insights: undefined;
   PastOrders: { q?: string } | undefined;
 

@@ -43,6 +43,8 @@ export const stackScreens = [
   stackScreen('OptionGroupEditor', 'menus/option-group/:groupId?', 'menus.edit', async () => (await import('../screens/OptionGroupEditorScreen')).OptionGroupEditorScreen),
   stackScreen('ItemOrder', 'menus/order', 'menus.edit', async () => (await import('../screens/ItemOrderScreen')).ItemOrderScreen),
   stackScreen('MenuPreview', 'menus/preview', 'menus.view', async () => (await import('../screens/MenuPreviewScreen')).MenuPreviewScreen),
+  stackScreen('MenuImport', 'menus/import', 'menus.edit', async () => (await import('../screens/MenuImportScreen')).MenuImportScreen),
+  stackScreen('MenuCopy', 'menus/copy', 'menus.edit', async () => (await import('../screens/MenuCopyScreen')).MenuCopyScreen),
 
   // Import and insights
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Catalog } from '../../domain/menu';
-import { Button, Column, Row, Screen, Segmented, useBreakpoint } from '../components';
+import { Button, Column, IconButton, Row, Screen, Segmented, useBreakpoint } from '../components';
 import { useCurrentMenuLabel } from '../modules/catalog';
 import { ItemList, MenuList, OptionList, WithCatalog } from '../modules/menus';
 import { useMay } from '../modules/session';
@@ -19,7 +19,7 @@ function Menus({ catalog }: { catalog: Catalog }) {
   const mayEdit = useMay('menus.edit');
   const running = useCurrentMenuLabel();
   // With room for two, menus stay in view beside the other pane.
-  const { desktop } = useBreakpoint();
+  const { tablet, desktop } = useBreakpoint();
   const [chosen, setChosen] = useState<Pane>('menus');
   const [filterId, setFilterId] = useState<string>();
   const pane = desktop && chosen === 'menus' ? 'items' : chosen;
@@ -34,6 +34,18 @@ function Menus({ catalog }: { catalog: Catalog }) {
     navigation.navigate('ItemEditor');
   }
 
+  const toImport = {
+    label: 'Import or export',
+    icon: 'swap-vertical',
+    variant: 'outline',
+    onPress: () => navigation.navigate('MenuImport'),
+  } as const;
+  const actions = (
+    <>
+      {tablet ? <Button {...toImport} /> : <IconButton {...toImport} />}
+      <Button label="Add item" icon="plus" onPress={addItem} />
+    </>
+  );
   const menus = <MenuList catalog={catalog} onShowItems={showItems} />;
   return (
     <Screen
@@ -41,7 +53,7 @@ function Menus({ catalog }: { catalog: Catalog }) {
       subtitle={running}
       scroll={false}
       width={desktop ? 'full' : 'page'}
-      actions={mayEdit && <Button label="Add item" icon="plus" onPress={addItem} />}
+      actions={mayEdit && actions}
     >
       <Row grow gap="xl" align="stretch">
         {desktop && <Column grow>{menus}</Column>}

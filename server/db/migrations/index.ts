@@ -8,6 +8,7 @@ import { alerts } from './0007-alerts';
 import { staff } from './0008-staff';
 import { production } from './0011-production';
 import { listings } from './0009-listings';
+import { menuFiles } from './0010-menu-files';
 import { pastOrders } from './0012-past-orders';
 
 /** Lists of SQL statements. A released migration never changes; add another. */
@@ -22,5 +23,6 @@ export const migrations: Record<string, string[]> = {
   '0008-staff': staff,
   '0011-production': production,
   '0009-listings': listings,
+  '0010-menu-files': menuFiles,
   '0012-past-orders': pastOrders,
 };

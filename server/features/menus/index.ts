@@ -7,7 +7,14 @@ import { menuRoutes } from './menuRoutes';
 import { readRoutes } from './readRoutes';
 import { soldOutRoutes } from './soldOutRoutes';
 
-export { cachedCatalog, currentCatalog, editCatalog, type StoreCatalog } from './catalog';
+export {
+  cachedCatalog,
+  currentCatalog,
+  editCatalog,
+  readCatalog,
+  type StoreCatalog,
+} from './catalog';
+export { editedOptions } from './options';
 
 export const menus: Feature = {
   routes: [

@@ -1,9 +1,14 @@
+export { blankOption, OptionsField, type OptionRow } from './editing/OptionsField';
 export { ItemEditor } from './items/ItemEditor';
 export { ItemList } from './items/ItemList';
 export { ItemOrder } from './items/ItemOrder';
+export { endsOf, ListCell, listContent } from './ListCell';
 export { MenuEditor } from './menus/MenuEditor';
 export { MenuList } from './menus/MenuList';
 export { MenuPreview } from './menus/MenuPreview';
 export { GroupEditor } from './options/GroupEditor';
 export { OptionList } from './options/OptionList';
+export { searchOver } from './search';
+export { useBusy } from './useBusy';
 export { WithCatalog } from './WithCatalog';
+export { categoryText, counted, deltaText, optionsText } from './wording';

@@ -1,17 +1,10 @@
-import type { Menu } from '../../../domain/menu';
-import type { BulkEdit, MenuInput } from '../../../domain/schemas/menu';
+import { ALL_DAY_MENU, type Menu } from '../../../domain/menu';
+import type { BulkEdit } from '../../../domain/schemas/menu';
 import { toast } from '../../components';
 import { request, toFailure } from '../api';
 import { refreshCatalog } from '../catalog';
 
 export type Kind = 'menus' | 'items' | 'option-groups';
-
-export const ALL_DAY_MENU = {
-  name: 'All day',
-  days: [0, 1, 2, 3, 4, 5, 6],
-  start: '00:00',
-  end: '00:00',
-} satisfies MenuInput;
 
 /** Resolves once the catalog shows the change. A refusal often means that ours was out of date. */
 async function write<Reply>(

@@ -76,7 +76,15 @@ export function ItemList({ catalog, filterId = ALL_ITEMS.id, onFilter }: Props) 
           mayEdit ? 'A name and a price are all that it takes.' : 'The owner has not added any.'
         }
         action={mayEdit ? add : undefined}
-      />
+      >
+        {mayEdit && (
+          <Button
+            label="Import from Square, Toast or a file"
+            variant="outline"
+            onPress={() => navigation.navigate('MenuImport')}
+          />
+        )}
+      </EmptyState>
     );
   }
 

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { Catalog, OptionGroup } from '../../../../domain/menu';
+import { ALL_DAY_MENU, type Catalog, type OptionGroup } from '../../../../domain/menu';
 import { MAX_GROUPS_PER_ITEM } from '../../../../domain/schemas/menu';
 import {
   Banner,
@@ -17,7 +17,6 @@ import { useCurrentStore } from '../../session';
 import { without } from '../editing/changes';
 import { groupsByName } from '../options/optionLines';
 import { choiceText, daysText, hoursText, optionsText } from '../wording';
-import { ALL_DAY_MENU } from '../writes';
 import { ChecklistSheet } from './ChecklistSheet';
 import { NEW_MENU_ID } from './itemValues';
 

@@ -1,4 +1,4 @@
-import type { Catalog, MenuWindow } from '../../../../domain/menu';
+import { ALL_DAY_MENU, type Catalog, type MenuWindow } from '../../../../domain/menu';
 import { cityOf } from '../../../../domain/region';
 import { menuSchema } from '../../../../domain/schemas/menu';
 import {
@@ -19,7 +19,7 @@ import { EditorScreen } from '../editing/EditorScreen';
 import { idsOfItems, itemMoves, ItemsField } from '../editing/ItemsField';
 import { useEditor } from '../editing/useEditor';
 import { counted, daysText } from '../wording';
-import { ALL_DAY_MENU, editItems } from '../writes';
+import { editItems } from '../writes';
 
 interface Values extends MenuWindow {
   name: string;

@@ -97,6 +97,11 @@ function NoMenus({ catalog }: { catalog: Catalog }) {
             variant="outline"
             onPress={() => navigation.navigate('MenuEditor')}
           />
+          <Button
+            label="Import from a file"
+            variant="outline"
+            onPress={() => navigation.navigate('MenuImport')}
+          />
         </Column>
       )}
     </EmptyState>

@@ -1,0 +1,15 @@
+const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r\n']/;
+
+// A spreadsheet would make a number of the code 2E45, a date of MAR2, and a truth value of TRUE.
+const MONTH = '(JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEPT?|OCT|NOV|DEC)';
+const VALUE = new RegExp(`^(\\d[\\d\\s.,:/%E-]*|\\d+ ?${MONTH}|${MONTH} ?\\d+|TRUE|FALSE)$`, 'i');
+
+/** The apostrophe is how spreadsheets mark text. Amounts go without, so that they can be summed. */
+export const asText = (text: string) =>
+  (FORMULA.test(text) || VALUE.test(text) ? `'${text}` : text)
+    // Where semicolons or tabs part the columns, a cell can also start in the middle of a text.
+    .replace(/([;\t\r\n][\s"]*)(?='*[=+\-@])/g, "$1'");
+
+/** Undoes `asText`. */
+export const fromText = (cell: string) =>
+  cell.replace(/^'/, '').replace(/([;\t\r\n][\s"]*)'(?='*[=+\-@])/g, '$1');

@@ -1,0 +1,104 @@
+// Runs in a worker thread, which no compiler stands before: so JavaScript, and packages only.
+
+/** Its message is for the owner. */
+class Unreadable extends Error {
+  constructor(message, status = 400) {
+    super(message);
+    this.status = status;
+  }
+}
+
+const SAVE_AGAIN = 'Save it as CSV or XLSX, without a password, and try again';
+const count = (number) => number.toLocaleString('en');
+
+/** Keeps the rows that hold anything, each as JSON so that the server can take them a few at a time. */
+function collect(rows, number, cells, limits) {
+  if (!cells.some((cell) => cell.trim())) return null;
+  // The column names and a title come on top of the stated limit.
+  if (rows.length >= limits.rows + limits.headerRows) {
+    throw new Unreadable(`The file has more than ${count(limits.rows)} rows`, 413);
+  }
+  if (cells.slice(limits.columns).some((cell) => cell.trim())) {
+    throw new Unreadable(`The file has more than ${count(limits.columns)} columns`, 413);
+  }
+  if (cells.some((cell) => cell.length > limits.cellLength)) {
+    throw new Unreadable(`Row ${number} has a cell of over ${count(limits.cellLength)} letters`);
+  }
+  rows.push(JSON.stringify({ number, cells: cells.slice(0, limits.columns) }));
+  return null;
+}
+
+async function readCsv({ bytes, codePage, limits }) {
+  const [{ chardet }, { default: iconv }, { detectDelimiter }, { parse }] = await Promise.all([
+    import('jschardet'),
+    import('iconv-lite'),
+    import('hucre/csv'),
+    import('csv-parse/sync'),
+  ]);
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ['utf-8', 'utf-16', codePage],
+    noMatchEncoding: codePage,
+    maxBytes: bytes.length,
+  });
+  if (!encoding) throw new Unreadable(`This is not a CSV or XLSX file. ${SAVE_AGAIN}`);
+  const text = iconv.decode(Buffer.from(bytes), encoding);
+  const rows = [];
+  let records = 0;
+  try {
+    parse(text, {
+      delimiter: detectDelimiter(text),
+      record_delimiter: ['\r\n', '\n', '\r'],
+      ltrim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      skip_empty_lines: true,
+      on_record: (cells, read) => collect(rows, ++records + read.empty_lines, cells, limits),
+    });
+  } catch (error) {
+    if (error instanceof Unreadable) throw error;
+    const row = records + 1 + (error.empty_lines ?? 0);
+    throw new Unreadable(`Row ${row} has a quotation mark (") that is not closed. Take it out`);
+  }
+  return [{ name: '', ragged: true, rows }];
+}
+
+function textOf(value) {
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  // A sum such as 1.1 + 2.2 is stored as 3.3000000000000003.
+  if (typeof value === 'number') return String(Number(value.toPrecision(15)));
+  return String(value ?? '');
+}
+
+async function readWorkbook({ bytes, limits }) {
+  const [{ unzipSync }, { readXlsx }] = await Promise.all([import('fflate'), import('hucre/xlsx')]);
+  // The reader stops each part at its declared size. One that declares none counts as the most
+  // that it could unpack to.
+  let unpacked = 0;
+  unzipSync(bytes, { filter: (part) => void (unpacked += part.originalSize || part.size * 1032) });
+  if (unpacked > limits.unpackedBytes) {
+    const limit = `${limits.unpackedBytes / 1024 / 1024} MB`;
+    throw new Unreadable(`The workbook unpacks to more than ${limit}. Save its menu as CSV`, 413);
+  }
+  const { sheets } = await readXlsx(bytes);
+  return sheets
+    .filter((sheet) => !sheet.hidden && !sheet.veryHidden)
+    .map((sheet) => {
+      const rows = [];
+      sheet.rows.forEach((cells, index) => collect(rows, index + 1, cells.map(textOf), limits));
+      return { name: sheet.name, ragged: false, rows };
+    });
+}
+
+export default async function readSheets(file) {
+  const zipped = Buffer.from(file.bytes.subarray(0, 4)).toString('latin1') === 'PK\x03\x04';
+  try {
+    return { sheets: await (zipped ? readWorkbook : readCsv)(file) };
+  } catch (error) {
+    if (error instanceof Unreadable) return { message: error.message, status: error.status };
+    if (!zipped) throw error;
+    return {
+      message: `This is not an XLSX workbook, or it is damaged. ${SAVE_AGAIN}`,
+      status: 400,
+    };
+  }
+}

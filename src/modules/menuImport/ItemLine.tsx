@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import type { ImportedItem } from '../../../domain/menuImport';
+import { formatMoney } from '../../../domain/money';
+import { ListRow } from '../../components';
+import { optionsText } from '../menus';
+import { dotted, rowsText } from './wording';
+
+interface Props {
+  item: ImportedItem;
+  currency: string;
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+/** An item as it will be. */
+export function ItemLine({ item, currency, ...props }: Props) {
+  const lines = [
+    dotted(
+      item.rows.length > 0 && rowsText(item.rows),
+      item.category,
+      item.menus.join(', ') || 'In no menu',
+    ),
+    ...item.optionGroups.map(({ name, options }) => `${name}: ${optionsText(options, currency)}`),
+    dotted(...item.notes),
+  ];
+  return (
+    <ListRow
+      title={item.name}
+      subtitle={lines.filter(Boolean).join('\n')}
+      value={formatMoney(item.priceCents, currency)}
+      {...props}
+    />
+  );
+}
