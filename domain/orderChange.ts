@@ -59,7 +59,7 @@ function feeBorne(order: Order): number {
 export function applyStep(
   before: Order,
   step: Step,
-  store: { prepBufferMin: number; businessDay: () => string },
+  store: { prepBufferMin: number; businessDay: (at: number) => string },
   now: number,
 ): Order {
   const order = { ...before, ...step.fields, version: before.version + 1, updatedAt: iso(now) };
@@ -67,8 +67,8 @@ export function applyStep(
   order.feeCents = feeBorne(order);
   if (promptIsDue(order, store.prepBufferMin, now)) order.promptedAt = order.updatedAt;
   if (isOpenOrder(before) && !isOpenOrder(order)) {
-    order.endedAt = order.updatedAt;
-    order.businessDay = store.businessDay();
+    order.endedAt ??= order.updatedAt;
+    order.businessDay = store.businessDay(Date.parse(order.endedAt));
   }
   return order;
 }

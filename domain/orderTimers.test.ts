@@ -37,7 +37,10 @@ test('24 hours after Accept a ready order is completed, and any other is cancell
   const ready = after(anOrder(), 'accept', 'ready');
   const cooking = after(anOrder(), 'accept', 'start');
   expect(overdueStep(ready, PLACED_AT + DAY - 1)).toBeNull();
-  expect(overdueStep(ready, PLACED_AT + DAY).fields).toEqual({ stage: 'completed' });
+  expect(overdueStep(ready, PLACED_AT + DAY).fields).toEqual({
+    stage: 'completed',
+    endedAt: iso(PLACED_AT + DAY),
+  });
   expect(overdueStep(cooking, PLACED_AT + DAY).fields).toMatchObject({
     stage: 'cancelled',
     refundedCents: 900,

@@ -38,13 +38,19 @@ export function nextDueAt(order: Order, prepBufferMin: number): number | null {
   return Math.min(deadline(order), awaitsPrompt(order) ? startBy(order, prepBufferMin) : Infinity);
 }
 
-/** Ends an order whose deadline has passed. It comes before anything that people ask for. */
+/**
+ * Ends an order whose deadline has passed. It comes before anything that people ask for. The order
+ * ends as of its deadline, so that an outage moves it to no other day or week.
+ */
 export function overdueStep(order: Order, now: number): Step | null {
   if (!isOpenOrder(order) || now < deadline(order)) return null;
   const actor = { type: 'system' } as const;
-  if (order.stage === 'pending') return act(order, 'expire', { actor, now });
   const action = order.stage === 'ready' ? 'hand-over' : 'cancel';
-  return act(order, action, { actor, now, reason: 'Still open after 24 hours' });
+  const step =
+    order.stage === 'pending'
+      ? act(order, 'expire', { actor, now })
+      : act(order, action, { actor, now, reason: 'Still open after 24 hours' });
+  return step && { ...step, fields: { ...step.fields, endedAt: iso(deadline(order)) } };
 }
 
 export function reminderStep(order: Order, prepBufferMin: number, now: number): Step | null {

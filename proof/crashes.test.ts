@@ -137,7 +137,7 @@ test(
     expect(orders.length).toBe(victims.length * ORDERS_A_ROUND);
     expect(new Map(orders.map(({ paymentRef, id }) => [paymentRef, id]))).toEqual(acknowledged);
 
-    const outcomeOf = ({ stage, endedAt }) => `${stage} ${endedAt}`;
+    const outcomeOf = ({ stage, endedAt, updatedAt }) => `${stage} ${endedAt && updatedAt}`;
     const rightFor = ({ id, expiresAt }) =>
       accepted.has(id)
         ? 'accepted null'

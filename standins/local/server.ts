@@ -2,7 +2,7 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { DestinationStream } from 'pino';
 import { v7 } from 'uuid';
-import { iso, SECOND } from '../../domain/time';
+import { iso, MINUTE, SECOND } from '../../domain/time';
 import { buildServer } from '../../server/app';
 import { migrate, type Db } from '../../server/db';
 import { hashKey } from '../../server/http';
@@ -39,8 +39,9 @@ export async function buildLocalServer({ dataDir, ...parts }: Parts) {
 
   async function moveClock(move: ClockMove): Promise<string> {
     const by = 'now' in move ? Date.parse(move.now) - now() : Math.round(move.advanceSec * SECOND);
-    if (!(by >= 0)) throw new Error(`The clock only moves forward, and it is ${iso(now())}`);
-    ahead += by;
+    // The clock keeps ticking, so the repeat of a move asks for a time just past.
+    if (!(by >= -MINUTE)) throw new Error(`The clock only moves forward, and it is ${iso(now())}`);
+    ahead += Math.max(0, by);
     writeFileSync(aheadFile, String(ahead));
     await server.runAllDue();
     return iso(now());

@@ -15,8 +15,10 @@ import type { Db } from '../../db';
 export async function recordOrderChange(tx: Db, { before, order }: OrderChange, timezone: string) {
   const entries = before ? orderEntries(before, order) : [];
   if (entries.length === 0) return;
-  const { id, storeId, version, updatedAt } = order;
-  const day = wallClock(timezone, Date.parse(updatedAt)).date;
+  const { id, storeId, version, updatedAt, endedAt } = order;
+  // A sale counts when its order ended, and a later refund when it is made.
+  const at = endedAt && !before?.endedAt ? endedAt : updatedAt;
+  const day = wallClock(timezone, Date.parse(at)).date;
   const monday = mondayOf(day);
   await sql`
     with known as (select open_from from books where store_id = ${storeId} for share),
@@ -26,7 +28,7 @@ export async function recordOrderChange(tx: Db, { before, order }: OrderChange, 
       on conflict (store_id) do update set open_from = books.open_from returning open_from)
     insert into ledger_entries
       (store_id, kind, debit, credit, cents, at, day, week, order_id, order_version)
-    select ${storeId}, kind, debit, credit, cents, ${updatedAt}, ${day},
+    select ${storeId}, kind, debit, credit, cents, ${at}, ${day},
       greatest(${monday}::date, (table known), (table opened)), ${id}, ${version}
     from jsonb_to_recordset(${JSON.stringify(entries)}::jsonb)
       as entry (kind text, debit text, credit text, cents bigint)`.execute(tx);

@@ -88,7 +88,7 @@ export async function changeOrder(
 
     const rules = {
       prepBufferMin: store.prepBufferMin,
-      businessDay: () => businessDay(store, now),
+      businessDay: (at: number) => businessDay(store, at),
     };
     const after = applyStep(before, step, rules, now);
     const { type, detail = null } = step;

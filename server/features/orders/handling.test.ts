@@ -100,6 +100,7 @@ test('a timed pause ends by itself', async () => {
 });
 
 test('orders still open after 24 hours end, and Done holds the day on which they ended', async () => {
+  await world.setClock('2040-03-01T18:00:00Z');
   const shop = await world.openStore();
   const [ready, cooking, yesterday] = await Promise.all([1, 2, 3].map(() => shop.placeOrder()));
   await shop.advance(ready, 'accept', 'ready');

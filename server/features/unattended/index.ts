@@ -26,7 +26,7 @@ async function followsAnExpiry(tx: Db, storeId: string): Promise<boolean> {
 /** Two expiries with no Accept or Decline between them pause the store until it next opens. */
 export async function pauseIfUnattended(ctx: Context, tx: Db, { type, order }: OrderChange) {
   if (type !== 'expire') return;
-  const { storeId, updatedAt: expiredAt } = order;
+  const { storeId, expiresAt: expiredAt } = order;
   const store = await tx
     .selectFrom('stores')
     .select(storeColumns)
@@ -48,7 +48,9 @@ export async function pauseIfUnattended(ctx: Context, tx: Db, { type, order }: O
   await tx.deleteFrom('lastExpiries').where('storeId', '=', storeId).execute();
   if (!store) return;
 
-  const opens = nextOpening(store, ctx.now());
+  const opens = nextOpening(store, Date.parse(expiredAt));
+  // The expiry is noticed late, and the pause would be over by now.
+  if (opens !== null && opens <= ctx.now()) return;
   const pausedUntil = opens === null ? null : iso(opens);
   await updateStore(ctx, tx, storeId, { state: 'paused', pauseReason: 'unattended', pausedUntil });
   const { email } = await tx
