@@ -36,7 +36,7 @@ function Menus({ catalog }: { catalog: Catalog }) {
 
   const toImport = {
     label: 'Import or export',
-    icon: 'swap-vertical',
+    icon: 'file-import-outline',
     variant: 'outline',
     onPress: () => navigation.navigate('MenuImport'),
   } as const;

@@ -88,14 +88,14 @@ export function Start(props: { catalog: Catalog; importing: Importing; onBack: (
           />
         )}
       </Card>
-      <Section title="Where to get the file">
+      {props.catalog.items.size > 0 && <Elsewhere catalog={props.catalog} />}
+      <Section title="Where to get a file to import">
         <ListCard>
           {SOURCES.map(([title, subtitle]) => (
             <ListRow key={title} title={title} subtitle={subtitle} />
           ))}
         </ListCard>
       </Section>
-      {props.catalog.items.size > 0 && <Elsewhere catalog={props.catalog} />}
     </Screen>
   );
 }

@@ -108,7 +108,8 @@ export function useImport(storeId: string, initialChoices: ImportChoices) {
 
   function resume() {
     setResult(undefined);
-    void choose({});
+    // The all-day menu that the first commit made is now the store's one menu.
+    void choose(draft?.choices.allDay ? initialChoices : {});
   }
 
   return { draft, result, progress, error, pick, choose, commit, startOver, resume };

@@ -42,8 +42,9 @@ const PATTERNS = Object.entries(NAMES).flatMap(([field, names]) =>
     .map((name) => ({ field, pattern: new RegExp(`^${name.replaceAll(' ', '[ -]?')}$`) })),
 ) as { field: ColumnField; pattern: RegExp }[];
 
-const GROUP = /^(?:modifier set|modifier|modificador|modificateur|modifikator)\s+[-–]\s+/i;
-const TAX = /^(?:tax|impuesto|imposto|taxe|steuer) [-–] /;
+const GROUP =
+  /^(?:modifier[ _]set[ _–-]+|(?:modifier|modificador|modificateur|modifikator) (?:[-–] |(?=["“])))/i;
+const TAX = /^(?:tax|impuesto|imposto|taxe|steuer) (?:[-–] |.*\([\d.,]+ ?%\)$)/;
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
 export interface Meaning {

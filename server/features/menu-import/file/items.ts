@@ -20,6 +20,9 @@ const MAX_NAME = 120;
 const REGULAR = 'Regular';
 const isDoubt = (price: number | Doubt) => typeof price !== 'number';
 const centsOf = (line: Line) => line.sizes.flatMap(({ price }) => (isDoubt(price) ? [] : price));
+const sizeKey = (line: Line) => keyOf(line.sizes[0]?.name || REGULAR);
+const repeatOf = ({ row }: Line) =>
+  ({ kind: 'repeat', reason: `The same item as row ${row.number}` }) as const;
 
 function answered(line: Line, answer: Answer | undefined): Line {
   if (!answer) return line;
@@ -31,14 +34,18 @@ function answered(line: Line, answer: Answer | undefined): Line {
     line.sizes.findIndex(({ price }) => isDoubt(price)),
     0,
   );
-  const sizes = line.sizes.map((size, at) =>
-    at === asked ? { ...size, price: priceCents } : size,
-  );
+  const sizes = line.sizes
+    .map((size, at) => (at === asked ? { ...size, price: priceCents } : size))
+    .filter(({ price }) => !isDoubt(price));
   return { ...line, name, sizes, doubt: undefined };
 }
 
 function doubtOf(line: Line, name: string): Doubt | undefined {
-  const doubt = line.doubt ?? line.sizes.map(({ price }) => price).find(isDoubt);
+  const [unclear, another] = line.sizes.map(({ price }) => price).filter(isDoubt);
+  if (unclear && another) {
+    return { ...unclear, message: `${unclear.message} (its other unclear sizes will be left out)` };
+  }
+  const doubt = line.doubt ?? unclear;
   if (doubt) return doubt;
   if (!name) return { kind: 'name', message: 'It has no name' };
   if (/^#(N\/A|[A-Z/0]+[!?])$/.test(name)) {
@@ -101,11 +108,10 @@ export async function readItems(table: Table, answerList: Answer[], currency: st
 
   /** Of rows for the same size, keeps one: the answered one, or else the first. */
   function withoutRepeats(lines: Line[]): Line[] {
-    const bySize = Map.groupBy(lines, (line) => keyOf(line.sizes[0]?.name || REGULAR));
+    const bySize = Map.groupBy(lines, sizeKey);
     return [...bySize.values()].map((same) => {
       const kept = same.find(isPriced) ?? same.find((line) => centsOf(line).length > 0) ?? same[0]!;
-      const reason = `The same item as row ${kept.row.number}`;
-      for (const line of same) if (line !== kept) skip(line, { kind: 'repeat', reason });
+      for (const line of same) if (line !== kept) skip(line, repeatOf(kept));
       const prices = new Map(same.map((line) => [centsOf(line).join(), centsOf(line)[0]]));
       prices.delete('');
       if (prices.size < 2 || isPriced(kept)) return kept;
@@ -153,7 +159,17 @@ export async function readItems(table: Table, answerList: Answer[], currency: st
   const lines = await mapInSlices(table.rows, (row) =>
     answered(readLine(row), answers.get(row.number)),
   );
-  for (const line of lines) if (line.skip) skip(line, line.skip);
+  // Or the second listing of a row that was left out would come in unasked.
+  const leftOut = new Map(
+    lines
+      .filter((line) => line.skip?.kind === 'leftOut')
+      .map((line) => [`${line.key} ${sizeKey(line)}`, line]),
+  );
+  for (const line of lines) {
+    const twin = leftOut.size > 0 && leftOut.get(`${line.key} ${sizeKey(line)}`);
+    if (twin) line.skip ??= repeatOf(twin);
+    if (line.skip) skip(line, line.skip);
+  }
   const items = Map.groupBy(
     lines.filter((line) => !line.skip),
     (line) => line.key,

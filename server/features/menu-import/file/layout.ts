@@ -93,6 +93,9 @@ function problemOf(columns: FileColumn[], meanings: Meaning[], currency: string)
     ...(columns.some(isPrice) ? [] : ['Price']),
   ];
   if (missing.length === 0) return null;
+  if (columns[0]?.samples.some((cell) => /^sep=|\p{L}[;|]\s?\p{L}/u.test(cell))) {
+    return 'The lines above the column names hide what separates the cells. Delete them, and try again';
+  }
   const names = columns.flatMap(({ header }) => (header ? quoted(header) : []));
   const seen =
     names.length > 0

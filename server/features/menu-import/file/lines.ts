@@ -45,8 +45,9 @@ function cellsDoubt({ cells }: Row, table: Table, currency: string): Doubt | und
   if (!table.ragged || table.header.length === 0) return undefined;
   const named = table.header.findLastIndex((cell) => cell.trim()) + 1;
   if (cells.length < named || cells.length > table.header.length) {
+    const count = cells.length === 1 ? 'one cell' : `${cells.length} cells`;
     const cause = cells.length > named ? '. A comma in a price or a name can cause this' : '';
-    return { kind: 'cells', message: `It has ${cells.length} cells for ${named} columns${cause}` };
+    return { kind: 'cells', message: `It has ${count} for ${named} columns${cause}` };
   }
   // Two stray quotation marks make one cell of the rows between them.
   const price = table.used.find(({ field }) => field === 'price');
@@ -154,8 +155,9 @@ export function lineReader(table: Table, currency: string): (row: Row) => Line {
     }
 
     const hasSize = text(row, 'size') !== '';
-    const continues =
-      hasSize && (!name || (!category && keyOf(name) === keyOf(previous?.name ?? '')));
+    const namesake = keyOf(name) === keyOf(previous?.name ?? '');
+    const nextSize = source === 'Square' && text(row, 'size') !== previous?.sizes[0]?.name;
+    const continues = hasSize && (!name || (namesake && (!category || nextSize)));
     const byName = name ? `name ${keyOf(name)}\n${keyOf(category)}` : alone.key;
     let key = handle ? `id ${keyOf(handle)}` : continues && previous ? previous.key : byName;
     // A row that was copied to make another item still has the id of the first.

@@ -55,6 +55,8 @@ async function write(tx: Db, storeId: string, plan: Plan) {
         "soldOutDate" date, position integer)`.execute(tx);
 }
 
+const isEmpty = ({ items, newMenu }: Plan) => items.length === 0 && !newMenu;
+
 export function refuseIfOverLimit({ overLimit }: Pick<Plan, 'overLimit'>): void {
   if (overLimit) throw new Refusal('limit_reached', overLimit);
 }
@@ -72,12 +74,13 @@ export async function carryOut<Planned extends Plan>(
   const early = await makePlan(catalog);
   if (!commit) return { ...early, added: early.added.map((item) => ({ ...item, itemId: null })) };
   refuseIfOverLimit(early);
-  if (early.items.length === 0 && !early.newMenu) return early;
+  if (isEmpty(early)) return early;
 
-  return editCatalog(ctx, catalog.store.id, async (tx, store) => {
+  return editCatalog(ctx, catalog.store.id, async (tx, store, unchanged) => {
     const fresh = store.version === catalog.store.version;
     const plan = fresh ? early : await makePlan(await readCatalog(tx, store.id));
     refuseIfOverLimit(plan);
+    if (isEmpty(plan)) return unchanged(plan);
     await write(tx, store.id, plan);
     return plan;
   });

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import type { ImportedItem, ImportResult, Question } from '../../../../domain/menuImport';
 import type { Answer } from '../../../../domain/schemas/menuImport';
-import { Button, ChipGroup, Column, IconButton, ListRow, space, Text } from '../../../components';
+import { Button, ChipGroup, Column, IconButton, ListRow, space } from '../../../components';
 import { endsOf, ListCell, listContent } from '../../menus';
 import { useCurrentStore } from '../../session';
 import { ItemLine } from '../ItemLine';
@@ -101,7 +101,7 @@ export function Entries(props: { draft: Draft; choose: Choose; above: ReactNode 
         ListHeaderComponent={
           <Column gap="lg" style={{ paddingBottom: space.md }}>
             {above}
-            {part ? (
+            {part && (
               <ChipGroup
                 label="Rows of the file"
                 options={filled.map(([value, label]) => ({
@@ -111,8 +111,6 @@ export function Entries(props: { draft: Draft; choose: Choose; above: ReactNode 
                 value={part}
                 onChange={setChosen}
               />
-            ) : (
-              <Text color="quiet">Open Columns and say which hold the name and the price.</Text>
             )}
           </Column>
         }

@@ -42,9 +42,7 @@ function Groups({ draft, choose }: { draft: Draft; choose: Choose }) {
       <ListCard>
         {shown.map(({ name, itemCount, state }) => {
           const chosen = draft.choices.groups?.find((group) => group.name === name);
-          const content = chosen
-            ? optionsText(chosen.options, currency)
-            : 'The file has no options for it';
+          const content = chosen ? optionsText(chosen.options, currency) : 'Needs options';
           return (
             <ListRow
               key={name}
@@ -104,7 +102,13 @@ export function Setup({
   return (
     <Column>
       {preview.problem && (
-        <Banner soft tone="danger" title="It cannot be imported yet" message={preview.problem} />
+        <Banner
+          soft
+          tone="danger"
+          title="It cannot be imported yet"
+          message={preview.problem}
+          action={{ label: 'Check the columns', onPress: () => setOpen('columns') }}
+        />
       )}
       {locations.length > 1 && (
         <Card>
@@ -128,8 +132,13 @@ export function Setup({
         {preview.added.length > 0 && (
           <ListRow
             icon="clock-outline"
-            title="Menus for new items"
+            title="Menus"
             subtitle={menusText(preview)}
+            trailing={
+              preview.added.some(({ menus }) => menus.length === 0) && (
+                <Badge label="Choose" tone="warning" icon="pencil" filled />
+              )
+            }
             onPress={catalog.menus.length > 0 ? () => setOpen('menus') : undefined}
           />
         )}
