@@ -89,9 +89,10 @@ test("after a sign-out the next person sees nothing of the last one's store, in 
   await page.bringToFront();
   await signOut(page);
   await expect(button(otherTab, 'Sign in')).toBeVisible();
-  expect(await stored(page)).not.toMatch(
-    new RegExp(`${shop.id}|Zebediah|${shop.owner.email}|tokens/`),
-  );
+  // One tab's writes reach another a moment later.
+  await expect
+    .poll(() => stored(page))
+    .not.toMatch(new RegExp(`${shop.id}|Zebediah|${shop.owner.email}|tokens/`));
 
   await button(page, 'Sign in').click();
   await continueAs(page, (await world.openStore()).owner.email);

@@ -81,7 +81,9 @@ describe('every route', () => {
   test('that names a store or an order asks for a role in that store, the ordering key or a signature', () => {
     const loose = world.server.routes.filter(
       ({ url, access }) =>
-        /:(storeId|orderId)/.test(url) && !permissions[access] && !['ordering', 'provider'].includes(access),
+        /:(storeId|orderId)/.test(url) &&
+        !permissions[access] &&
+        !['ordering', 'provider'].includes(access),
     );
     expect(loose.map(({ url }) => url)).toEqual([]);
   });

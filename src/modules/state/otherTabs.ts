@@ -1,2 +1,2 @@
 /** A phone runs one copy of the app, so nothing else writes its storage. */
-export function restartWhenChangedElsewhere(_key: string) {}
+export function restartWhenChangedElsewhere(_key: string, _beforeRestart: () => void) {}

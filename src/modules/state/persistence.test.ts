@@ -86,4 +86,5 @@ test("a forgotten browser tab cannot write into the next person's cache", async 
   await (await launch()).claimState('ben');
   await forgotten.write({ text: 'still mine' });
   expect((await launch()).notes().text).toBe('');
+  expect(await disk.getAllKeys()).not.toContain('state/user/ana/notes');
 });

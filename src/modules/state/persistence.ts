@@ -30,16 +30,27 @@ let owner: string | null = null;
 let session = new AbortController();
 let saveTimer: ReturnType<typeof setTimeout> | undefined;
 // Storage that cannot be read is an empty cache: the server has it all.
-let reading: Promise<unknown> = AsyncStorage.getItem(OWNER_KEY).then(
-  (saved) => (owner = saved),
-  () => null,
-);
+let reading: Promise<unknown> = readOwner().catch(() => {});
 
 /** A key of the present person's, which a sign-out wipes. Null when nobody is signed in. */
 export const userKey = (name: string) => owner && `${USER_PREFIX}${owner}/${name}`;
 
 // The owner is part of the key, so a forgotten browser tab cannot write into the next person's.
 const keyOf = ({ name, device }: KeptSlice) => (device ? `state/device/${name}` : userKey(name));
+
+async function readOwner() {
+  owner = await AsyncStorage.getItem(OWNER_KEY);
+  // A browser tab saves as it closes, which can be after another tab has signed that person out.
+  await removeOthersKeys();
+}
+
+async function removeOthersKeys() {
+  const keys = await AsyncStorage.getAllKeys();
+  const own = userKey('');
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => key.startsWith(USER_PREFIX) && !(own && key.startsWith(own))),
+  );
+}
 
 async function read(slice: KeptSlice) {
   const key = keyOf(slice);
@@ -90,7 +101,11 @@ store.subscribe(() => {
   saveTimer ??= setTimeout(saveInBackground, SAVE_DELAY_MS);
 });
 AppState.addEventListener('change', saveInBackground);
-restartWhenChangedElsewhere(OWNER_KEY);
+restartWhenChangedElsewhere(OWNER_KEY, () => {
+  // Until the page has gone, it must neither save this person's state nor act on a refusal.
+  owner = null;
+  session.abort();
+});
 
 /** Aborts when the present person signs out. Whatever arrives for them after that is dropped. */
 export const sessionSignal = () => session.signal;
@@ -105,10 +120,8 @@ export async function wipeState() {
   session = new AbortController();
   for (const slice of keptSlices) if (slice.stored && !slice.device) slice.stored = {};
   store.dispatch(signedOut());
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(
-    keys.filter((key) => key === OWNER_KEY || key.startsWith(USER_PREFIX)),
-  );
+  await AsyncStorage.removeItem(OWNER_KEY);
+  await removeOthersKeys();
 }
 
 /** Makes the cache this person's. Their own is kept, and anyone else's is wiped first. */
