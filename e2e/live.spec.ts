@@ -23,6 +23,7 @@ test('with only the live link cut, an order shows and rings within 15 s, and the
   shop,
 }) => {
   const sounds = await listenTo(page);
+  await page.context().grantPermissions(['notifications']);
   await signIn(page, shop.owner.email);
   await page.getByRole('tab', { name: /^New/ }).click();
   await linked(world, shop);

@@ -35,7 +35,7 @@ export function EmptyState({ icon, title, message, tone = 'muted', action, child
           </Text>
         ) : null}
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
       {children}
     </View>
   );
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   disc: { padding: 18, borderRadius: radius.pill },
+  action: { minWidth: 180 },
   words: { width: '100%', maxWidth: 380 },
 });

@@ -27,15 +27,15 @@ export function TopBanner({ title, message, tone, icon, soft, action }: Props) {
       <Row gap="md" style={styles.main}>
         <Icon name={icon} size={22} color={tone} />
         <View style={styles.words}>
-          <Text preset="strong" style={styles.shrink}>
+          <Text preset="strip" style={styles.shrink}>
             {title}
           </Text>
-          <Text preset="caption" style={styles.shrink}>
+          <Text preset="stripDetail" style={styles.shrink}>
             {message}
           </Text>
         </View>
       </Row>
-      {action && <Button {...action} variant={soft ? 'outline' : 'filled'} />}
+      {action && <Button {...action} size="strip" variant={soft ? 'outline' : 'filled'} />}
     </Row>
   );
   return soft ? (
@@ -51,7 +51,7 @@ export function TopBanner({ title, message, tone, icon, soft, action }: Props) {
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   words: {
     flex: 1,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { AlertBanners, useAlerts } from '../modules/alerts';
 import { useChat } from '../modules/chat';
-import { ConnectionBanner, useConnection } from '../modules/connection';
+import { LinkBanner, OfflineBanner, useConnection } from '../modules/connection';
 import { SetupStrip } from '../modules/goLive';
 import { useLiveLink } from '../modules/live';
 import {
@@ -34,8 +34,10 @@ export function Workers() {
 export function Strips({ screen }: { screen: string | undefined }) {
   return (
     <>
-      <ConnectionBanner />
-      <AlertBanners onOrders={screen === 'Orders'} />
+      {/* One banner at a time, the gravest, so that the screen below stays usable. */}
+      <OfflineBanner
+        otherwise={<AlertBanners onOrders={screen === 'Orders'} otherwise={<LinkBanner />} />}
+      />
       <SetupStrip screen={screen} />
       {screen && screen !== 'Orders' && <OrderStrips inset />}
       <OrderQuestions />

@@ -3,6 +3,7 @@ import type { StandInOptions } from '../options';
 import { accountRoutes } from './accounts';
 import { openBank } from './bank';
 import { controlRoutes } from './controls';
+import { deskRoutes } from './desk';
 import { onboardingRoutes } from './onboarding';
 import { paymentRoutes } from './payments';
 import { stripeApi } from './wire';
@@ -17,6 +18,7 @@ export async function bankStandIn(app: FastifyInstance, options: StandInOptions)
   paymentRoutes(api, bank);
   onboardingRoutes(app, bank);
   controlRoutes(app, bank);
+  deskRoutes(app, bank);
 
   let resending: Promise<unknown> = Promise.resolve();
   const timer = setInterval(() => {

@@ -29,12 +29,19 @@ export const homePage = (stores: Listing[], query: string, orders: Html) =>
       </form>
       ${stores.length > 0 ? stores.map(storeCard) : html`<p class="quiet">No live store matches.</p>`}
       <h3>Skip ahead, to see an order expire or a week paid</h3>
-      <form class="row" hx-post="/customer/skip" hx-target="next p">
+      <form id="skip" class="row" hx-post="/customer/skip" hx-target="next p">
         ${Object.entries(SKIPS).map(
           ([label, seconds]) => html`<button name="seconds" value="${seconds}">${label}</button>`,
         )}
       </form>
       <p class="quiet" role="status"></p>
+      <h3>Be the bank</h3>
+      <div
+        id="bank"
+        class="stack"
+        hx-get="/bank/desk"
+        hx-trigger="load, htmx:afterRequest from:#skip"
+      ></div>
     </section>
     <section class="stack">
       <h2>Your orders</h2>

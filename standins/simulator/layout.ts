@@ -40,6 +40,7 @@ const STYLE = new Html(`<style>
   .qty { width: 72px; }
   button { font-weight: 600; cursor: pointer; }
   button:active { opacity: 0.7; }
+  button:disabled { opacity: 0.4; cursor: default; }
   button.main { border: 0; background: var(--text); color: var(--page); min-height: 48px; }
   fieldset { border: 0; margin: 6px 0; padding: 0; }
   legend, summary { padding: 0; font-size: 14px; color: var(--quiet); }

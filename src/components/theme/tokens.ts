@@ -32,10 +32,10 @@ const steps = {
   body: { size: 16, line: 22, weight: 'regular' },
   label: { size: 14, line: 20, weight: 'semibold' },
   caption: { size: 14, line: 20, weight: 'regular' },
-  // Five tabs share a phone's width.
   // A strip stays above every screen, so it must leave room for them.
   strip: { size: 16, line: 22, weight: 'semibold', maxScale: 1.3 },
   stripDetail: { size: 14, line: 20, weight: 'medium', maxScale: 1.3 },
+  // Five tabs share a phone's width.
   tab: { size: 12, line: 16, weight: 'semibold', maxScale: 1.3 },
 } satisfies Record<string, TypeStep>;
 

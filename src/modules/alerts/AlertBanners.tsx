@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { MINUTE } from '../../../domain/time';
 import { toast, TopBanner } from '../../components';
 import { request, serverNow, toFailure } from '../api';
@@ -51,7 +51,7 @@ function TestBanner() {
   );
 }
 
-function PermissionBanner() {
+function PermissionBanner({ otherwise }: { otherwise: ReactNode }) {
   const { permission, pushFailed } = useAppSelector(selectDevice);
   const shared = { soft: true, tone: 'warning', icon: 'bell-off' } as const;
   const onlyOpen = 'Orders ring only while this is open.';
@@ -92,26 +92,27 @@ function PermissionBanner() {
           message={onlyOpen}
           action={{ label: 'Retry', onPress: registerDevice }}
         />
-      ) : null;
+      ) : (
+        otherwise
+      );
   }
 }
 
-/** Whatever stands between an order and someone hearing it. Permission is told of on Orders only. */
-export function AlertBanners({ onOrders }: { onOrders: boolean }) {
+/** The first thing between an order and someone hearing it. Permission is told of on Orders only. */
+export function AlertBanners({ onOrders, otherwise }: { onOrders: boolean; otherwise: ReactNode }) {
   const locked = useAppSelector((state) => selectDevice(state).soundLocked);
-  return (
-    <>
-      <TestBanner />
-      {locked && (
-        <TopBanner
-          tone="warning"
-          icon="volume-off"
-          title="Tap to enable sound"
-          message="Orders can't ring until you do."
-          action={{ label: 'Enable', onPress: () => preview('chime') }}
-        />
-      )}
-      {onOrders && <PermissionBanner />}
-    </>
-  );
+  const testing = useAppSelector((state) => Boolean(selectAlerts(state).test));
+  if (locked) {
+    return (
+      <TopBanner
+        tone="warning"
+        icon="volume-off"
+        title="Tap to enable sound"
+        message="Orders can't ring until you do."
+        action={{ label: 'Enable', onPress: () => preview('chime') }}
+      />
+    );
+  }
+  if (testing) return <TestBanner />;
+  return onOrders ? <PermissionBanner otherwise={otherwise} /> : otherwise;
 }

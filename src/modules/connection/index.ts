@@ -1,3 +1,3 @@
 export { onResumeOrReconnect } from './catchUp';
-export { ConnectionBanner } from './ConnectionBanner';
+export { LinkBanner, OfflineBanner } from './ConnectionBanners';
 export { useConnection } from './useConnection';

@@ -19,7 +19,6 @@ const DONE = { item: 'Something to sell', bank: 'Bank account on file' };
 
 const doneRow = (title: string) => (
   <ListRow
-    key={title}
     title={title}
     leading={<Icon name="check-circle" color="success" />}
     trailing={<Badge tone="success" label="Done" />}
@@ -27,9 +26,22 @@ const doneRow = (title: string) => (
 );
 
 export function Checklist({ readiness }: { readiness: Readiness }) {
+  const navigation = useNavigation();
   const steps = useSteps(readiness);
   const needs = goLiveNeeds(readiness);
   const left = needs.length;
+  const row = (need: keyof typeof DONE) =>
+    needs.includes(need) ? (
+      <ListRow
+        title={steps[need].title}
+        subtitle={steps[need].hint}
+        leading={<Icon name="circle-outline" color="quiet" />}
+        trailing={need === needs[0] && <Badge filled tone="info" label="Next" />}
+        onPress={steps[need].open}
+      />
+    ) : (
+      doneRow(DONE[need])
+    );
   return (
     <ListCard>
       <Column style={styles.head}>
@@ -39,25 +51,21 @@ export function Checklist({ readiness }: { readiness: Readiness }) {
               ? 'Ready to go live'
               : `${left} ${left === 1 ? 'step' : 'steps'} to go live`}
           </Heading>
-          <Text color="quiet">Until then, customers can't see you.</Text>
+          <Text color="quiet">Customers can't see you yet.</Text>
         </Column>
         <ProgressBar label="Set-up done" tone="success" value={(3 - left) / 3} />
       </Column>
       {doneRow('Store created')}
-      {(['item', 'bank'] as const).map((need) =>
-        needs.includes(need) ? (
-          <ListRow
-            key={need}
-            title={steps[need].title}
-            subtitle={steps[need].hint}
-            leading={<Icon name="circle-outline" color="quiet" />}
-            trailing={need === needs[0] && <Badge filled tone="info" label="Next" />}
-            onPress={steps[need].open}
-          />
-        ) : (
-          doneRow(DONE[need])
-        ),
+      {row('item')}
+      {!readiness.hasItem && (
+        <ListRow
+          icon="file-upload-outline"
+          title="Or import your whole menu"
+          subtitle="From Square, Toast or a spreadsheet"
+          onPress={() => navigation.navigate('MenuImport')}
+        />
       )}
+      {row('bank')}
     </ListCard>
   );
 }

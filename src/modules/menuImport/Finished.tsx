@@ -1,5 +1,5 @@
 import type { FileImport } from '../../../domain/menuImport';
-import { Button, Column, EmptyState, Screen } from '../../components';
+import { Button, EmptyState, Screen } from '../../components';
 import { leftOpen, outcomeText } from './wording';
 
 export function Finished(props: { result: FileImport; onResume: () => void; onClose: () => void }) {
@@ -8,7 +8,17 @@ export function Finished(props: { result: FileImport; onResume: () => void; onCl
   const mayResume =
     result.questions.length > 0 || result.optionGroups.some(({ state }) => state === 'unfinished');
   return (
-    <Screen title="Imported" width="form" onBack={onClose}>
+    <Screen
+      title="Imported"
+      width="form"
+      onBack={onClose}
+      footer={
+        <>
+          {mayResume && <Button label="Finish the rest" variant="outline" onPress={onResume} />}
+          <Button label="Done" size="main" onPress={onClose} />
+        </>
+      }
+    >
       <EmptyState
         icon="check-circle-outline"
         tone="success"
@@ -18,12 +28,7 @@ export function Finished(props: { result: FileImport; onResume: () => void; onCl
             ? `Still open: ${open.join('; ')}.`
             : 'Tap any item in Menus to add a photo.'
         }
-      >
-        <Column gap="sm">
-          <Button label="Done" size="main" onPress={onClose} />
-          {mayResume && <Button label="Finish the rest" variant="outline" onPress={onResume} />}
-        </Column>
-      </EmptyState>
+      />
     </Screen>
   );
 }

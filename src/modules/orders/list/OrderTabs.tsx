@@ -58,11 +58,13 @@ const FIRST = {
 
 function Empty({ tab }: { tab: OrdersTab }) {
   const dispatch = useAppDispatch();
-  const { autoAccept } = useCurrentStore();
+  const { autoAccept, state: storeState } = useCurrentStore();
   const active = useAppSelector((state) => selectActiveOrders(state).length > 0);
   const any = useAppSelector(
     (state) => selectOpenOrders(state).length + selectDoneIds(state).length > 0,
   );
+  if (storeState === 'draft')
+    return <EmptyState {...FIRST} message="They can start once the store is live." />;
   const words = any ? EMPTY[tab] : FIRST;
   if (tab !== 'new') return <EmptyState {...words} />;
   const onward = { label: 'See what is cooking', onPress: () => dispatch(tabChosen('active')) };

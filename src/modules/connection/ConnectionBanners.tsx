@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { SECOND } from '../../../domain/time';
 import { TopBanner } from '../../components';
 import { useOnline } from '../api';
@@ -25,19 +25,20 @@ function LinkDownNotice() {
   );
 }
 
-export function ConnectionBanner() {
-  const online = useOnline();
+export function OfflineBanner({ otherwise }: { otherwise: ReactNode }) {
+  if (useOnline()) return otherwise;
+  return (
+    <TopBanner
+      tone="danger"
+      icon="wifi-off"
+      title="You're offline"
+      message="New orders can't reach this device."
+    />
+  );
+}
+
+export function LinkBanner() {
   const link = useLink();
-  if (!online) {
-    return (
-      <TopBanner
-        tone="danger"
-        icon="wifi-off"
-        title="You're offline"
-        message="New orders can't reach this device."
-      />
-    );
-  }
   if (link === 'displaced') {
     return (
       <TopBanner
