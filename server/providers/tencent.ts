@@ -38,13 +38,15 @@ export const isMissingGroup = (error: unknown) => hasCode(error, NO_GROUP);
 const groupCall = <Reply>(ctx: Context, command: string, body: object) =>
   restOf(ctx).call<Reply>(`group_open_http_svc/${command}`, body);
 
-/** Public and closed to applications: in other types, members can invite or anyone can join. */
+/**
+ * Public and closed to applications: in other types, members can invite or anyone can join. It has
+ * no owner, who would be a member, and so could have only 1,000 groups for all stores together.
+ */
 const createGroup = (ctx: Context, GroupId: string) =>
   groupCall(ctx, 'create_group', {
     GroupId,
     Name: GroupId.slice(0, 14),
     Type: 'Public',
-    Owner_Account: ctx.settings.tencent.adminUserId,
     ApplyJoinOption: 'DisableApply',
   }).catch(ignore(GROUP_EXISTS));
 

@@ -1,4 +1,12 @@
-import { ChatError, groupOf, isPrintable, refuseIf, type Chat, type Group } from './state';
+import {
+  ChatError,
+  groupOf,
+  importAccount,
+  isPrintable,
+  refuseIf,
+  type Chat,
+  type Group,
+} from './state';
 
 const TYPES = ['Public', 'Private', 'Work', 'ChatRoom', 'Meeting', 'AVChatRoom', 'Community'];
 
@@ -54,9 +62,9 @@ export const groupCommands = {
     if (!isPrintable(id, 48) || id.startsWith('@TGS#')) throw new ChatError(10015, 'invalid id');
     refuseIf(!Name || Buffer.byteLength(Name) > 30, 10004, 'invalid group name');
     refuseIf(!TYPES.includes(type), 10004, 'invalid group type');
-    if (owner && owner !== chat.settings.tencent.adminUserId) accountOf(chat, owner);
+    if (owner === chat.settings.tencent.adminUserId) importAccount(chat, owner);
     const taken = chat.groups.get(id);
-    refuseIf(taken, taken?.owner === owner ? 10025 : 10021, 'the group id is in use');
+    refuseIf(taken, owner && taken?.owner === owner ? 10025 : 10021, 'the group id is in use');
     countNewGroup(chat, 1);
     const group: Group = {
       id,
@@ -71,7 +79,9 @@ export const groupCommands = {
       randoms: new Map(),
       sentAt: [],
     };
-    admitMembers(chat, group, request.MemberList);
+    // The owner joins the group, so it counts towards their limit.
+    const members = request.MemberList ?? [];
+    admitMembers(chat, group, owner ? [{ Member_Account: owner }, ...members] : members);
     chat.groups.set(id, group);
     return { GroupId: id };
   },

@@ -25,11 +25,17 @@ test("a member gets a UserSig once the store's muted, closed group holds them", 
   expect(ticket.userId).toBe(chatUserId(staff.user.id));
   expect(await groupOf(shop)).toMatchObject({
     type: 'Public',
-    owner: 'administrator',
     applyJoinOption: 'DisableApply',
     muted: true,
     members: expect.arrayContaining([ticket.userId, chatUserId(shop.owner.user.id)]),
   });
+});
+
+test('there can be more stores than one account may have groups', async () => {
+  await world.standIns.post('/chat/controls', { groupsPerUser: 1 });
+  for (const shop of [await world.openStore(), await world.openStore()]) {
+    expect((await shop.owner.send('POST', `${shop.path}/live`)).status).toBe(200);
+  }
 });
 
 test('order changes and a pause reach the group, and nothing personal does', async () => {
