@@ -1,13 +1,23 @@
 import type { OrderChange } from '../../../domain/orderChange';
+import { DAY } from '../../../domain/time';
 import { webhookFor } from '../../../domain/webhook';
 import type { Feature } from '../../feature';
 import { defineJob, eachTask } from '../../outbox';
 import { sendWebhook } from '../../providers/orderingService';
 
+const NEWS_KEPT_MS = 3 * DAY;
+
 // The id and the body are saved with the task, so that every retry is the same event.
 const webhookJob = defineJob<{ id: string; event: object }>({
   kind: 'webhook',
-  run: eachTask((ctx, { id, event }) => sendWebhook(ctx, id, event)),
+  // Dropping one that captures, releases or refunds would lose someone's money.
+  giveUpAfterMs: Infinity,
+  run: eachTask((ctx, { id, event }, { createdAt }) =>
+    sendWebhook(ctx, id, event).catch((error: unknown) => {
+      if ('payment' in event || ctx.now() - Date.parse(createdAt) < NEWS_KEPT_MS) throw error;
+      ctx.log.warn({ webhookId: id }, 'A webhook was dropped');
+    }),
+  ),
 });
 
 export function orderWebhooks(change: OrderChange) {

@@ -83,6 +83,17 @@ test('an event outlasts an outage, and a lost reply repeats it under the same id
   expect(await received(order)).toMatchObject([{ type: 'order.accepted', deliveries }]);
 });
 
+test('a capture or refund is kept for as long as it is refused, and mere news is not', async () => {
+  await fail({ status: 503 });
+  const order = await shop.advance(await shop.placeOrder(), 'accept', 'start', 'cancel');
+  await world.advance(0);
+  await world.advance(40 * 86_400);
+  await fail({ status: null });
+  await world.advance(300);
+  expect(await told(order)).toEqual(['order.accepted capture 972', 'order.cancelled refund 972']);
+  expect(JSON.stringify(await received(order))).not.toContain('8RTD204');
+});
+
 test('the receiver refuses an event without our signature', async () => {
   const headers = {
     'webhook-id': 'order_1',
