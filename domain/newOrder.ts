@@ -1,7 +1,7 @@
 import type { priceBasket } from './basket';
 import { randomCode, type Order } from './order';
 import { feeFor, type FeeTerms } from './pricing';
-import { firstName, maskPhones, maskPlate } from './privacy';
+import { firstName, maskForPieces, maskPhones, maskPlate, maskReference } from './privacy';
 import type { OrderInput } from './schemas/order';
 import type { Store } from './store';
 import { iso, MINUTE } from './time';
@@ -14,10 +14,24 @@ interface Terms {
   relayNumber: string;
 }
 
+function typedByCustomer({ customer, car }: OrderInput, lines: Order['lines']) {
+  const name = firstName(customer.name);
+  const make = maskPhones(car.make.trim());
+  const colour = maskPhones(car.colour.trim());
+  const plate = maskPlate(car.plate.trim(), customer.phone);
+  const notes = lines.flatMap((line) => line.note ?? []);
+  const mask = maskForPieces([name, make, colour, plate, ...notes], customer.phone);
+  return {
+    customerName: mask(name),
+    car: { make: mask(make), colour: mask(colour), plate: mask(plate) },
+    lines: lines.map((line) => (line.note ? { ...line, note: mask(line.note) } : line)),
+  };
+}
+
 /** An order's first version. Of the customer it keeps only what a vendor may see. */
 export function newOrder(input: OrderInput, terms: Terms, now: number): Order {
   const { id, store, basket, fee, relayNumber } = terms;
-  const { car, customer, etaMin = null } = input;
+  const { customer, paymentRef, etaMin = null } = input;
   const createdAt = iso(now);
   return {
     id,
@@ -27,15 +41,9 @@ export function newOrder(input: OrderInput, terms: Terms, now: number): Order {
     stage: 'pending',
     state: 'pending',
     businessDay: basket.businessDay,
-    customerName: firstName(customer.name),
+    ...typedByCustomer(input, basket.lines),
     customerPhoneRelay: relayNumber,
-    car: {
-      make: maskPhones(car.make.trim()),
-      colour: maskPhones(car.colour.trim()),
-      plate: maskPlate(car.plate.trim(), customer.phone),
-    },
     bay: null,
-    lines: basket.lines,
     currency: store.currency,
     tax: store.tax,
     fee,
@@ -45,7 +53,7 @@ export function newOrder(input: OrderInput, terms: Terms, now: number): Order {
     chargedCents: basket.chargedCents,
     refundedCents: 0,
     feeCents: feeFor(basket.chargedCents, fee),
-    paymentRef: input.paymentRef ?? null,
+    paymentRef: paymentRef ? maskReference(paymentRef, customer.phone) : null,
     paymentStatus: 'ok',
     etaMin,
     etaAt: etaMin === null ? null : createdAt,

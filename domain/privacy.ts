@@ -4,7 +4,31 @@ const PHONE_LIKE = /[+＋]?[(（]?\p{Nd}(?:[\s\p{Pd}\p{Cf}()./_·−（）]{0,3}
 
 const HIDDEN = '[number hidden]';
 
-export const maskPhones = (text: string) => text.replace(PHONE_LIKE, HIDDEN);
+const YEAR = '(?:19|20)\\d\\d';
+const MONTH = '(?:0?[1-9]|1[0-2])';
+const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
+const DATE = ['-', '/', '\\.']
+  .flatMap((gap) =>
+    [
+      [YEAR, MONTH, DAY],
+      [DAY, MONTH, YEAR],
+      [MONTH, DAY, YEAR],
+    ].map((parts) => parts.join(gap)),
+  )
+  .join('|');
+const PRICE = '\\d{1,3}\\.\\d\\d';
+const AND = '[ ()\\p{Pd}]{1,3}';
+
+/** One or two dates, two prices or times such as 12.30, or a date and the hour of a time after it. */
+const NO_PHONE = new RegExp(
+  `^\\(?(?:(?:${DATE})(?:${AND}(?:${DATE}))?:?|${PRICE}${AND}${PRICE}:?|(?:${DATE}) [0-2]?\\d:)$`,
+  'u',
+);
+
+export const maskPhones = (text: string) =>
+  text.replace(PHONE_LIKE, (run, at: number) =>
+    NO_PHONE.test(text[at + run.length] === ':' ? `${run}:` : run) ? run : HIDDEN,
+  );
 
 export function firstName(name: string): string {
   const [first] = name
@@ -30,4 +54,33 @@ export function maskBusinessText(text: string, storePhone: string): string {
     const digits = digitsOf(run);
     return digits.length > 9 || digitsOf(storePhone).endsWith(digits.slice(-7)) ? HIDDEN : run;
   });
+}
+
+const DIGIT_GROUPS = /\p{Nd}{2,}/gu;
+const LOCAL_DIGITS = 7;
+
+/** What hides the customer's own number in `texts`, if they spell it out between them in pieces. */
+export function maskForPieces(texts: string[], customerPhone: string): (text: string) => string {
+  const own = digitsOf(customerPhone.normalize('NFKC'));
+  const plain = (group: string) => group.normalize('NFKC');
+  const groups = texts.join(' ').match(DIGIT_GROUPS) ?? [];
+  const pieces = groups.map(plain).filter((group) => own.includes(group));
+  const isGivenAway = (_: unknown, fromEnd: number) => {
+    const at = own.length - 1 - fromEnd;
+    return pieces.some((piece) => own.lastIndexOf(piece, at) > Math.max(-1, at - piece.length));
+  };
+  const spelled =
+    pieces.join('').length >= LOCAL_DIGITS &&
+    Array.from({ length: LOCAL_DIGITS }).every(isGivenAway);
+  if (!spelled) return (text) => text;
+  return (text) =>
+    text.replace(DIGIT_GROUPS, (group) => (pieces.includes(plain(group)) ? HIDDEN : group));
+}
+
+/** A reference must come back as it was sent, so only the customer's own number is hidden in it. */
+export function maskReference(reference: string, customerPhone: string): string {
+  // Nine digits leave out any trunk prefix, and are too many to be in a reference by chance.
+  const own = digitsOf(customerPhone).slice(-9);
+  if (own.length < LOCAL_DIGITS) return reference;
+  return reference.replace(PHONE_LIKE, (run) => (digitsOf(run).includes(own) ? HIDDEN : run));
 }

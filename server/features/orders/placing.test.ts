@@ -63,6 +63,19 @@ test("the vendor gets a first name and never the customer's number", async () =>
   expect(JSON.stringify(order)).not.toMatch(/5550142|Lopez/);
 });
 
+test("the customer's number gets through neither in pieces nor in the payment's reference", async () => {
+  const { id } = await shop.placeOrder({
+    car: { make: 'Ford 415', colour: 'Red', plate: '555' },
+    lines: [{ itemId: shop.soda.id, qty: 1, note: 'ends 0142' }],
+    paymentRef: `wallet-${CUSTOMER_PHONE}`,
+  });
+  expect(await shop.owner.get(`/v1/orders/${id}`)).toMatchObject({
+    car: { make: 'Ford [number hidden]', plate: '[number hidden]' },
+    lines: [{ note: 'ends [number hidden]' }],
+    paymentRef: 'wallet-[number hidden]',
+  });
+});
+
 test.each([
   ['lines[0].qty', (line) => ({ lines: [{ ...line, qty: 0 }] })],
   ['lines[0].qty', (line) => ({ lines: [{ ...line, qty: '2' }] })],
