@@ -42,7 +42,11 @@ function fingerprint({ storeId, customer, car, lines, ...rest }: OrderInput): st
   return hash('sha256', JSON.stringify(parts), 'base64url');
 }
 
-async function placedBefore(ctx: Context, secrets: OrderSecrets): Promise<Order | null> {
+async function placedBefore(
+  ctx: Context,
+  input: OrderInput,
+  secrets: OrderSecrets,
+): Promise<Order | null> {
   const found = await ctx.db
     .selectFrom('orders')
     .select([...orderColumns, 'requestHash'])
@@ -50,7 +54,12 @@ async function placedBefore(ctx: Context, secrets: OrderSecrets): Promise<Order 
     .executeTakeFirst();
   if (!found) return null;
   const { requestHash, ...order } = found;
-  if (requestHash === secrets.requestHash) return order;
+  // Erasure takes the hash too, and leaves the store and the payment to know the order by.
+  const isSame = requestHash
+    ? requestHash === secrets.requestHash
+    : order.storeId === input.storeId.toLowerCase() &&
+      order.paymentRef === (input.paymentRef ?? null);
+  if (isSame) return order;
   throw new Refusal('key_reused', 'This Idempotency-Key was used for a different order');
 }
 
@@ -94,7 +103,7 @@ export async function placeOrder(ctx: Context, input: OrderInput, idempotencyKey
     if (outcome && !(outcome instanceof Refusal)) return outcome;
 
     // A repeat gets its order even though the store has since closed or sold out.
-    const earlier = await placedBefore(ctx, secrets);
+    const earlier = await placedBefore(ctx, input, secrets);
     if (earlier) return earlier;
     const current = await currentCatalog(ctx, storeId);
     if (outcome && current.store.version === catalog.store.version) throw outcome;

@@ -76,3 +76,16 @@ test.each([
     payment: { amountCents: 200 },
   });
 });
+
+test('a repeat still gives an erased order, but not for another payment', async () => {
+  const world = await startWorld();
+  onTestFinished(world.close);
+  const shop = await world.openStore();
+  const key = newKey();
+  const place = (paymentRef) =>
+    world.ordering.send('POST', '/v1/ordering/orders', shop.orderBody({ paymentRef }), key);
+  const { id } = (await place('pi_1')).body;
+  await world.advance(31 * DAY_SEC);
+  expect(await place('pi_1')).toMatchObject({ status: 201, body: { id, car: { plate: '' } } });
+  expect((await place('pi_2')).body.code).toBe('key_reused');
+});
