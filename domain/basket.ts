@@ -40,9 +40,14 @@ function chooseOptions(catalog: Catalog, item: Item, ids: string[], day: string)
   return chosen;
 }
 
-/** Copies an item and its chosen options into a line, at today's prices. */
-export function lineOf(catalog: Catalog, input: LineInput, id: number, day: string): OrderLine {
-  const item = itemOf(catalog, input.itemId);
+/** Copies an item and its chosen options into a line. */
+export function lineOf(
+  catalog: Catalog,
+  item: Item,
+  input: LineInput,
+  id: number,
+  day: string,
+): OrderLine {
   const options = chooseOptions(catalog, item, input.optionIds ?? [], day);
   return {
     id,
@@ -76,7 +81,7 @@ export function priceBasket(
     const item = itemOf(catalog, line.itemId);
     const why = whyUnavailable(item, catalog.optionGroups, availability);
     if (why) throw unavailable(item.name, why);
-    return lineOf(catalog, line, index + 1, availability.businessDay);
+    return lineOf(catalog, item, line, index + 1, availability.businessDay);
   });
   const tipCents = input.tipCents ?? 0;
   const price = priceLines(lines, store.tax, tipCents);

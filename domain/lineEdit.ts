@@ -1,11 +1,48 @@
+import { isSoldOut } from './availability';
+import { itemOf, lineOf, unavailable } from './basket';
+import type { Catalog, Item } from './menu';
 import { formatMoney } from './money';
 import { isOpenOrder, refundableCents, type Order, type OrderLine } from './order';
 import type { Step } from './orderChange';
 import { priceLines } from './pricing';
 import { Refusal } from './refusal';
+import type { LineInput } from './schemas/order';
 import { refusedAt } from './transitions';
 
 const describe = (line: OrderLine) => [`${line.qty} ${line.name}`, ...line.optionNames].join(', ');
+
+/** The line's item with the prices that it was ordered at, and with nothing sold out that it has. */
+function asOrdered(item: Item, line: OrderLine): Item {
+  const ordered = line.optionIds.map((id, at) => ({
+    id,
+    groupId: item.options.find((option) => option.id === id)?.groupId ?? null,
+    name: line.optionNames[at] ?? '',
+    priceDeltaCents: line.optionDeltaCents[at] ?? 0,
+    soldOutDate: null,
+  }));
+  const others = item.options.filter(({ id }) => !line.optionIds.includes(id));
+  const { name, unitCents: priceCents, taxExempt } = line;
+  return {
+    ...item,
+    name,
+    priceCents,
+    taxExempt,
+    soldOutDate: null,
+    options: [...ordered, ...others],
+  };
+}
+
+/**
+ * What a line is swapped for. Only what is new to it is at today's prices. That may be off its
+ * menu's hours, since the order was taken in time, but not sold out.
+ */
+export function substituteFor(line: OrderLine, input: LineInput, catalog: Catalog, day: string) {
+  const today = itemOf(catalog, input.itemId);
+  const item = today.id === line.itemId ? asOrdered(today, line) : today;
+  if (isSoldOut(item, day)) throw unavailable(item.name, 'sold_out');
+  // The note stays unless it is replaced: it may name an allergy.
+  return lineOf(catalog, item, { note: line.note, ...input }, line.id, day);
+}
 
 /** How much less the customer owes with these lines. Negative if they cost more. */
 export const savingWith = (order: Order, lines: OrderLine[]) =>

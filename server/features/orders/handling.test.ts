@@ -82,6 +82,31 @@ test('a swap refunds the difference with its tax, once, and the history says who
   expect((await staff.send('DELETE', `${path}/lines/1`)).body.code).toBe('last_line');
 });
 
+test('dropping a sold-out option refunds just that, whatever the item costs by now', async () => {
+  const shop = await world.openStore();
+  const options = [
+    { name: 'Bacon', priceDeltaCents: 150 },
+    { name: 'Egg', priceDeltaCents: 100 },
+  ];
+  const bun = await shop.addItem({ name: 'Bun', priceCents: 600, options });
+  const [bacon, egg] = bun.options.map(({ id }) => id);
+  const line = { itemId: bun.id, qty: 2, optionIds: [bacon, egg] };
+  const order = await shop.advance(await shop.placeOrder({ lines: [line] }), 'accept');
+  const dearer = options.map(({ name }) => ({ name, priceDeltaCents: 400 }));
+  await shop.owner.patch(`${shop.path}/items/${bun.id}`, {
+    priceCents: 700,
+    options: dearer,
+    soldOut: true,
+  });
+  await shop.owner.put(`${shop.path}/options/${bacon}/sold-out`, { soldOut: true });
+
+  const changed = await shop.owner.put(`/v1/orders/${order.id}/lines/1`, {
+    ...line,
+    optionIds: [egg],
+  });
+  expect(changed).toMatchObject({ refundedCents: 300, totalCents: 1400 });
+});
+
 test('a line removed before Accept lowers the charge itself', async () => {
   const shop = await world.openStore();
   const lines = [shop.burger, shop.shake].map((item) => ({ itemId: item.id, qty: 1 }));

@@ -1,9 +1,8 @@
-import { availabilityAt, isSoldOut } from '../../../domain/availability';
-import { itemOf, lineOf, unavailable } from '../../../domain/basket';
-import { editLine } from '../../../domain/lineEdit';
+import { editLine, substituteFor } from '../../../domain/lineEdit';
 import type { OrderLine } from '../../../domain/order';
 import { notFound } from '../../../domain/refusal';
 import { lineSchema, type LineInput } from '../../../domain/schemas/order';
+import { businessDay } from '../../../domain/storeTime';
 import { actorOf, route } from '../../http';
 import { currentCatalog, type StoreCatalog } from '../menus';
 import { changeOrder } from './change';
@@ -13,14 +12,10 @@ const sameChoice = (line: OrderLine, { itemId, optionIds = [] }: LineInput) =>
   line.optionIds.length === optionIds.length &&
   line.optionIds.every((id) => optionIds.includes(id));
 
-/** A substitute may be off its menu's hours, since the order was taken in time, but not sold out. */
+/** Null if the line is so already. A quantity can change even once the item has been deleted. */
 function replacementFor(line: OrderLine, input: LineInput, catalog: StoreCatalog, now: number) {
   if (sameChoice(line, input)) return input.qty === line.qty ? null : { ...line, qty: input.qty };
-  const { businessDay } = availabilityAt(catalog.store, catalog.menus, now);
-  const item = itemOf(catalog, input.itemId);
-  if (isSoldOut(item, businessDay)) throw unavailable(item.name, 'sold_out');
-  // The note stays unless it is replaced: it may name an allergy.
-  return lineOf(catalog, { note: line.note, ...input }, line.id, businessDay);
+  return substituteFor(line, input, catalog, businessDay(catalog.store, now));
 }
 
 export const lineRoutes = [

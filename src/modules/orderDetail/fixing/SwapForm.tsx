@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { isSoldOut } from '../../../../domain/availability';
-import { lineOf } from '../../../../domain/basket';
+import { substituteFor } from '../../../../domain/lineEdit';
 import type { Catalog, Item } from '../../../../domain/menu';
 import { formatMoney } from '../../../../domain/money';
 import type { Order, OrderLine } from '../../../../domain/order';
@@ -20,7 +20,7 @@ import {
 import { serverNow, useOnline } from '../../api';
 import { useCatalog } from '../../catalog';
 import { useCurrentStore } from '../../session';
-import { savingOf, savingText } from './lineChanges';
+import { refundedSoFar, savingOf, savingText } from './lineChanges';
 
 const LISTED = 30;
 
@@ -44,7 +44,7 @@ function preview(catalog: Catalog, choice: Choice, { order, line }: Props, day: 
   const chosen = (of: Choice) => [of.itemId, ...[...of.optionIds].sort()].join();
   if (chosen(choice) === chosen(line)) return { text: 'Choose different options.' };
   try {
-    const replacement = lineOf(catalog, choice, line.id, day);
+    const replacement = substituteFor(line, choice, catalog, day);
     const saving = savingOf(order, line, replacement);
     const text = savingText(order, saving);
     return saving < 0 ? { text: `${text}. The charge can only go down.` } : { text, replacement };
@@ -167,6 +167,7 @@ export function SwapForm(props: Props) {
         />
       )}
       {line.note ? <Text color="quiet">The note stays: {line.note}</Text> : null}
+      {order.refundedCents > 0 && <Text color="quiet">{refundedSoFar(order)}</Text>}
       {!replacement && (
         <Text preset="strong" color="danger" aria-live="polite">
           {text}

@@ -36,3 +36,9 @@ export const replaceLine =
     const money = formatMoney(refunded, order.currency);
     toast(`${order.code} changed${refunded > 0 ? `, ${money} refunded` : ''}`);
   };
+
+/** An item that was refunded by amount would otherwise be refunded again without anyone seeing. */
+export const refundedSoFar = ({ refundedCents, currency }: Order) =>
+  refundedCents > 0
+    ? `${formatMoney(refundedCents, currency)} has already been refunded on this order. A refund here comes on top of that.`
+    : null;

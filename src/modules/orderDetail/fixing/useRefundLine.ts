@@ -2,7 +2,7 @@ import type { Order, OrderLine } from '../../../../domain/order';
 import { confirm } from '../../../components';
 import { beginAction, showFailure } from '../../orders';
 import { useAppDispatch } from '../../state';
-import { replaceLine, savingOf, savingText } from './lineChanges';
+import { refundedSoFar, replaceLine, savingOf, savingText } from './lineChanges';
 
 /**
  * Takes a line, or part of one, off an order after asking, and resolves with whether that was
@@ -17,7 +17,8 @@ export function useRefundLine() {
     }
     const sure = await confirm({
       title: `Remove ${what} from ${order.code}?`,
-      message: 'It cannot be added back, because the charge can only go down.',
+      message:
+        `It cannot be added back, because the charge can only go down. ${refundedSoFar(order) ?? ''}`.trim(),
       action: `Remove · ${savingText(order, savingOf(order, line, rest))}`,
       tone: 'danger',
     });
