@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { availabilityAt } from './availability';
-import { menuWeek, minutesLeft, timeOf } from './menuWeek';
-import { DAY, MINUTE } from './time';
+import { menuWeek, minutesLeft } from './menuWeek';
+import { DAY, MINUTE, timeOf } from './time';
 
 const storeWith = (hours, lastOrdersMin = 0) => ({
   ...{ state: 'live', timezone: 'UTC', specialHours: [] },

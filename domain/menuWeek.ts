@@ -2,9 +2,7 @@ import { menuRuns } from './availability';
 import type { Catalog, Menu, MenuWindow } from './menu';
 import type { Schedule } from './store';
 import { isOpen, span, type WallClock } from './storeTime';
-import { addDays, minuteOf } from './time';
-
-export const DAY_MIN = 24 * 60;
+import { addDays, DAY_MIN, minuteOf } from './time';
 
 /** Minutes since midnight, `[from, to)`. */
 export interface Span {
@@ -77,7 +75,3 @@ export function minutesLeft(menu: MenuWindow, clock: WallClock): number | null {
   }
   return ends - clock.minute;
 }
-
-/** A minute of the day as `HH:mm`. */
-export const timeOf = (minute: number) =>
-  [Math.floor(minute / 60) % 24, minute % 60].map((n) => String(n).padStart(2, '0')).join(':');

@@ -1,11 +1,9 @@
 import moment from 'moment-timezone';
 import type { Schedule, Shift } from './store';
-import { addDays, DAY, iso, MINUTE, minuteOf, weekdayOf } from './time';
+import { addDays, DAY, DAY_MIN, iso, MINUTE, minuteOf, weekdayOf } from './time';
 
 // Windows are compared as wall-clock fields and never turned into instants: that way skipped
 // times never occur and repeated ones count twice.
-
-const DAY_MIN = 24 * 60;
 
 export interface WallClock {
   date: string;

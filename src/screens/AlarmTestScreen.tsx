@@ -1,18 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { SECOND } from '../../domain/time';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  ListCard,
-  Loaded,
-  Screen,
-  Section,
-  Text,
-  toast,
-} from '../components';
+import { Banner, Button, EmptyState, ListCard, Loaded, Screen, Section, Text } from '../components';
 import { DeviceRow, useDevicesQuery, useTestAlarmMutation } from '../modules/alerts';
 import { serverNow, toFailure, useOnline } from '../modules/api';
+import { showFailure } from '../modules/feedback';
 import { useCurrentStore } from '../modules/session';
 
 const REFRESH_EVERY = 2 * SECOND;
@@ -28,10 +19,7 @@ export function AlarmTestScreen() {
   });
   const [testAlarm, { isLoading: starting }] = useTestAlarmMutation();
 
-  const start = () =>
-    testAlarm(id)
-      .unwrap()
-      .catch((failed) => toast(toFailure(failed).message, { tone: 'danger' }));
+  const start = () => testAlarm(id).unwrap().catch(showFailure);
 
   return (
     <Screen

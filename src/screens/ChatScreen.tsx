@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { Order } from '../../domain/order';
+import { dotted } from '../../domain/wording';
 import { Screen } from '../components';
 import { CallButton } from '../modules/call';
 import { Thread } from '../modules/chat';
@@ -19,7 +20,7 @@ export function ChatScreen({ route }: StaticScreenProps<ReactNavigation.RootPara
   return (
     <Screen
       title={order ? titleOf(order) : 'Chat'}
-      subtitle={[car, order?.car.plate].filter(Boolean).join(' · ')}
+      subtitle={dotted(car, order?.car.plate)}
       onBack={navigation.goBack}
       actions={order && <CallButton order={order} variant="pill" />}
       scroll={false}

@@ -1,9 +1,9 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
+import { counted } from '../../domain/wording';
 import { Button, EmptyState, Screen, Text } from '../components';
 import { sendToOrders } from '../modules/chat';
 import { AffectedOrder, useRunningOut } from '../modules/orderDetail';
-import { counted } from '../modules/orders';
 import { useAppDispatch } from '../modules/state';
 
 export function RunningOutScreen({

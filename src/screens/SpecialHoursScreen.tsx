@@ -1,16 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import {
-  Button,
-  confirm,
-  EmptyState,
-  IconButton,
-  ListCard,
-  ListRow,
-  Screen,
-  toast,
-} from '../components';
-import { toFailure, useOnline } from '../modules/api';
+import { Button, confirm, EmptyState, IconButton, ListCard, ListRow, Screen } from '../components';
+import { useOnline } from '../modules/api';
+import { showFailure } from '../modules/feedback';
 import {
   describeDates,
   describeShifts,
@@ -29,9 +21,7 @@ export function SpecialHoursScreen() {
     const title = `Remove ${describeDates(run, today)}?`;
     const message = 'Your usual hours will apply again.';
     if (!(await confirm({ title, message, action: 'Remove', tone: 'danger' }))) return;
-    await change({ remove: run }).catch((error) =>
-      toast(toFailure(error).message, { tone: 'danger' }),
-    );
+    await change({ remove: run }).catch(showFailure);
   }
 
   return (

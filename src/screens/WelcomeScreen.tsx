@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import type { AccessNotice } from '../../domain/people';
 import { Button, EmptyState, Screen, Text, toast } from '../components';
-import { toFailure } from '../modules/api';
+import { useBusy } from '../modules/feedback';
 import { refreshSession, selectAccount, selectStoreId, useUser } from '../modules/session';
 import { AccountButton } from '../modules/settings';
 import { store, useAppSelector } from '../modules/state';
@@ -32,17 +31,11 @@ export function WelcomeScreen() {
   const { email } = useUser();
   const notices = useAppSelector((state) => selectAccount(state).notices);
   const [latest, ...earlier] = notices.map(explain);
-  const [checking, setChecking] = useState(false);
+  const [checking, run] = useBusy();
 
   async function checkAgain() {
-    setChecking(true);
-    try {
-      await refreshSession();
-      if (!selectStoreId(store.getState())) toast('No new invite yet');
-    } catch (error) {
-      toast(toFailure(error).message, { tone: 'danger' });
-    }
-    setChecking(false);
+    await refreshSession();
+    if (!selectStoreId(store.getState())) toast('No new invite yet');
   }
 
   return (
@@ -53,7 +46,12 @@ export function WelcomeScreen() {
       actions={<AccountButton />}
       footer={
         <>
-          <Button label="Check for a new invite" size="main" busy={checking} onPress={checkAgain} />
+          <Button
+            label="Check for a new invite"
+            size="main"
+            busy={checking}
+            onPress={() => run(checkAgain)}
+          />
           <Button
             label="Set up my own store"
             variant="outline"

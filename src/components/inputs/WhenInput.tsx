@@ -56,6 +56,7 @@ function WhenInput(props: WhenProps & { mode: keyof typeof modes }) {
     DateTimePickerAndroid.open({
       ...picker,
       value: start,
+      is24Hour: true,
       onValueChange: (_, date) => choose(date),
     });
   };

@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { MINUTE, SECOND } from '../../../domain/time';
-import { serverNow, useOnline } from '../api';
-import { onResumeOrReconnect } from '../connection';
+import { onResumeOrReconnect, serverNow, useOnline } from '../api';
 import { selectAllOpenOrders } from '../orders';
 import { store, useAppSelector, type RootState } from '../state';
 import { pruned } from './alertsState';

@@ -1,6 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import { AppState } from 'react-native';
-import { addMiddleware, addReducer, signedOut, startListening, store } from '../state';
+import { addMiddleware, addReducer, signedOut, startListening } from '../state';
+import { foregroundChanged } from './catchUp';
 import { toFailure, type Failure } from './failure';
 import { onlineChanged } from './reachability';
 import { request, type Request } from './request';
@@ -25,9 +25,10 @@ addMiddleware(api.middleware);
 
 const { onFocus, onFocusLost, onOnline, onOffline } = api.internalActions;
 
-AppState.addEventListener('change', (state) =>
-  store.dispatch(state === 'active' ? onFocus() : onFocusLost()),
-);
+startListening({
+  actionCreator: foregroundChanged,
+  effect: ({ payload }, { dispatch }) => void dispatch(payload ? onFocus() : onFocusLost()),
+});
 startListening({
   actionCreator: onlineChanged,
   effect: ({ payload }, { dispatch }) => void dispatch(payload ? onOnline() : onOffline()),

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import type { BankAccount } from '../../../domain/bank';
-import { Banner, toast } from '../../components';
-import { request, toFailure, useOnline } from '../api';
+import { Banner } from '../../components';
+import { request, useOnline } from '../api';
+import { useBusy } from '../feedback';
 import { STRIPE_TIMEOUT_MS } from './bankApi';
 import { openHostedPage, returnTo } from './hostedPage';
 
@@ -36,23 +36,20 @@ const STATES = {
 /** Shows nothing once the check is passed. */
 export function IdentityBanner({ account }: { account: BankAccount }) {
   const online = useOnline();
-  const [busy, setBusy] = useState(false);
+  const [busy, run] = useBusy();
   const { identityCheck, storeId, failureCode } = account;
   // After a failed payout Stripe also stops the account, and the bank details are what it waits for.
   if (identityCheck === 'verified' || (identityCheck === 'pending' && failureCode)) return null;
 
-  function start() {
-    setBusy(true);
+  async function start() {
     const url = `/v1/stores/${storeId}/identity-check`;
-    request<{ url: string }>({
+    const link = await request<{ url: string }>({
       method: 'POST',
       url,
       body: { returnTo },
       timeoutMs: STRIPE_TIMEOUT_MS,
-    })
-      .then((link) => openHostedPage(link.url))
-      .catch((error) => toast(toFailure(error).message, { tone: 'danger' }))
-      .finally(() => setBusy(false));
+    });
+    await openHostedPage(link.url);
   }
 
   const { action, ...words } = STATES[identityCheck];
@@ -60,7 +57,9 @@ export function IdentityBanner({ account }: { account: BankAccount }) {
     <Banner
       soft
       {...words}
-      action={action ? { label: action, onPress: start, busy, disabled: !online } : undefined}
+      action={
+        action ? { label: action, onPress: () => run(start), busy, disabled: !online } : undefined
+      }
     />
   );
 }

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
 import { availabilityAt } from '../../../domain/availability';
 import { catalogOf, type Menu } from '../../../domain/menu';
-import { DAY_MIN, minutesLeft, timeOf } from '../../../domain/menuWeek';
+import { minutesLeft } from '../../../domain/menuWeek';
 import { wallClock } from '../../../domain/storeTime';
-import { MINUTE, SECOND } from '../../../domain/time';
+import { DAY_MIN, MINUTE, SECOND, timeOf } from '../../../domain/time';
 import { serverNow, toFailure } from '../api';
 import { useCurrentStore } from '../session';
 import { useCatalogQuery } from './catalogApi';

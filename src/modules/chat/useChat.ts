@@ -1,9 +1,7 @@
-import { isAnyOf } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { toast } from '../../components';
 import { chimeForMessage } from '../alerts';
-import { onlineChanged, selectOnline } from '../api';
+import { onResumeOrReconnect, selectOnline } from '../api';
 import { linkChanged, threadChanged } from '../live';
 import { selectOrder } from '../orders';
 import { openScreen } from '../session';
@@ -38,8 +36,8 @@ export function useChat() {
     showQueue();
     void catchUp();
     const poll = setInterval(catchUp, POLL_MS);
-    const resume = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
     const stops = [
+      onResumeOrReconnect(catchUp),
       onOtherTabWrite((key) => {
         if (!key.includes('chatQueue')) return;
         showQueue();
@@ -58,13 +56,12 @@ export function useChat() {
         effect: ({ payload }) => pointToMessage(payload.orderId),
       }),
       startListening({
-        matcher: isAnyOf(onlineChanged, linkChanged),
+        actionCreator: linkChanged,
         effect: (_action, { getState }) => (selectOnline(getState()) ? catchUp() : undefined),
       }),
     ];
     return () => {
       clearInterval(poll);
-      resume.remove();
       stops.forEach((stop) => stop());
       forgetListing();
     };

@@ -1,3 +1,2 @@
-export { onResumeOrReconnect } from './catchUp';
 export { LinkBanner, OfflineBanner } from './ConnectionBanners';
 export { useConnection } from './useConnection';

@@ -1,10 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { SECOND } from '../../../domain/time';
-import { API_URL, request, useOnline } from '../api';
+import { API_URL, onResumeOrReconnect, request, useOnline } from '../api';
 import { refetchOrders } from '../orders';
 import { useAppDispatch } from '../state';
-import { onResumeOrReconnect } from './catchUp';
 
 const PING = '/v1/ping';
 const PING_TIMEOUT = 5 * SECOND;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { goLiveNeeds, storeWarnings, type Readiness } from '../../../domain/goLive';
+import { counted } from '../../../domain/wording';
 import {
   Badge,
   Column,
@@ -47,9 +48,7 @@ export function Checklist({ readiness }: { readiness: Readiness }) {
       <Column style={styles.head}>
         <Column gap="xxs">
           <Heading preset="timer">
-            {left === 0
-              ? 'Ready to go live'
-              : `${left} ${left === 1 ? 'step' : 'steps'} to go live`}
+            {left === 0 ? 'Ready to go live' : `${counted(left, 'step')} to go live`}
           </Heading>
           <Text color="quiet">Customers can't see you yet.</Text>
         </Column>

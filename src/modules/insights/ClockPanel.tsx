@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { Figures } from '../../../domain/insights';
+import { counted } from '../../../domain/wording';
 import { Column, Row, Text, useTheme } from '../../components';
-import { clock, counted } from '../orders';
+import { clock } from '../orders';
 import { ColumnChart, FAINT } from './ColumnChart';
 import { Note, Panel } from './Panel';
 import { durationTop } from './scale';

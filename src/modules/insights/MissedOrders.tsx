@@ -1,8 +1,8 @@
 import type { Insights } from '../../../domain/insights';
 import { formatMoney } from '../../../domain/money';
 import { sum } from '../../../domain/pricing';
+import { counted } from '../../../domain/wording';
 import { Column, Divider, Text } from '../../components';
-import { counted } from '../orders';
 import { ColumnChart } from './ColumnChart';
 import { Line, Note, Panel } from './Panel';
 import { amountTop } from './scale';

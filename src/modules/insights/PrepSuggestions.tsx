@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { ENOUGH_TIMED_ORDERS, PREP_DAYS, type PrepSuggestion } from '../../../domain/prepTimes';
+import { counted } from '../../../domain/wording';
 import { Badge, Button, Column, Divider, Loaded, Row, Text, toast, touch } from '../../components';
 import { toFailure, useOnline } from '../api';
-import { clock, counted } from '../orders';
+import { showFailure } from '../feedback';
+import { clock } from '../orders';
 import { useCurrentStore } from '../session';
 import { usePrepTimesQuery, useSetPrepTimeMutation } from './insightsApi';
 import { Note, Panel } from './Panel';
@@ -20,7 +22,7 @@ function Suggestion({ itemId, name, prepMin, suggestedMin, measuredMs, orders }:
           toast(`${name} now takes ${minutes} min`, {
             action: undo && { label: 'Undo', onPress: undo },
           }),
-        (error) => toast(toFailure(error).message, { tone: 'danger' }),
+        showFailure,
       );
 
   const applied = prepMin === suggestedMin;

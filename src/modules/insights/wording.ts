@@ -1,6 +1,6 @@
 import type { Figures, Insights, MissedKind, Period } from '../../../domain/insights';
 import { decimalsOf } from '../../../domain/money';
-import { HOUR } from '../../../domain/time';
+import { timeOf } from '../../../domain/time';
 import { formatDay, formatPeriod, shortDay } from '../payouts';
 
 export const PERIOD_OPTIONS: { value: Period; label: string }[] = [
@@ -53,8 +53,7 @@ export interface Slot extends Figures {
   label: string;
 }
 
-const hourName = (hour: number) =>
-  new Date(hour * HOUR).toLocaleTimeString(undefined, { hour: 'numeric', timeZone: 'UTC' });
+const hourName = (hour: number) => timeOf(hour * 60);
 
 export function hourSlots({ hours }: Insights): Slot[] {
   const every = Math.ceil(hours.length / 4);

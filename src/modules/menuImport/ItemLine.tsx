@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { ImportedItem } from '../../../domain/menuImport';
 import { formatMoney } from '../../../domain/money';
+import { dotted } from '../../../domain/wording';
 import { ListRow } from '../../components';
 import { optionsText } from '../menus';
-import { dotted, rowsText } from './wording';
+import { rowsText } from './wording';
 
 interface Props {
   item: ImportedItem;

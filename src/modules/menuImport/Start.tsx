@@ -13,8 +13,8 @@ import {
   Text,
 } from '../../components';
 import { request, useOnline } from '../api';
+import { useBusy } from '../feedback';
 import { shareTextFile } from '../files';
-import { useBusy } from '../menus';
 import { useCurrentStore } from '../session';
 import { useOtherStores } from './copy/useOtherStores';
 import { ProgressLine } from './ProgressLine';

@@ -1,5 +1,5 @@
 import type { FileImport, ImportResult } from '../../../domain/menuImport';
-import { counted } from '../menus';
+import { counted, dotted } from '../../../domain/wording';
 
 /** Such as "Row 4", "Rows 2–3" or "Rows 2, 9". */
 export function rowsText(rows: number[]): string {
@@ -7,9 +7,6 @@ export function rowsText(rows: number[]): string {
   if (rows.length === 1) return `Row ${first}`;
   return last - first + 1 === rows.length ? `Rows ${first}–${last}` : `Rows ${rows.join(', ')}`;
 }
-
-export const dotted = (...parts: (string | false | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
 
 export const outcomeText = ({ added, updated }: ImportResult) =>
   dotted(

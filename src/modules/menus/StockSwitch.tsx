@@ -3,8 +3,8 @@ import { maySellOut } from '../../../domain/roles';
 import { Badge, space, Switch, Text } from '../../components';
 import { useOnline } from '../api';
 import { setSoldOut } from '../catalog';
+import { useBusy } from '../feedback';
 import { useCurrentStore, useRole } from '../session';
-import { useBusy } from './useBusy';
 import { useRunningOut, type Thing } from './useRunningOut';
 
 interface Props {

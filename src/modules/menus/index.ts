@@ -9,6 +9,5 @@ export { MenuPreview } from './menus/MenuPreview';
 export { GroupEditor } from './options/GroupEditor';
 export { OptionList } from './options/OptionList';
 export { searchOver } from './search';
-export { useBusy } from './useBusy';
 export { WithCatalog } from './WithCatalog';
-export { categoryText, counted, deltaText, optionsText } from './wording';
+export { categoryText, deltaText, optionsText } from './wording';

@@ -1,10 +1,8 @@
 import type { Catalog, ItemOption, MenuWindow } from '../../../domain/menu';
-import { timeOf, type Span } from '../../../domain/menuWeek';
+import { type Span } from '../../../domain/menuWeek';
 import { formatMoney } from '../../../domain/money';
+import { timeOf } from '../../../domain/time';
 import { weekdays } from '../../components';
-
-export const counted = (count: number, noun: string) =>
-  `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "Every day", or such as "Mon–Wed, Sat". */
 export function daysText(days: readonly number[]): string {

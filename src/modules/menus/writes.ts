@@ -1,6 +1,5 @@
 import { ALL_DAY_MENU, type Menu } from '../../../domain/menu';
 import type { BulkEdit } from '../../../domain/schemas/menu';
-import { toast } from '../../components';
 import { request, toFailure } from '../api';
 import { refreshCatalog } from '../catalog';
 
@@ -45,5 +44,3 @@ export const deleteItems = (storeId: string, itemIds: string[]) =>
 
 export const orderItems = (storeId: string, itemIds: string[]) =>
   write<void>(storeId, 'PUT', 'item-order', { itemIds });
-
-export const report = (error: unknown) => toast(toFailure(error).message, { tone: 'danger' });

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { isOpenOrder, type Order } from '../../../domain/order';
+import { dotted } from '../../../domain/wording';
 import { Card, Column, Fill, radius, space, Text } from '../../components';
 import { serverNow } from '../api';
 import {
   Band,
   CarAtCurb,
   Clocks,
-  dotted,
   endReason,
   etaText,
   Flags,

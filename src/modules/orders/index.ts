@@ -5,7 +5,7 @@ export { Flags } from './card/Flags';
 export { Line } from './card/Lines';
 export type { CardHost } from './card/OrderCard';
 export { Clocks } from './card/Outcome';
-export { beginAction, changeOrder, showFailure } from './data/actions';
+export { beginAction, changeOrder } from './data/actions';
 export { boardToggled, selectCounter } from './data/counter';
 export { fetchOrder, refetchOrders } from './data/fetching';
 export { selectLanes } from './data/plan';
@@ -36,14 +36,4 @@ export { Settling } from './list/Settling';
 export { useOrderKeys } from './list/useOrderKeys';
 export { WhenListed } from './list/WhenListed';
 export { OrderQuestions } from './sheets/OrderQuestions';
-export {
-  bayName,
-  carName,
-  clock,
-  counted,
-  dotted,
-  endReason,
-  etaText,
-  stageName,
-  storeTime,
-} from './words';
+export { bayName, carName, clock, endReason, etaText, stageName, storeTime } from './words';

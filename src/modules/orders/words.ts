@@ -2,11 +2,9 @@ import { expectedAt } from '../../../domain/arrival';
 import type { Car, Order } from '../../../domain/order';
 import { sum } from '../../../domain/pricing';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time';
+import { capitalised, counted } from '../../../domain/wording';
 
 const ETA_AGE_SHOWN_AFTER = 5 * MINUTE;
-
-export const counted = (count: number, thing: string) =>
-  `${count} ${thing}${count === 1 ? '' : 's'}`;
 
 export const itemCount = (order: Order) => counted(sum(order.lines.map(({ qty }) => qty)), 'item');
 
@@ -34,16 +32,11 @@ export function etaAge({ etaAt, arrivedAt }: Order, now: number): string | null 
   return age >= ETA_AGE_SHOWN_AFTER ? `ETA is ${Math.floor(age / MINUTE)} min old` : null;
 }
 
-export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
-
 export const carName = ({ colour, make }: Car) =>
   `${capitalised(colour)} ${capitalised(make)}`.trim() || 'Car not described';
 
 /** Customers give "2" as well as "Bay 2" or "By the door". */
 export const bayName = (bay: string) => (/^[a-z]?\d*[a-z]?$/i.test(bay) ? `Bay\u00a0${bay}` : bay);
-
-export const dotted = (...parts: (string | null | undefined | false)[]) =>
-  parts.filter(Boolean).join(' · ');
 
 const STAGE_NAMES: Record<Order['stage'], string> = {
   pending: 'Not accepted yet',
@@ -66,20 +59,21 @@ export function endReason(order: Order): string | null {
   return order.declineReason;
 }
 
-const formats = new Map<string, Intl.DateTimeFormat>();
+const formats = new Map<string, { date: Intl.DateTimeFormat; time: Intl.DateTimeFormat }>();
 
-function format(timeZone: string, at: number, options: Intl.DateTimeFormatOptions) {
-  const key = JSON.stringify([timeZone, options]);
-  const made = formats.get(key) ?? new Intl.DateTimeFormat(undefined, { ...options, timeZone });
-  formats.set(key, made);
-  return made.format(at);
+// Intl, so that orders do not wait for the time zone data. British English writes `HH:mm`.
+function formatsOf(timeZone: string) {
+  const made = formats.get(timeZone) ?? {
+    date: new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric', timeZone }),
+    time: new Intl.DateTimeFormat('en-GB', { hour: '2-digit', minute: '2-digit', timeZone }),
+  };
+  formats.set(timeZone, made);
+  return made;
 }
 
-const TIME = { hour: 'numeric', minute: '2-digit' } as const;
-
-/** On the store's clock, with the date if it is more than half a day from `now`. */
+/** `HH:mm` on the store's clock, with the date if it is more than half a day from `now`. */
 export function storeTime(timeZone: string, instant: string, now = 0): string {
   const at = Date.parse(instant);
-  const near = Math.abs(at - now) < DAY / 2;
-  return format(timeZone, at, near ? TIME : { month: 'short', day: 'numeric', ...TIME });
+  const { date, time } = formatsOf(timeZone);
+  return Math.abs(at - now) < DAY / 2 ? time.format(at) : `${date.format(at)}, ${time.format(at)}`;
 }

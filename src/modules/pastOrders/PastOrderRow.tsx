@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../domain/money';
 import { isSold, type Order } from '../../../domain/order';
+import { dotted } from '../../../domain/wording';
 import { Badge, Card, Column, Icon, Row, space, Text, Touchable } from '../../components';
-import { dotted, stageName, storeTime } from '../orders';
+import { stageName, storeTime } from '../orders';
 import { useCurrentStore } from '../session';
 
 export function PastOrderRow({ order, onPress }: { order: Order; onPress: () => void }) {

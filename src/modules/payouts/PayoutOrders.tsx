@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BREAKDOWN, ROW_TYPES, type PayoutDetail, type StatementRow } from '../../../domain/payout';
+import { dotted } from '../../../domain/wording';
 import { Card, ErrorState, Heading, ListRow, LoadingState, space, Text } from '../../components';
 import { toFailure, useOnline } from '../api';
 import { usePayoutOrdersInfiniteQuery } from './payoutsApi';
@@ -18,7 +19,7 @@ function detailsOf(row: StatementRow, currency: string) {
   const parts = BREAKDOWN.filter(({ field }) => row[field] !== 0).map(
     ({ field, label }) => `${label}\u00a0${signedMoney(row[field], currency)}`,
   );
-  const day = [shortDay(row.day), row.note].filter(Boolean).join(' · ');
+  const day = dotted(shortDay(row.day), row.note);
   return parts.length > 1 ? `${day}\n${parts.join(' · ')}` : day;
 }
 

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { formatMoney } from '../../../domain/money';
 import { BREAKDOWN, statementName, type PayoutDetail } from '../../../domain/payout';
 import { wallClock } from '../../../domain/storeTime';
-import { Button, Card, Column, Divider, Row, Text, toast } from '../../components';
-import { request, toFailure, useOnline } from '../api';
+import { Button, Card, Column, Divider, Row, Text } from '../../components';
+import { request, useOnline } from '../api';
+import { useBusy } from '../feedback';
 import { shareTextFile } from '../files';
 import { useCurrentStore } from '../session';
 import { payoutPath } from './payoutsApi';
@@ -24,18 +24,12 @@ function whereItIs({ paidAt, failedAt, sentAt, accountLast4 }: PayoutDetail, tim
 
 function StatementButton({ payout }: { payout: PayoutDetail }) {
   const online = useOnline();
-  const [busy, setBusy] = useState(false);
+  const [busy, run] = useBusy();
   async function share() {
     const url = `${payoutPath({ storeId: payout.storeId, payoutId: payout.id })}/statement.csv`;
     const csv = await request<string>({ url, responseType: 'text', timeoutMs: 30_000 });
     const name = statementName(payout);
     await shareTextFile({ name, type: 'text/csv', text: BYTE_ORDER_MARK + csv });
-  }
-  function onPress() {
-    setBusy(true);
-    share()
-      .catch((error) => toast(toFailure(error).message, { tone: 'danger' }))
-      .finally(() => setBusy(false));
   }
   return (
     <Button
@@ -43,7 +37,8 @@ function StatementButton({ payout }: { payout: PayoutDetail }) {
       icon="tray-arrow-down"
       variant="outline"
       disabled={!online}
-      {...{ busy, onPress }}
+      busy={busy}
+      onPress={() => run(share)}
     />
   );
 }

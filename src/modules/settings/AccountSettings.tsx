@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { confirm, ListCard, ListRow, Section, toast } from '../../components';
-import { toFailure, useOnline } from '../api';
+import { useOnline } from '../api';
+import { useBusy } from '../feedback';
 import {
   selectAccount,
   selectRole,
@@ -61,13 +61,7 @@ export function AccountSettings() {
   const store = useAppSelector(selectStore);
   const owner = useAppSelector(selectRole) === 'owner';
   const online = useOnline();
-  const [busy, setBusy] = useState(false);
-
-  async function run(work: () => Promise<void>) {
-    setBusy(true);
-    await work().catch((error) => toast(toFailure(error).message, { tone: 'danger' }));
-    setBusy(false);
-  }
+  const [busy, run] = useBusy();
 
   return (
     <Section title="Account" hint={`Signed in as ${email}`}>

@@ -1,14 +1,13 @@
 import { StyleSheet } from 'react-native';
 import type { Invite } from '../../../domain/people';
+import { DAY } from '../../../domain/time';
 import { Badge, Button, Column, confirm, Row, space, Text, toast } from '../../components';
 import { serverNow, useOnline } from '../api';
-import { report } from './report';
+import { showFailure } from '../feedback';
 import { useResendInviteMutation, useRevokeInviteMutation } from './staffApi';
 
-const DAY_MS = 86_400_000;
-
 function timeLeft(expiresAt: string) {
-  const days = Math.round((Date.parse(expiresAt) - serverNow()) / DAY_MS);
+  const days = Math.round((Date.parse(expiresAt) - serverNow()) / DAY);
   return days > 1 ? `${days} days left` : 'Expires soon';
 }
 
@@ -24,7 +23,7 @@ export function InviteRow({
   const sendAgain = () =>
     resend({ storeId, id })
       .unwrap()
-      .then(() => toast(`Invite sent again to ${email}`, { tone: 'success' }), report);
+      .then(() => toast(`Invite sent again to ${email}`, { tone: 'success' }), showFailure);
 
   async function askThenRevoke() {
     const sure = await confirm({
@@ -36,7 +35,7 @@ export function InviteRow({
     if (!sure) return;
     await revoke({ storeId, id })
       .unwrap()
-      .then(() => toast('Invite revoked'), report);
+      .then(() => toast('Invite revoked'), showFailure);
   }
 
   return (

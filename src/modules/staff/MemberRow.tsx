@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import type { Member } from '../../../domain/people';
 import { Badge, Column, confirm, IconButton, Row, space, Text, toast } from '../../components';
 import { useOnline } from '../api';
+import { showFailure } from '../feedback';
 import { useUser } from '../session';
-import { report } from './report';
 import { useRemoveMemberMutation } from './staffApi';
 
 export function MemberRow({ storeId, member }: { storeId: string; member: Member }) {
@@ -22,7 +22,7 @@ export function MemberRow({ storeId, member }: { storeId: string; member: Member
     if (!sure) return;
     await remove({ storeId, id: userId })
       .unwrap()
-      .then(() => toast(`${displayName} was removed`), report);
+      .then(() => toast(`${displayName} was removed`), showFailure);
   }
 
   return (

@@ -13,6 +13,7 @@ import {
   type Region,
 } from '../../../domain/region';
 import { wallClock } from '../../../domain/storeTime';
+import { timeOf } from '../../../domain/time';
 import { Card, Select, SelectField, useFormField } from '../../components';
 import { serverNow, useAppConfig } from '../api';
 
@@ -25,12 +26,7 @@ export function useSuggestedRegion(): Region {
 }
 
 const currencyNames = new Map(Object.entries(currencies).map(([code, { name }]) => [code, name]));
-const twoDigits = (value: number) => String(value).padStart(2, '0');
-
-function timeThere(timezone: string): string {
-  const { minute } = wallClock(timezone, serverNow());
-  return `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
-}
+const timeThere = (timezone: string) => timeOf(wallClock(timezone, serverNow()).minute);
 
 /** The country's own zones lead, but a store near a border may keep its neighbour's time. */
 function zoneOptions({ country, timezone }: Pick<Region, 'country' | 'timezone'>) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { MAX_TAG_LENGTH, MAX_TAGS, tidyTags } from '../../../domain/schemas/store';
+import { capitalised } from '../../../domain/wording';
 import { Button, Chip, FieldFrame, Row, TextBox, useFormField } from '../../components';
 
 const COMMON = [
@@ -13,7 +14,6 @@ const COMMON = [
   'ice cream',
 ];
 
-const titled = (tag: string) => tag.charAt(0).toUpperCase() + tag.slice(1);
 const same = (a: string, b: string) => a.toLowerCase() === b.toLowerCase();
 
 export function TagsField() {
@@ -45,7 +45,7 @@ export function TagsField() {
           return (
             <Chip
               key={tag}
-              label={titled(tag)}
+              label={capitalised(tag)}
               selected={selected}
               disabled={full && !selected}
               onPress={() => onChange(selected ? others : [...tags, tag])}

@@ -2,7 +2,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { READ_ONLY_REASON, type VendorMessage } from '../../../../domain/chat';
 import type { Order } from '../../../../domain/order';
 import { Banner, Column, EmptyState, ErrorState, LoadingState, space } from '../../../components';
-import { useOnline } from '../../api';
+import { serverNow, useOnline } from '../../api';
+import { storeTime } from '../../orders';
 import { useCurrentStore, useUser } from '../../session';
 import { useAppDispatch, useAppSelector } from '../../state';
 import { sendToOrders } from '../queue/queue';
@@ -24,11 +25,6 @@ export function Conversation({ order }: { order: Order }) {
   const { messages, outgoing, failure, refetch } = useThread(orderId);
   const typing = useAppSelector((state) => Boolean(selectThreads(state).drafts[orderId]));
   const { scrolling, followAgain } = useScrollToNewest();
-  const clock = new Intl.DateTimeFormat(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: timezone,
-  });
 
   function send(text: string) {
     followAgain();
@@ -70,7 +66,7 @@ export function Conversation({ order }: { order: Order }) {
               key={message.id}
               message={message}
               author={authorOf(message)}
-              time={clock.format(new Date(message.sentAt))}
+              time={storeTime(timezone, message.sentAt, serverNow())}
             />
           ))}
           {outgoing.map((each) => (

@@ -4,6 +4,7 @@ import { object } from 'yup';
 import type { Catalog } from '../../../../domain/menu';
 import type { ImportResult } from '../../../../domain/menuImport';
 import { rateSchema } from '../../../../domain/schemas/menuImport';
+import { counted } from '../../../../domain/wording';
 import {
   Banner,
   Button,
@@ -19,7 +20,6 @@ import {
   toast,
 } from '../../../components';
 import { request, showFailureOnForm, useOnline } from '../../api';
-import { counted } from '../../menus';
 import { useCurrentStore } from '../../session';
 import { ItemLine } from '../ItemLine';
 import { outcomeText } from '../wording';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { COLUMN_FIELDS, type ColumnField, type FileColumn } from '../../../../domain/menuImport';
+import { counted } from '../../../../domain/wording';
 import { Button, Select, Sheet, StepperRow } from '../../../components';
-import { counted } from '../../menus';
 import type { Choose, Draft } from '../useImport';
 
 const FIELDS = Object.entries(COLUMN_FIELDS).map(([value, label]) => ({

@@ -2,12 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import type { ImportedItem, ImportResult, Question } from '../../../../domain/menuImport';
 import type { Answer } from '../../../../domain/schemas/menuImport';
+import { dotted } from '../../../../domain/wording';
 import { Button, ChipGroup, Column, IconButton, ListRow, space } from '../../../components';
 import { endsOf, ListCell, listContent } from '../../menus';
 import { useCurrentStore } from '../../session';
 import { ItemLine } from '../ItemLine';
 import type { Choose, Draft } from '../useImport';
-import { dotted, rowsText } from '../wording';
+import { rowsText } from '../wording';
 import { AnswerSheet, type Asked } from './AnswerSheet';
 import { QuestionCard } from './QuestionCard';
 

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import type { Menu } from '../../../../domain/menu';
+import { counted } from '../../../../domain/wording';
 import { Button, ChipGroup, Column, Sheet, space, Text } from '../../../components';
-import { categoryText, counted } from '../../menus';
+import { categoryText } from '../../menus';
 import type { Choose, Draft } from '../useImport';
 
 interface Props {

@@ -1,9 +1,8 @@
 import type { Question } from '../../../../domain/menuImport';
 import { formatMoney } from '../../../../domain/money';
 import type { Answer } from '../../../../domain/schemas/menuImport';
+import { counted, dotted } from '../../../../domain/wording';
 import { Button, Card, Column, Row, space, Text } from '../../../components';
-import { counted } from '../../menus';
-import { dotted } from '../wording';
 
 interface Props {
   question: Question;

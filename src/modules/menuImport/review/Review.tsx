@@ -1,8 +1,9 @@
 import { ScrollView } from 'react-native';
 import type { Catalog } from '../../../../domain/menu';
+import { counted } from '../../../../domain/wording';
 import { Banner, Button, Column, confirm, Row, Screen, useBreakpoint } from '../../../components';
 import { useOnline } from '../../api';
-import { counted, listContent } from '../../menus';
+import { listContent } from '../../menus';
 import { ProgressLine } from '../ProgressLine';
 import type { Draft, Importing } from '../useImport';
 import { leftOpen } from '../wording';

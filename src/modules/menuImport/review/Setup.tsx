@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Catalog } from '../../../../domain/menu';
 import type { FileImport } from '../../../../domain/menuImport';
+import { counted, dotted } from '../../../../domain/wording';
 import {
   Badge,
   Banner,
@@ -12,10 +13,9 @@ import {
   Select,
   Text,
 } from '../../../components';
-import { counted, optionsText } from '../../menus';
+import { optionsText } from '../../menus';
 import { useCurrentStore } from '../../session';
 import type { Choose, Draft } from '../useImport';
-import { dotted } from '../wording';
 import { ColumnsSheet } from './ColumnsSheet';
 import { GroupSheet } from './GroupSheet';
 import { MenusSheet } from './MenusSheet';

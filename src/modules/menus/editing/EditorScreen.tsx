@@ -12,8 +12,8 @@ import {
   toast,
 } from '../../../components';
 import { useOnline } from '../../api';
+import { useBusy } from '../../feedback';
 import { useCurrentStore } from '../../session';
-import { useBusy } from '../useBusy';
 import { remove } from '../writes';
 import { ClashSheet, type FieldWords } from './ClashSheet';
 import type { Editor } from './useEditor';

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { Catalog, Item } from '../../../../domain/menu';
+import { counted } from '../../../../domain/wording';
 import {
   Button,
   CheckboxRow,
@@ -13,7 +14,6 @@ import {
   useFormField,
 } from '../../../components';
 import { byCategory, searchItems } from '../search';
-import { counted } from '../wording';
 import { without } from './changes';
 
 export const idsOfItems = (catalog: Catalog, has: (item: Item) => boolean) =>

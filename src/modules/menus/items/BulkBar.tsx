@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Catalog, Item } from '../../../../domain/menu';
 import { shape } from '../../../../domain/schemas/fields';
 import { categorySchema, type BulkEdit } from '../../../../domain/schemas/menu';
+import { counted, dotted } from '../../../../domain/wording';
 import {
   Button,
   confirm,
@@ -16,11 +17,11 @@ import {
   toast,
 } from '../../../components';
 import { useOnline } from '../../api';
+import { useBusy } from '../../feedback';
 import { useCurrentStore } from '../../session';
 import { groupsByName } from '../options/optionLines';
 import { groupBy } from '../search';
-import { useBusy } from '../useBusy';
-import { choiceText, counted, daysText, hoursText } from '../wording';
+import { choiceText, daysText, hoursText } from '../wording';
 import { deleteItems, editItems } from '../writes';
 import { CategoryChips } from './CategoryChips';
 import { ChecklistSheet } from './ChecklistSheet';
@@ -52,7 +53,7 @@ function LinksSheet({ field, ...props }: SheetProps & { field: 'menuIds' | 'opti
     const mixed = count > 0 && count < items.length;
     const outcome = id in ticks ? (ticks[id] ? 'Adds all' : 'Removes all') : '';
     const note = outcome || (mixed ? `${count} of ${items.length} now` : '');
-    const hint = [about, note].filter(Boolean).join(' · ');
+    const hint = dotted(about, note);
     return { id, name, hint, checked: ticks[id] ?? count === items.length };
   });
 

@@ -17,11 +17,11 @@ import {
   useLeaveGuard,
 } from '../../../components';
 import { useOnline } from '../../api';
+import { useBusy } from '../../feedback';
 import { useCurrentStore } from '../../session';
 import { moved } from '../editing/changes';
 import { endsOf, ListCell, listContent } from '../ListCell';
 import { byCategory } from '../search';
-import { useBusy } from '../useBusy';
 import { categoryText } from '../wording';
 import { orderItems } from '../writes';
 

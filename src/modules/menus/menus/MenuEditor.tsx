@@ -1,6 +1,7 @@
 import { ALL_DAY_MENU, type Catalog, type MenuWindow } from '../../../../domain/menu';
 import { cityOf } from '../../../../domain/region';
 import { menuSchema } from '../../../../domain/schemas/menu';
+import { counted } from '../../../../domain/wording';
 import {
   Card,
   Chip,
@@ -18,7 +19,7 @@ import type { FieldWords } from '../editing/ClashSheet';
 import { EditorScreen } from '../editing/EditorScreen';
 import { idsOfItems, itemMoves, ItemsField } from '../editing/ItemsField';
 import { useEditor } from '../editing/useEditor';
-import { counted, daysText } from '../wording';
+import { daysText } from '../wording';
 import { editItems } from '../writes';
 
 interface Values extends MenuWindow {

@@ -5,6 +5,7 @@ import { availabilityAt } from '../../../../domain/availability';
 import type { Catalog, Menu } from '../../../../domain/menu';
 import { menuWeek } from '../../../../domain/menuWeek';
 import { cityOf } from '../../../../domain/region';
+import { counted } from '../../../../domain/wording';
 import {
   Banner,
   Button,
@@ -21,9 +22,9 @@ import {
 } from '../../../components';
 import { useOnline } from '../../api';
 import { useMinute } from '../../catalog';
+import { useBusy } from '../../feedback';
 import { useCurrentStore, useMay } from '../../session';
-import { useBusy } from '../useBusy';
-import { counted, daysText, hoursText } from '../wording';
+import { daysText, hoursText } from '../wording';
 import { addAllDayMenu, change, editItems } from '../writes';
 import { gapLines, toneOf } from './chartLayout';
 import { WeekChart } from './WeekChart';

@@ -3,12 +3,12 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { availabilityAt, whyUnavailable } from '../../../../domain/availability';
 import type { Catalog, Item } from '../../../../domain/menu';
-import { timeOf } from '../../../../domain/menuWeek';
 import { formatMoney } from '../../../../domain/money';
 import { cityOf } from '../../../../domain/region';
 import { date as dateSchema } from '../../../../domain/schemas/fields';
 import { instantOf, wallClock } from '../../../../domain/storeTime';
-import { minuteOf, weekdayOf } from '../../../../domain/time';
+import { minuteOf, timeOf, weekdayOf } from '../../../../domain/time';
+import { counted } from '../../../../domain/wording';
 import {
   Banner,
   Button,
@@ -27,7 +27,7 @@ import { useCurrentStore } from '../../session';
 import { ItemSheet } from '../items/ItemSheet';
 import { endsOf, ListCell, listContent, ListHeading } from '../ListCell';
 import { byCategory } from '../search';
-import { categoryText, counted, menuNames } from '../wording';
+import { categoryText, menuNames } from '../wording';
 
 const REASONS = { sold_out: 'Sold out', off_menu: 'Not on a menu at this time' };
 

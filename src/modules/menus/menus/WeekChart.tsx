@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { Menu } from '../../../../domain/menu';
-import { timeOf, type MenuDay } from '../../../../domain/menuWeek';
+import { type MenuDay } from '../../../../domain/menuWeek';
 import { wallClock } from '../../../../domain/storeTime';
+import { timeOf } from '../../../../domain/time';
 import {
   Card,
   Column,

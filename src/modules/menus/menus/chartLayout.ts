@@ -1,5 +1,6 @@
 import type { Menu } from '../../../../domain/menu';
-import { DAY_MIN, type MenuDay, type Span } from '../../../../domain/menuWeek';
+import { type MenuDay, type Span } from '../../../../domain/menuWeek';
+import { DAY_MIN } from '../../../../domain/time';
 import type { Tone } from '../../../components';
 import { groupBy } from '../search';
 import { daysText, spanText } from '../wording';

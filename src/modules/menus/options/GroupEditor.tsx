@@ -1,5 +1,6 @@
 import type { Catalog } from '../../../../domain/menu';
 import { choiceFaults, MAX_OPTIONS, optionGroupSchema } from '../../../../domain/schemas/menu';
+import { counted } from '../../../../domain/wording';
 import { Card, Section, StepperField, TextField, toast } from '../../../components';
 import { useCurrentStore } from '../../session';
 import type { FieldWords } from '../editing/ClashSheet';
@@ -13,7 +14,7 @@ import {
   type OptionRow,
 } from '../editing/OptionsField';
 import { useEditor } from '../editing/useEditor';
-import { choiceText, counted, optionsText } from '../wording';
+import { choiceText, optionsText } from '../wording';
 import { editItems } from '../writes';
 
 interface Values {

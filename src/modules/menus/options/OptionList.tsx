@@ -4,6 +4,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isSoldOut } from '../../../../domain/availability';
 import type { Catalog } from '../../../../domain/menu';
+import { counted, dotted } from '../../../../domain/wording';
 import {
   Button,
   Column,
@@ -21,7 +22,7 @@ import { useAvailability } from '../../catalog';
 import { useCurrentStore, useMay } from '../../session';
 import { ListCell, listContent, ListHeading } from '../ListCell';
 import { SoldOutBadge, StockSwitch } from '../StockSwitch';
-import { choiceText, counted, deltaText } from '../wording';
+import { choiceText, deltaText } from '../wording';
 import { optionRowsOf, type OptionLine } from './optionLines';
 
 interface LineProps {
@@ -44,7 +45,7 @@ function Line({ line, businessDay, open, onToggle }: LineProps) {
         {line.title}
       </Text>
       <Text preset="caption" color="quiet" style={styles.shrink}>
-        {note.filter(Boolean).join(' · ')}
+        {dotted(...note)}
       </Text>
       {many && <Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} color="quiet" />}
       {out > 0 && <SoldOutBadge label={soldOut ? undefined : `Sold out on ${out}`} />}

@@ -4,6 +4,7 @@ import {
   type ItemOption,
   type OptionGroup,
 } from '../../../../domain/menu';
+import { counted } from '../../../../domain/wording';
 import { endsOf, type Ends } from '../ListCell';
 import { groupBy, searchOver } from '../search';
 
@@ -68,7 +69,7 @@ export function optionRowsOf(catalog: Catalog) {
         ...lineOf(first.option),
         key: `all ${name}`,
         options: [first.option, ...others.map(({ option }) => option)],
-        note: `On ${(others.length + 1).toLocaleString()} items`,
+        note: `On ${counted(others.length + 1, 'item')}`,
       };
       const each = (name === opened ? [first, ...others] : []).map(({ item, option }) => ({
         ...lineOf(option),

@@ -1,6 +1,7 @@
 import type { Order, OrderLine } from '../../../../domain/order';
 import { confirm } from '../../../components';
-import { beginAction, showFailure } from '../../orders';
+import { showFailure } from '../../feedback';
+import { beginAction } from '../../orders';
 import { useAppDispatch } from '../../state';
 import { refundedSoFar, replaceLine, savingOf, savingText } from './lineChanges';
 

@@ -11,7 +11,7 @@ test('a ticket has the car, the lines and the bill, on the store’s clock', () 
   const lines = [aLine({ qty: 2, optionNames: ['Bacon'], optionDeltaCents: [150] })];
   const order = anOrder({ lines, tax: { percent: '8', included: false }, tipCents: 100 });
   const words = ticketHtml({ ...order, bay: '2' }, store).replace(/(<[^>]+>|\s)+/g, ' ');
-  expect(words).toContain('Jun 16, 7:00 AM');
+  expect(words).toContain('Jun 16, 07:00');
   expect(words).toContain(
     'Sam 8RTD204 Red Ford · Bay 2 2 × Burger $21.00 Bacon Total $21.00 Tax, 8% $1.68 Tip $1.00',
   );

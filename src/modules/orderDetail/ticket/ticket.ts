@@ -2,7 +2,8 @@ import { formatMoney } from '../../../../domain/money';
 import type { Order, OrderLine } from '../../../../domain/order';
 import { lineCents } from '../../../../domain/pricing';
 import type { Store } from '../../../../domain/store';
-import { bayName, carName, dotted, storeTime } from '../../orders';
+import { dotted } from '../../../../domain/wording';
+import { bayName, carName, storeTime } from '../../orders';
 import { billOf } from '../bill';
 
 // 72 mm is what an 80 mm roll can print. On a narrower roll the ticket narrows with it.

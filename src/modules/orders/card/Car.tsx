@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { colourOf, plateParts, type CarColour } from '../../../../domain/lookAlike';
 import type { Car, Order } from '../../../../domain/order';
+import { dotted } from '../../../../domain/wording';
 import { Icon, radius, Row, space, Text, useTheme } from '../../../components';
 import { useAppSelector } from '../../state';
 import { selectLookAlikes } from '../data/plan';
 import { useLive } from '../data/useLive';
-import { bayName, carName, dotted, etaText } from '../words';
+import { bayName, carName, etaText } from '../words';
 
 /** Paint, which is the same in light and dark. */
 const PAINT: Record<CarColour, string> = {

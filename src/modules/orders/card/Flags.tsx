@@ -2,13 +2,14 @@ import { StyleSheet } from 'react-native';
 import { isOpenOrder, type Order } from '../../../../domain/order';
 import { FLAGGED_AFTER } from '../../../../domain/orderTimers';
 import { HOUR } from '../../../../domain/time';
+import { capitalised, counted, dotted } from '../../../../domain/wording';
 import { Icon, Row, Text, type IconName, type Tone } from '../../../components';
 import type { RootState } from '../../state';
 import { selectCounter } from '../data/counter';
 import { selectLookAlikes, selectPlan } from '../data/plan';
 import { selectOrder } from '../data/selectors';
 import { useLive } from '../data/useLive';
-import { capitalised, clock, counted, dotted, etaAge } from '../words';
+import { clock, etaAge } from '../words';
 import { timeLeft } from './status';
 
 interface Kind {

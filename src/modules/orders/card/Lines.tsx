@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { OrderLine } from '../../../../domain/order';
+import { dotted } from '../../../../domain/wording';
 import { Column, radius, Row, space, Text, useTheme } from '../../../components';
-import { dotted } from '../words';
 
 /** Never cut short: a note may end in an allergy. It keeps its own colours on a filled card. */
 export function Note({ children }: { children: string }) {

@@ -1,11 +1,12 @@
 import { memo, type ComponentType } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { isOpenOrder, type Order } from '../../../../domain/order';
+import { dotted } from '../../../../domain/wording';
 import { Card, Column, Fill, radius, space, Text, useTheme } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../state';
 import { arrivalSeen, selectCounter } from '../data/counter';
 import { selectOrder } from '../data/selectors';
-import { dotted, itemCount, stageName } from '../words';
+import { itemCount, stageName } from '../words';
 import { NextActions } from './Actions';
 import { ArrivalRing } from './ArrivalRing';
 import { Band, useTone } from './Band';

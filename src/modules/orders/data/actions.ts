@@ -1,7 +1,8 @@
 import type { Order } from '../../../../domain/order';
 import type { Action } from '../../../../domain/transitions';
 import { toast } from '../../../components';
-import { request, toFailure } from '../../api';
+import { request } from '../../api';
+import { showFailure } from '../../feedback';
 import type { AppThunk } from '../../state';
 import { actionEnded, actionSent, arrivalSeen, asked, selectCounter } from './counter';
 import { fetchOrder } from './fetching';
@@ -33,11 +34,6 @@ export const changeOrder =
       dispatch(actionEnded(orderId));
     }
   };
-
-export function showFailure(error: unknown) {
-  const { kind, message } = toFailure(error);
-  if (kind !== 'cancelled') toast(message, { tone: 'danger' });
-}
 
 const UNDOABLE: Partial<Record<StaffAction, { said: string; undo: StaffAction }>> = {
   start: { said: 'started', undo: 'undo-start' },

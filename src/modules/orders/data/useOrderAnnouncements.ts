@@ -1,8 +1,9 @@
 import { useEffect, useRef } from 'react';
 import type { Order } from '../../../../domain/order';
+import { counted } from '../../../../domain/wording';
 import { announce } from '../../../components';
 import { useAppSelector } from '../../state';
-import { carName, counted, itemCount } from '../words';
+import { carName, itemCount } from '../words';
 import { selectAllOpenOrders } from './selectors';
 
 const spelled = (text: string) => Array.from(text).join(' ');

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { delayToTellMin } from '../../../../domain/kitchen';
 import { MINUTE } from '../../../../domain/time';
+import { counted } from '../../../../domain/wording';
 import { Banner, Button, radius, toast } from '../../../components';
 import { useAppDispatch, type AppThunk } from '../../state';
 import { delaysTold } from '../data/counter';
 import { selectUntoldLate } from '../data/plan';
 import { thisSecond, useLive } from '../data/useLive';
-import { counted } from '../words';
 
 type Send = (orderIds: string[], text: string) => AppThunk<unknown>;
 

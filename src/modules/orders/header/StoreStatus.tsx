@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import type { PauseInput } from '../../../../domain/schemas/store';
 import type { Store } from '../../../../domain/store';
+import { counted } from '../../../../domain/wording';
 import { Banner, Button, Sheet, Text } from '../../../components';
 import { serverNow, useOnline } from '../../api';
 import { useCurrentStore, useMay } from '../../session';
 import { useAppSelector } from '../../state';
 import { selectOpenOrders } from '../data/selectors';
-import { counted, storeTime } from '../words';
+import { storeTime } from '../words';
 import { usePausing } from './usePausing';
 
 const LENGTHS: [string, PauseInput][] = [

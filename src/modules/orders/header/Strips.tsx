@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Order } from '../../../../domain/order';
+import { counted, dotted } from '../../../../domain/wording';
 import { Fill, Icon, radius, Row, space, Text, touch, Touchable } from '../../../components';
 import { openScreen, selectAccount, selectStoreId } from '../../session';
 import { useAppDispatch, useAppSelector, type RootState } from '../../state';
@@ -8,7 +9,7 @@ import { arrivalSeen, selectCounter, selectUnseenArrivals, tabChosen } from '../
 import { selectLanes } from '../data/plan';
 import { selectArrivedOrders, selectOrder, selectWaitingOrders } from '../data/selectors';
 import { useLive } from '../data/useLive';
-import { carName, counted, dotted } from '../words';
+import { carName } from '../words';
 
 const KINDS = {
   arrival: { tone: 'accent', icon: 'car', tab: 'active' },

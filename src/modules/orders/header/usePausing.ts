@@ -2,9 +2,9 @@ import { useState } from 'react';
 import type { PauseInput } from '../../../../domain/schemas/store';
 import type { Store } from '../../../../domain/store';
 import { request } from '../../api';
+import { showFailure } from '../../feedback';
 import { storeReceived, useCurrentStore } from '../../session';
 import { useAppDispatch } from '../../state';
-import { showFailure } from '../data/actions';
 
 /** The store shows as paused only once the server says so: until then orders still come. */
 export function usePausing() {

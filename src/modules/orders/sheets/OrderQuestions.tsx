@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState, type ComponentProps } from 'react';
 import { failure } from '../../api';
+import { showFailure } from '../../feedback';
 import { useAppDispatch, useAppSelector } from '../../state';
-import { showFailure } from '../data/actions';
 import { asked, selectCounter } from '../data/counter';
 import { selectOrder } from '../data/selectors';
 import { PlateSheet } from './PlateSheet';

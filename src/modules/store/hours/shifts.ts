@@ -1,5 +1,5 @@
 import type { OpeningHours, Shift } from '../../../../domain/store';
-import { minuteOf } from '../../../../domain/time';
+import { minuteOf, timeOf } from '../../../../domain/time';
 import { weekdays } from '../../../components';
 
 export const USUAL_SHIFT: Shift = { open: '07:00', close: '21:00' };
@@ -18,13 +18,11 @@ export const withDay = (hours: OpeningHours[], changed: number, shifts: Shift[])
     })),
   );
 
-const clockTime = (minute: number) => new Date(minute * 60_000).toISOString().slice(11, 16);
-
 /** A likely second shift: from an hour after the last one closes, for three hours. */
 export function shiftAfter(shifts: Shift[]): Shift {
   const close = shifts.at(-1)?.close;
   if (!close) return USUAL_SHIFT;
-  return { open: clockTime(minuteOf(close) + 60), close: clockTime(minuteOf(close) + 240) };
+  return { open: timeOf(minuteOf(close) + 60), close: timeOf(minuteOf(close) + 240) };
 }
 
 export function describeShifts(shifts: Shift[]): string {

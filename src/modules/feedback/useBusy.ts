@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { report } from './writes';
+import { showFailure } from './showFailure';
 
 /** Runs a write for a control that shows it is busy. A failure is shown as a toast. */
 export function useBusy() {
   const [busy, setBusy] = useState(false);
   async function run(work: () => Promise<unknown>) {
     setBusy(true);
-    await work().catch(report);
+    await work().catch(showFailure);
     setBusy(false);
   }
   return [busy, run] as const;

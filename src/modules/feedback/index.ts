@@ -1,0 +1,2 @@
+export { showFailure } from './showFailure';
+export { useBusy } from './useBusy';
