@@ -3,7 +3,13 @@ import { decimalsOf } from './money';
 
 const MB = 1024 * 1024;
 
-export const FILE_LIMITS = { bytes: 5 * MB, rows: 10_000, columns: 500, unpackedBytes: 40 * MB };
+export const FILE_LIMITS = {
+  bytes: 5 * MB,
+  rows: 10_000,
+  columns: 500,
+  sheets: 50,
+  unpackedBytes: 40 * MB,
+};
 
 /** What the owner can say that a column holds. */
 export const COLUMN_FIELDS = {

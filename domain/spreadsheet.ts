@@ -8,8 +8,8 @@ const VALUE = new RegExp(`^(\\d[\\d\\s.,:/%E-]*|\\d+ ?${MONTH}|${MONTH} ?\\d+|TR
 export const asText = (text: string) =>
   (FORMULA.test(text) || VALUE.test(text) ? `'${text}` : text)
     // Where semicolons or tabs part the columns, a cell can also start in the middle of a text.
-    .replace(/([;\t\r\n][\s"]*)(?='*[=+\-@])/g, "$1'");
+    .replace(/([;\t\r\n](?:[^\S\t\r\n]|")*)(?='*[=+\-@])/g, "$1'");
 
 /** Undoes `asText`. */
 export const fromText = (cell: string) =>
-  cell.replace(/^'/, '').replace(/([;\t\r\n][\s"]*)'(?='*[=+\-@])/g, '$1');
+  cell.replace(/^'/, '').replace(/([;\t\r\n](?:[^\S\t\r\n]|")*)'(?='*[=+\-@])/g, '$1');

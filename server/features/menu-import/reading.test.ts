@@ -72,6 +72,12 @@ test('leaving out an item that is listed twice leaves out both rows', async () =
   });
 });
 
+test('inch marks and semicolons inside quoted cells leave the separator alone', async () => {
+  const subs = [6, 8, 12].map((inches) => `"${inches}"" sub",7,"Ham; cheese"`);
+  const { added } = await store.preview(['Name,Price,Description', ...subs].join('\n'));
+  expect(added.map(lineOf)).toEqual(['6" sub 700', '8" sub 700', '12" sub 700']);
+});
+
 test('a store in Japan reads Shift JIS and whole yen', async () => {
   const tokyo = await emptyStore(world, { country: 'JP', currency: 'JPY' });
   const { added } = await tokyo.preview(

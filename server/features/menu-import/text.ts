@@ -3,7 +3,7 @@ const UNSEEN = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f-\x9f\u200b\ufeff]/g;
 
 const visible = (text: string) => text.toWellFormed().replace(UNSEEN, '').normalize();
 
-export const oneLine = (text: string) => visible(text).replace(/\s+/g, ' ').trim();
+export const oneLine = (text: string) => text && visible(text).replace(/\s+/g, ' ').trim();
 
 export const paragraphs = (text: string) =>
   text

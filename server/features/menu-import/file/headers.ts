@@ -42,6 +42,8 @@ const PATTERNS = Object.entries(NAMES).flatMap(([field, names]) =>
     .map((name) => ({ field, pattern: new RegExp(`^${name.replaceAll(' ', '[ -]?')}$`) })),
 ) as { field: ColumnField; pattern: RegExp }[];
 
+const KNOWN = new RegExp(PATTERNS.map(({ pattern }) => pattern.source).join('|'));
+
 const GROUP =
   /^(?:modifier[ _]set[ _–-]+|(?:modifier|modificador|modificateur|modifikator) (?:[-–] |(?=["“])))/i;
 const TAX = /^(?:tax|impuesto|imposto|taxe|steuer) (?:[-–] |.*\([\d.,]+ ?%\)$)/;
@@ -64,6 +66,7 @@ export const headerWord = (header: string) =>
 
 function named(header: string): Meaning | undefined {
   const word = headerWord(header);
+  if (!KNOWN.test(word)) return undefined;
   const rank = PATTERNS.findIndex(({ pattern }) => pattern.test(word));
   return PATTERNS[rank] && { field: PATTERNS[rank].field, rank };
 }

@@ -46,13 +46,21 @@ async function readCsv({ bytes, codePage, limits }) {
   let records = 0;
   try {
     parse(text, {
-      delimiter: detectDelimiter(text),
+      // hucre 1.0 takes a doubled quotation mark for the end of its cell.
+      delimiter: detectDelimiter(text.replaceAll('""', '')),
       record_delimiter: ['\r\n', '\n', '\r'],
       ltrim: true,
       relax_quotes: true,
       relax_column_count: true,
       skip_empty_lines: true,
-      on_record: (cells, read) => collect(rows, ++records + read.empty_lines, cells, limits),
+      on_record(cells, read) {
+        if (++records <= 10 * limits.rows)
+          return collect(rows, records + read.empty_lines, cells, limits);
+        throw new Unreadable(
+          `The file has far more than ${count(limits.rows)} rows, with its empty ones. Delete those`,
+          413,
+        );
+      },
     });
   } catch (error) {
     if (error instanceof Unreadable) throw error;
@@ -80,6 +88,12 @@ async function readWorkbook({ bytes, limits }) {
     throw new Unreadable(`The workbook unpacks to more than ${limit}. Save its menu as CSV`, 413);
   }
   const { sheets } = await readXlsx(bytes);
+  if (sheets.length > limits.sheets) {
+    throw new Unreadable(
+      `The workbook has more than ${limits.sheets} sheets. Save its menu as CSV`,
+      413,
+    );
+  }
   return sheets
     .filter((sheet) => !sheet.hidden && !sheet.veryHidden)
     .map((sheet) => {
