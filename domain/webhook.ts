@@ -41,7 +41,9 @@ const EVENTS: Record<ChangeType, string | null> = {
 
 function paymentFor(before: Order, order: Order): PaymentInstruction | undefined {
   if (before.stage === 'pending' && order.stage !== 'pending') {
-    return { action: order.acceptedAt ? 'capture' : 'release', amountCents: order.chargedCents };
+    // The books count a payment that was reported failed as gone, so it must not be taken after all.
+    const isOwed = order.acceptedAt && order.paymentStatus === 'ok';
+    return { action: isOwed ? 'capture' : 'release', amountCents: order.chargedCents };
   }
   const amountCents = order.refundedCents - before.refundedCents;
   return amountCents > 0 ? { action: 'refund', amountCents } : undefined;

@@ -50,6 +50,13 @@ test('an order that ends before Accept is released', async () => {
   expect(await told(missed)).toEqual(['order.expired release 972']);
 });
 
+test('a payment that failed before Accept is not captured, since the vendor would not get it', async () => {
+  const order = await shop.placeOrder();
+  await world.ordering.post(`/v1/ordering/orders/${order.id}/payment`, { status: 'failed' });
+  await shop.advance(order, 'accept');
+  expect(await told(order)).toEqual(['order.accepted release 972']);
+});
+
 test('refunds add up to what was captured, and a no-show has none', async () => {
   const lines = [shop.burger, shop.shake].map(({ id }) => ({ itemId: id, qty: 1 }));
   const order = await shop.advance(await shop.placeOrder({ lines }), 'accept');
