@@ -17,12 +17,11 @@ const DATE = ['-', '/', '\\.']
   )
   .join('|');
 const PRICE = '\\d{1,3}\\.\\d\\d';
-const AND = '[ ()\\p{Pd}]{1,3}';
+const AND = '[ ()–—-]{1,3}';
 
 /** One or two dates, two prices or times such as 12.30, or a date and the hour of a time after it. */
 const NO_PHONE = new RegExp(
   `^\\(?(?:(?:${DATE})(?:${AND}(?:${DATE}))?:?|${PRICE}${AND}${PRICE}:?|(?:${DATE}) [0-2]?\\d:)$`,
-  'u',
 );
 
 export const maskPhones = (text: string) =>
