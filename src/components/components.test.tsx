@@ -81,6 +81,15 @@ test('a question asked over a sheet shows once, and closing it answers no', asyn
   }
 });
 
+test("the system's way back closes a sheet, which on iOS presents no view controller", async () => {
+  const onClose = jest.fn();
+  await show(<Sheet visible title="Edit" onClose={onClose} />);
+  const ios = Platform.OS === 'ios';
+  expect(screen.container.queryAll(({ type }) => type === 'Modal')).toHaveLength(ios ? 0 : 1);
+  await fireEvent(screen.getByLabelText('Edit'), ios ? 'accessibilityEscape' : 'requestClose');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
 test('a toast is spoken once on each platform, and goes by itself', async () => {
   jest.useFakeTimers();
   const speak = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');

@@ -7,7 +7,7 @@ const layers = createSignal<string[]>([]);
 
 /**
  * The app and each open sheet hold one of these, and the uppermost shows the toast and the
- * question: a modal covers all that is outside it, and iOS presents one only from the top one.
+ * question: a sheet covers all that is outside it.
  */
 export function Overlays({ root }: { root?: boolean }) {
   const id = useId();

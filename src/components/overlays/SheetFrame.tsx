@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../Button';
 import { FillContext } from '../Fill';
 import { Column, Row } from '../Layout';
 import { KeyboardAvoiding } from '../platform/keyboard';
+import { Layer } from '../platform/Layer';
 import { Heading } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { radius, space } from '../theme/tokens';
@@ -27,15 +28,7 @@ export function SheetFrame(props: SheetProps & { above?: ReactNode }) {
   const insets = useWindowInsets();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <FillContext value={null}>
         <KeyboardAvoiding style={[styles.fill, { backgroundColor: colors.scrim }]}>
           <View
@@ -77,7 +70,7 @@ export function SheetFrame(props: SheetProps & { above?: ReactNode }) {
         </KeyboardAvoiding>
         {props.above}
       </FillContext>
-    </Modal>
+    </Layer>
   );
 }
 

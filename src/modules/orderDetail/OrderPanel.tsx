@@ -48,7 +48,12 @@ export function OrderPanel(props: PanelState & { onChange: (next: PanelState | n
         <Loaded data={order} error={failure?.message} onRetry={refetch}>
           {(shown) => (
             <>
-              <ScrollView style={styles.fill} contentContainerStyle={styles.content}>
+              <ScrollView
+                // Its sheets have inputs, and a first tap on their buttons must not only close the keyboard.
+                keyboardShouldPersistTaps="handled"
+                style={styles.fill}
+                contentContainerStyle={styles.content}
+              >
                 <OrderDetail order={shown} onChat={() => onChange({ orderId, view: 'chat' })} />
               </ScrollView>
               {isOpenOrder(shown) && <DetailActions order={shown} />}

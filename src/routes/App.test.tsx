@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import Sound from 'react-native-sound';
+import { launch, open, pass, press, signOut } from './testing/phone';
+import { stackScreens, tabs } from './screens';
+import { arrive } from './testing/server';
+
+/** Something that each screen shows only once its data has come. */
+const SHOWS = {
+  Orders: 'Accept · $9.00',
+  Menus: 'The week',
+  Staff: 'cy@example.com',
+  Payouts: 'Jun 7 – Jun 13',
+  Settings: 'Auto-decline',
+  NewStore: 'Create store',
+  StoreSetup: 'Every day 06:00–22:00',
+  StoreDetails: 'Use my location',
+  StoreHours: 'Last orders',
+  SpecialHours: 'Sun, Jul 4',
+  StoreTax: 'Added to my prices',
+  StoreRegion: 'United States',
+  OrderDetail: 'Placed',
+  RunningOut: 'No open order has it',
+  Chat: 'Sam · 07:00',
+  AlarmTest: 'Not tested',
+  ItemEditor: 'Edit item',
+  MenuEditor: 'Edit menu',
+  OptionGroupEditor: 'Edit option group',
+  ItemOrder: 'Soda',
+  MenuPreview: 'Wednesday at 07:00: 2 items on sale',
+  MenuImport: 'Export to CSV',
+  MenuCopy: 'Nothing to copy yet',
+  Insights: '1 × Burger',
+  PastOrders: 'Wednesday, Jun 16, 2027',
+  PayoutDetail: 'DONE',
+  BankAccount: 'First Bank',
+};
+const IDS = {
+  orderId: 'cook',
+  itemId: 'burger',
+  menuId: 'menu',
+  groupId: 'size',
+  payoutId: 'payout',
+};
+
+let complaints;
+beforeEach(() => {
+  complaints = jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+afterEach(async () => {
+  await signOut();
+  // React's complaints, such as of text outside a Text, which a browser forgives.
+  expect(complaints.mock.calls).toEqual([]);
+  complaints.mockRestore();
+});
+
+const heard = () => Sound.played.splice(0).map(({ file }) => file);
+
+test('every screen opens, and shows its data', async () => {
+  const { server } = await launch();
+  const screens = [...tabs, ...stackScreens].filter(({ access }) => access !== 'noStore');
+  for (const { name, path } of screens) {
+    await open(`/${path.replace(/:(\w+)\??/g, (_, id) => IDS[id])}`);
+    expect([name, screen.queryAllByText(SHOWS[name]).length > 0]).toEqual([name, true]);
+    await open('/');
+  }
+  expect(server.unknown).toEqual([]);
+}, 120_000);
+
+test('someone who was removed is told so', async () => {
+  const notices = [{ kind: 'removed', storeName: 'Corner Coffee' }];
+  await launch({ prepare: (server) => Object.assign(server, { memberships: [], notices }) });
+  expect(screen.getByText('You were removed from Corner Coffee')).toBeOnTheScreen();
+});
+
+test('on a tablet, the board opens an order beside it, whose sheets follow one another', async () => {
+  await launch({ width: 1366 });
+  await press('Board');
+  await press('Open order COOK, Sam');
+  await press('Change Burger');
+  await press(/Swap/);
+  expect(screen.getByText('Soda')).toBeOnTheScreen();
+  await press('Close');
+  await press('Change Burger');
+  await press(/Cancel the order/);
+  expect(screen.getByText('Cancel COOK?')).toBeOnTheScreen();
+  expect(screen.queryByText('It has no other item')).toBeNull();
+});
+
+test('with neither push nor live link, a car is heard and shown over another screen', async () => {
+  const { server } = await launch();
+  await open('/menus');
+  heard();
+  server.orders.cook = arrive(server.orders.cook);
+  await pass(10_000);
+  expect(screen.getByText('COOK is here · 1 more')).toBeOnTheScreen();
+  expect(heard()).toEqual(['arrival.wav']);
+});
