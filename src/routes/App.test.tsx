@@ -95,3 +95,18 @@ test('with neither push nor live link, a car is heard and shown over another scr
   expect(screen.getByText('COOK is here · 1 more')).toBeOnTheScreen();
   expect(heard()).toEqual(['arrival.wav']);
 });
+
+test('while sign-in is down, the app says that orders are not updating, and then aloud', async () => {
+  const { cognito } = await launch();
+  cognito.reachable = false;
+  await pass(20_000);
+  expect(screen.getByText('Orders are not updating')).toBeOnTheScreen();
+  expect(screen.getByText("Can't reach sign-in, retry")).toBeOnTheScreen();
+  heard();
+  await pass(30_000);
+  expect(heard()).toEqual(['chime.wav']);
+
+  cognito.reachable = true;
+  await press('Retry');
+  expect(screen.queryByText('Orders are not updating')).toBeNull();
+});

@@ -98,6 +98,27 @@ describe('killed or in the background', () => {
     expect(app.tray.size).toBe(0);
     expect(app.firebase.deleteToken).toHaveBeenCalledTimes(1);
   });
+
+  test('after a sign-out with no network, the next person is shown none of the last one’s orders', async () => {
+    await app.registration.registerDevice();
+    phone.server.online = false;
+    app.firebase.deleteToken.mockRejectedValue(new Error('No network'));
+    await Promise.all([app.endSession('Bye'), pass(3000)]);
+    await app.claimState('ben');
+    await app.push('order_new', first);
+    expect(app.tray.size).toBe(0);
+
+    app.firebase.deleteToken.mockResolvedValue();
+    await app.setAppState('active');
+    expect(app.device().deviceId).toBeNull();
+  });
+
+  test('the token is given up as soon as someone else signs in', async () => {
+    await app.registration.registerDevice();
+    await app.claimState('ben');
+    await pass();
+    expect(app.firebase.deleteToken).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('in the foreground', () => {
@@ -108,6 +129,12 @@ describe('in the foreground', () => {
     expect(app.ringing()).toEqual(['alarm_bell.wav']);
     await app.push('order_handled', accepted);
     expect([app.ringing(), app.played(), app.tray.size]).toEqual([[], ['alarm_bell.wav'], 0]);
+  });
+
+  test('under Control Centre, where iOS shows no alert, an order still rings', async () => {
+    await app.setAppState('inactive');
+    await app.learn(first);
+    expect(app.ringing()).toEqual(['alarm_bell.wav']);
   });
 
   test('offline, the alarm ends at the deadline', async () => {

@@ -1,12 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { DEFAULT_ALARM, type AlarmSound } from '../../../domain/device';
-import { addSlice } from '../state';
+import { addSlice, signedOut } from '../state';
 import type { Permission } from './platform/types';
 
 interface DeviceState {
   sound: AlarmSound;
   /** The server's id for the token that it was last given. */
   deviceId: string | null;
+  /** That token is still of someone who has signed out, so their pushes may come. */
+  leftBehind: boolean;
   /** The system has been asked for permission once, unprompted. */
   asked: boolean;
   permission: Permission | null;
@@ -19,6 +21,7 @@ interface DeviceState {
 const initialState: DeviceState = {
   sound: DEFAULT_ALARM,
   deviceId: null,
+  leftBehind: false,
   asked: false,
   permission: null,
   pushFailed: false,
@@ -32,11 +35,13 @@ const slice = createSlice({
     deviceChanged: (state, { payload }: PayloadAction<Partial<DeviceState>>) =>
       void Object.assign(state, payload),
   },
+  extraReducers: (on) =>
+    on.addCase(signedOut, (state) => void (state.leftBehind = state.deviceId !== null)),
 });
 
 export const selectDevice = addSlice(slice, {
   device: true,
-  persist: { version: 1, keys: ['sound', 'deviceId', 'asked'] },
+  persist: { version: 1, keys: ['sound', 'deviceId', 'leftBehind', 'asked'] },
 });
 
 export const { deviceChanged } = slice.actions;

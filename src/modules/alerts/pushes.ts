@@ -3,10 +3,11 @@ import { keepsRinging, type PushData } from '../../../domain/push';
 import { toast } from '../../components';
 import { serverNow } from '../api';
 import { fetchOrder, selectOrder } from '../orders';
-import { storeChanged } from '../session';
+import { selectMemberships, storeChanged } from '../session';
 import { saveState, stateOwner, stateRestored, store } from '../state';
 import { announced, isNews, pushReceived, selectAlerts } from './alertsState';
 import { cueKeyOf, soundsOnce } from './cues';
+import { selectDevice } from './deviceState';
 import { onBackgroundPush, onPush, onPushTap } from './platform/messaging';
 import {
   clearNotifications,
@@ -68,11 +69,17 @@ async function resumeAlarm() {
   if (newest && AppState.currentState !== 'active') await show(newest);
 }
 
+/** Someone signed out while offline, and the server still has the token. */
+function isForSomeoneElse({ storeId }: PushData) {
+  const state = store.getState();
+  const isMember = selectMemberships(state).some((each) => each.storeId === storeId);
+  return !stateOwner() || (selectDevice(state).leftBehind && !isMember);
+}
+
 /** Also runs in an app that was killed, with nothing drawn and only the disk to go by. */
 async function receiveInBackground(push: PushData) {
   await stateRestored();
-  // Someone signed out while offline, and the server still has the token.
-  if (!stateOwner()) return retireToken();
+  if (isForSomeoneElse(push)) return retireToken();
   if (!isNews(store.getState(), push)) return;
   const soundedAlready =
     soundsOnce(push) && cueKeyOf(push) in selectAlerts(store.getState()).announced;
@@ -83,7 +90,7 @@ async function receiveInBackground(push: PushData) {
 
 export function listenForPushes(): () => void {
   const takeOver = () => void afterLearning(clearNotifications());
-  if (AppState.currentState === 'active') takeOver();
+  if (AppState.currentState !== 'background') takeOver();
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') takeOver();
     // The app's own alarm ends with the foreground, so notifications take over what still waits.

@@ -1,8 +1,16 @@
 import { Platform } from 'react-native';
 import type { AlarmSound, Device } from '../../../domain/device';
-import { request, selectOnline } from '../api';
+import { onResumeOrReconnect, request, selectOnline, within } from '../api';
 import { beforeSignOut } from '../session';
-import { saveState, sessionSignal, stateOwner, stateRestored, store } from '../state';
+import {
+  saveState,
+  sessionSignal,
+  signedOut,
+  startListening,
+  stateOwner,
+  stateRestored,
+  store,
+} from '../state';
 import { deviceChanged, selectDevice } from './deviceState';
 import { deviceName } from './platform/device';
 import { deletePushToken, getPushToken } from './platform/messaging';
@@ -16,14 +24,8 @@ import {
 
 const NAME_CHARACTERS = 60;
 
-const FIREBASE_TIMEOUT_MS = 30_000;
-
 /** Firebase can wait for ever, on Apple's token or on a service worker that failed to install. */
-const inTime = <Result>(work: Promise<Result>) =>
-  new Promise<Result>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('Timed out')), FIREBASE_TIMEOUT_MS);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+const FIREBASE_TIMEOUT_MS = 30_000;
 
 const device = () => selectDevice(store.getState());
 
@@ -56,7 +58,7 @@ async function register() {
   const session = sessionSignal();
   void prepareNotifications().catch(() => {});
   if ((await checkPermission()) !== 'granted') return;
-  const token = await inTime(getPushToken()).catch(() => null);
+  const token = await within(FIREBASE_TIMEOUT_MS, getPushToken()).catch(() => null);
   store.dispatch(deviceChanged({ pushFailed: !token && selectOnline(store.getState()) }));
   if (!token || session.aborted) return;
 
@@ -64,7 +66,7 @@ async function register() {
   const name = deviceName().slice(0, NAME_CHARACTERS);
   const body = { token, platform: Platform.OS, name, sound };
   const { id } = await request<Device>({ method: 'PUT', url: '/v1/devices', body });
-  store.dispatch(deviceChanged({ deviceId: id }));
+  store.dispatch(deviceChanged({ deviceId: id, leftBehind: false }));
   if (before && before !== id) await removeFromServer(before);
 }
 
@@ -83,16 +85,25 @@ export function chooseSound(sound: AlarmSound) {
 }
 
 async function dropToken() {
-  await inTime(deletePushToken());
-  store.dispatch(deviceChanged({ deviceId: null }));
+  await within(FIREBASE_TIMEOUT_MS, deletePushToken());
+  store.dispatch(deviceChanged({ deviceId: null, leftBehind: false }));
   await saveState();
 }
 
 /** Finishes a sign-out that could reach neither our server nor Firebase. */
 export const retireToken = () =>
   inTurn(async () => {
-    if (!stateOwner() && device().deviceId) await dropToken();
+    const { deviceId, leftBehind } = device();
+    if (deviceId && (leftBehind || !stateOwner())) await dropToken();
   });
+
+onResumeOrReconnect(retireToken);
+
+// This also runs as the next person signs in, who may have no store to register the token for.
+startListening({
+  actionCreator: signedOut,
+  effect: () => void Promise.allSettled([retireToken(), clearNotifications()]),
+});
 
 beforeSignOut({
   async run() {

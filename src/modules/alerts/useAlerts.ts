@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { MINUTE, SECOND } from '../../../domain/time';
-import { onResumeOrReconnect, serverNow, useOnline } from '../api';
-import { selectAllOpenOrders } from '../orders';
+import { onResumeOrReconnect, selectOnline, serverNow } from '../api';
+import { selectAllOpenOrders, selectStalled } from '../orders';
 import { store, useAppSelector, type RootState } from '../state';
 import { pruned } from './alertsState';
 import { cuesOf } from './cues';
@@ -13,8 +13,8 @@ import { registerDevice } from './registration';
 import { chime, startRinger } from './ringer';
 
 const CHECK_IN_EVERY = 5 * MINUTE;
-/** Nobody watches a quiet tablet, so one that has dropped off the network says so aloud. */
-const OFFLINE_CHIME_AFTER = 30 * SECOND;
+/** Nobody watches a quiet tablet, so one that orders cannot reach says so aloud. */
+const CUT_OFF_CHIME_AFTER = 30 * SECOND;
 
 const selectCount = (state: RootState) =>
   selectAllOpenOrders(state).filter((order) => order.stage === 'pending' || order.arrivedAt).length;
@@ -48,12 +48,12 @@ export function useAlerts() {
   const count = useAppSelector(selectCount);
   useEffect(() => showCount(count), [count]);
 
-  const online = useOnline();
+  const cutOff = useAppSelector((state) => !selectOnline(state) || selectStalled(state) !== null);
   useEffect(() => {
-    if (online) return;
-    const timer = setTimeout(chime, OFFLINE_CHIME_AFTER);
+    if (!cutOff) return;
+    const timer = setTimeout(chime, CUT_OFF_CHIME_AFTER);
     return () => clearTimeout(timer);
-  }, [online]);
+  }, [cutOff]);
 }
 
 /** Keeps the device awake while this screen is in front. */

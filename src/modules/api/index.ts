@@ -7,3 +7,4 @@ export type { Failure, FailureKind } from './failure';
 export { onlineChanged, selectOnline, useOnline } from './reachability';
 export { provideCredentials, request, requestAll } from './request';
 export { serverNow } from './serverClock';
+export { within } from './within';

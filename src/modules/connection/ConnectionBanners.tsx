@@ -2,7 +2,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { SECOND } from '../../../domain/time';
 import { TopBanner } from '../../components';
 import { useOnline } from '../api';
+import { useBusy } from '../feedback';
 import { reconnectLink, useLink } from '../live';
+import { refetchOrders, selectStalled } from '../orders';
+import { useAppDispatch, useAppSelector } from '../state';
 
 /** The link usually mends itself sooner, and a notice would only move the cards about. */
 const LINK_GRACE = 4 * SECOND;
@@ -25,8 +28,24 @@ function LinkDownNotice() {
   );
 }
 
+function StalledBanner({ why }: { why: string }) {
+  const dispatch = useAppDispatch();
+  const [busy, run] = useBusy();
+  return (
+    <TopBanner
+      tone="danger"
+      icon="sync-alert"
+      title="Orders are not updating"
+      message={why}
+      action={{ label: 'Retry', busy, onPress: () => run(() => dispatch(refetchOrders())) }}
+    />
+  );
+}
+
+/** Says so whenever new orders cannot reach this device. */
 export function OfflineBanner({ otherwise }: { otherwise: ReactNode }) {
-  if (useOnline()) return otherwise;
+  const stalled = useAppSelector(selectStalled);
+  if (useOnline()) return stalled ? <StalledBanner why={stalled} /> : otherwise;
   return (
     <TopBanner
       tone="danger"

@@ -19,6 +19,7 @@ export {
   selectOrder,
   selectWaitingOrders,
 } from './data/selectors';
+export { selectStalled } from './data/stalled';
 export { useAutoAccept } from './data/useAutoAccept';
 export { useLive } from './data/useLive';
 export { useOrder } from './data/useOrder';

@@ -1,6 +1,5 @@
-import { loadAppConfig } from '../api';
+import { loadAppConfig, within } from '../api';
 import type { openCognito } from './cognito';
-import { within } from './within';
 
 const REFRESH_TIMEOUT_MS = 10_000;
 

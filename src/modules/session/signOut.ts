@@ -1,10 +1,9 @@
-import { selectOnline } from '../api';
+import { selectOnline, within } from '../api';
 import { saveState, store, wipeState, type RootState } from '../state';
 import { gateChanged } from './gate';
 import { cognito } from './identity';
 import { redirect } from './redirect';
 import { tokenStorage } from './tokenStorage';
-import { within } from './within';
 
 interface SignOutStep {
   /** A sentence on what would be lost, if anything. The person is asked before going on. */

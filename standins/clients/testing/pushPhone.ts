@@ -65,7 +65,7 @@ export async function newPhone() {
       ...require('../../../src/modules/alerts/pushes'),
       ...require('../../../src/modules/alerts/ringer'),
     };
-    const { store, stateRestored } = require('../../../src/modules/state');
+    const { claimState, store, stateRestored } = require('../../../src/modules/state');
     const { ordersReceived } = require('../../../src/modules/orders');
     require('../../../src/modules/api').provideCredentials({ idToken: async () => 'token' });
     alerts.registerBackgroundHandlers();
@@ -100,6 +100,7 @@ export async function newPhone() {
       messageOf,
       deliver,
       setAppState,
+      claimState,
       registration: require('../../../src/modules/alerts/registration'),
       device: () =>
         require('../../../src/modules/alerts/deviceState').selectDevice(store.getState()),

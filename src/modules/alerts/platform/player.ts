@@ -17,8 +17,11 @@ function load(name: SoundName) {
   return loading;
 }
 
-/** Away from the foreground, notifications do the ringing. */
-export const mayPlay = () => AppState.currentState === 'active';
+/**
+ * In the background, notifications do the ringing. Under Control Centre or a system question, iOS
+ * calls the app inactive, and still shows no alerts for it.
+ */
+export const mayPlay = () => ['active', 'inactive'].includes(AppState.currentState ?? '');
 
 /** Loads the sounds. `onLocked` is for browsers: a phone never holds sound back. */
 export function preparePlayer(_onLocked: (locked: boolean) => void): () => void {

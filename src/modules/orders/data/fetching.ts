@@ -6,6 +6,7 @@ import { selectMemberships, selectStoreId } from '../../session';
 import { startListening, stateRestored, type AppThunk } from '../../state';
 import { isBehind, missingFrom, orderEventReceived, ordersReceived, ordersSlice } from './reducer';
 import { selectOrdersState } from './selectors';
+import { listingFailed, listingWorked } from './stalled';
 
 const { openListed, doneListed, orderGone, pruned } = ordersSlice.actions;
 
@@ -61,8 +62,12 @@ export const refetchOrders =
     const storeIds = () => selectMemberships(getState()).map(({ storeId }) => storeId);
     const current = selectStoreId(getState());
     if (!current) return;
-    const lists = storeIds().map((storeId) => dispatch(listOpen(storeId)));
-    lists.push(dispatch(listDone(current, done === 'all')));
+    const open = storeIds().map((storeId) => dispatch(listOpen(storeId)));
+    Promise.all(open).then(
+      () => dispatch(listingWorked()),
+      (error) => dispatch(listingFailed(toFailure(error))),
+    );
+    const lists = [...open, dispatch(listDone(current, done === 'all'))];
     await Promise.allSettled(lists);
     dispatch(pruned({ storeIds: storeIds(), now: serverNow() }));
     await Promise.all(lists);
