@@ -1,6 +1,9 @@
 // Seven or more digits of any script, however people space them. A long number that is no phone
 // is hidden too, which costs less than a leak.
-const PHONE_LIKE = /[+＋]?[(（]?\p{Nd}(?:[\s\p{Pd}\p{Cf}()./_·−（）]{0,3}\p{Nd}){6,}/gu;
+const SPACED = /\p{Nd}(?:[\s\p{Pd}\p{Cf}\p{M}()./_*|~·•−（）]{0,5}\p{Nd}){6,}/u;
+// Commas also part lists and thousands, so with them it takes a phone number's own grouping.
+const WITH_COMMAS = /\p{Nd}{3,}\)?, ?\p{Nd}{3,}(?:, ?|[ .-])\p{Nd}{4,}/u;
+const PHONE_LIKE = new RegExp(`[+＋]?[(（]?(?:${WITH_COMMAS.source}|${SPACED.source})`, 'gu');
 
 const HIDDEN = '[number hidden]';
 
@@ -24,9 +27,9 @@ const NO_PHONE = new RegExp(
   `^\\(?(?:(?:${DATE})(?:${AND}(?:${DATE}))?:?|${PRICE}${AND}${PRICE}:?|(?:${DATE}) [0-2]?\\d:)$`,
 );
 
-export const maskPhones = (text: string) =>
+export const maskPhones = (text: string, mask = HIDDEN) =>
   text.replace(PHONE_LIKE, (run, at: number) =>
-    NO_PHONE.test(text[at + run.length] === ':' ? `${run}:` : run) ? run : HIDDEN,
+    NO_PHONE.test(text[at + run.length] === ':' ? `${run}:` : run) ? run : mask,
   );
 
 export function firstName(name: string): string {

@@ -21,7 +21,9 @@ const groupSchema = optionGroupSchema
     rows: list(row().required()).max(MAX_ITEMS),
   })
   .test('choice', (group, { path, createError }) => {
-    if (!Array.isArray(group?.options)) return true;
+    // This runs before the fields' own checks, which name any that is of the wrong type.
+    if (!Array.isArray(group?.options) || ![group.min, group.max].every(Number.isFinite))
+      return true;
     const [field, message] = Object.entries(choiceFaults(group))[0] ?? [];
     return !field || createError({ path: path ? `${path}.${field}` : field, message });
   });

@@ -1,6 +1,7 @@
 import { PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { createDb, TYPE_PARSERS, type Db } from './kysely';
+import { droppedIfStale } from './staleStatements';
 
 const MAX_PREPARED = 1000;
 const statementNames = new Map<string, string>();
@@ -39,7 +40,7 @@ export function connectPostgres(connectionString: string, connections = 10): Db 
   return createDb(
     new PostgresDialect({
       pool: {
-        connect: async () => preparing(await pool.connect()),
+        connect: async () => droppedIfStale(preparing(await pool.connect())),
         end: () => pool.end(),
         options: pool.options,
       },

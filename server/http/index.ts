@@ -1,6 +1,6 @@
 export { actorOf, bearerOf, hashKey, type Member, type SignedIn } from './access';
 export { sendFailure } from './failure';
-export { readBody } from './input';
+export { readBody, refuseUnstorable } from './input';
 export { observeRequests } from './observe';
 export { PAGE_SIZE, pageOf } from './paging';
 export { registerRoutes } from './register';

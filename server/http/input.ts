@@ -23,7 +23,7 @@ function validate(schema: AnyObjectSchema, value: unknown, options: ValidateOpti
 }
 
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
-function refuseUnstorable(value: unknown, path: string): void {
+export function refuseUnstorable(value: unknown, path: string): void {
   if (typeof value === 'string') {
     if (value.includes('\0') || !value.isWellFormed()) {
       throw badInput({ [path]: 'Holds a character that is not text' });

@@ -216,6 +216,8 @@ export async function readEvent(ctx: Context, bytes: Buffer, signature: string) 
     .constructEventAsync(bytes, signature, ctx.settings.stripe.webhookSecret)
     .catch(() => null);
   if (!event) return null;
-  const { id, object } = Object(event.data?.object) as { id?: string; object?: string };
-  return { accountRef: event.account, object, ref: id };
+  const { id, object } = Object(event.data?.object) as Record<string, unknown>;
+  const refOf = (value: unknown) =>
+    typeof value === 'string' && /^\w{1,255}$/.test(value) ? value : '';
+  return { accountRef: refOf(event.account), object, ref: refOf(id) };
 }

@@ -34,6 +34,7 @@ const xml = new XMLParser({
   ignoreDeclaration: true,
   attributeNamePrefix: '',
   parseTagValue: false,
+  htmlEntities: true,
 });
 
 function verbOf({ ':@': attributes = {}, ...node }: Record<string, unknown>): Verb {

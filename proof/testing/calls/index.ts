@@ -1,4 +1,5 @@
 import { newKey } from '../../../standins/testing';
+import { menuFileCalls } from './menuFiles';
 import { menuCalls } from './menus';
 import { orderCalls } from './orders';
 import { providerCalls } from './providers';
@@ -7,7 +8,13 @@ import { storeCalls } from './stores';
 export const nameOf = ({ method, url }) => `${method} ${url}`;
 
 /** For each route: what makes a call to it that succeeds and, if it is a write, has work to do. */
-export const CALLS = { ...storeCalls, ...menuCalls, ...orderCalls, ...providerCalls };
+export const CALLS = {
+  ...storeCalls,
+  ...menuCalls,
+  ...menuFileCalls,
+  ...orderCalls,
+  ...providerCalls,
+};
 
 /** A read needs no entry if the scene holds all that its address names. A write always does. */
 export async function validCall(scene, route) {

@@ -2,7 +2,7 @@ import { CALL_CODE_DIGITS } from '../../../domain/call';
 import { maskPhones } from '../../../domain/privacy';
 import { Refusal } from '../../../domain/refusal';
 import type { Context } from '../../context';
-import { route } from '../../http';
+import { refuseUnstorable, route } from '../../http';
 import { newVoiceResponse, readTwilioForm, type VoiceResponse } from '../../providers/twilio';
 import { redeemCode } from './codes';
 
@@ -30,6 +30,7 @@ function voiceRoute(step: string, summary: string, respond: (step: Step) => unkn
       const signature = request.headers['x-twilio-signature'];
       const form = await readTwilioForm(ctx, request.url, signature, bytes);
       if (!form) throw new Refusal('unauthorized', 'The signature is not valid', 401);
+      refuseUnstorable(form, '');
       const voice = await newVoiceResponse();
       await respond({ ctx, form, params, voice });
       reply.type('text/xml');

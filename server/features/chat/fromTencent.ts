@@ -20,6 +20,7 @@ function idIn(cloudData: string | undefined): unknown {
  * text with our id, in an order's group, from someone who was then a member of its store.
  */
 export async function draftOf(ctx: Context, groupId: string, posted: GroupMessage, at: number) {
+  if (typeof groupId !== 'string' || typeof posted.From_Account !== 'string') return null;
   const orderId = orderIdOfGroup(groupId);
   const [element, ...others] = Array.isArray(posted.MsgBody) ? posted.MsgBody : [];
   if (!orderId || element?.MsgType !== 'TIMTextElem' || others.length > 0) return null;

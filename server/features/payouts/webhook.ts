@@ -1,8 +1,14 @@
 import { Refusal } from '../../../domain/refusal';
 import { route } from '../../http';
-import { readDeposit, readEvent } from '../../providers/stripe';
+import { readDeposit, readEvent, StripeFailure } from '../../providers/stripe';
 import { refreshIdentityCheck } from '../bank';
 import { recordDeposit } from './deposit';
+
+/** A payout that Stripe does not know is none of ours, and a retry would not change that. */
+function unlessMissing(error: unknown) {
+  if (error instanceof StripeFailure && error.code === 'resource_missing') return null;
+  throw error;
+}
 
 /** Events repeat and come in any order, so one only says what to ask Stripe about. */
 export const stripeWebhook = route({
@@ -16,12 +22,12 @@ export const stripeWebhook = route({
     const account = await ctx.db
       .selectFrom('bankAccounts')
       .selectAll()
-      .where('accountRef', '=', event.accountRef ?? '')
+      .where('accountRef', '=', event.accountRef)
       .executeTakeFirst();
     if (account && event.object === 'account') await refreshIdentityCheck(ctx, account);
     if (account && event.object === 'payout' && event.ref) {
-      const deposit = await readDeposit(ctx, account.accountRef, event.ref);
-      await recordDeposit(ctx, account.accountRef, deposit);
+      const deposit = await readDeposit(ctx, account.accountRef, event.ref).catch(unlessMissing);
+      if (deposit) await recordDeposit(ctx, account.accountRef, deposit);
     }
     return { received: true };
   },

@@ -1,11 +1,12 @@
 import type { Breadcrumb, ErrorEvent } from '@sentry/browser';
+import { maskPhones } from '../../../domain/privacy';
 
 const withoutQuery = (url: unknown) =>
   typeof url === 'string' ? url.replace(/[?#].*/s, '') : undefined;
 
 /** Takes out queries, email addresses and anything long enough to be a phone or account number. */
 const scrubText = (text: string) =>
-  text
+  maskPhones(text, '[number]')
     .replace(/(\/\/[^\s?#]*)[?#]\S*/g, '$1')
     .replace(/[^\s@"'<(]+@[^\s@"'>)]+\.[a-z]{2,}/gi, '[email]')
     .replace(/\+?\d(?:[\s().-]{0,2}\d){5,}/g, '[number]');

@@ -1,4 +1,6 @@
 import { v4 } from 'uuid';
+import { MAX_MESSAGE_LENGTH } from '../../../../domain/chat';
+import { maskPhones } from '../../../../domain/privacy';
 import { toast } from '../../../components';
 import { selectOnline } from '../../api';
 import { selectOrder } from '../../orders';
@@ -71,6 +73,12 @@ async function enqueue(messages: Outgoing[]): Promise<boolean> {
   return true;
 }
 
+/** Before the disk or Tencent has it. The usual mask may be too long for a full message. */
+function withoutPhones(text: string) {
+  const masked = maskPhones(text);
+  return masked.length > MAX_MESSAGE_LENGTH ? maskPhones(text, '…') : masked;
+}
+
 /** Queues the same text for each order. It resolves with whether that is safely on disk. */
 export const sendToOrders =
   (orderIds: string[], text: string): AppThunk<Promise<boolean>> =>
@@ -79,7 +87,7 @@ export const sendToOrders =
       orderIds.map((orderId) => ({
         id: newId(),
         orderId,
-        body: text.trim(),
+        body: withoutPhones(text.trim()),
         queuedAt: nextQueuedAt(),
       })),
     );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_MESSAGE_LENGTH } from '../../../../domain/chat';
+import { maskPhones } from '../../../../domain/privacy';
 import { messageBody } from '../../../../domain/schemas/chat';
 import { IconButton, Row, TextBox, touch } from '../../../components';
 import { useAppDispatch, useAppSelector } from '../../state';
@@ -21,12 +22,19 @@ interface Props {
 /** What is typed is kept with the order, so leaving the screen loses nothing. */
 export function Composer({ orderId, customerName, onSend }: Props) {
   const dispatch = useAppDispatch();
-  const draft = useAppSelector((state) => selectThreads(state).drafts[orderId] ?? '');
+  const kept = useAppSelector((state) => selectThreads(state).drafts[orderId] ?? '');
+  const [typed, setTyped] = useState('');
+  // A phone number shows while it is being typed, and never reaches the disk.
+  const draft = maskPhones(typed) === kept ? typed : kept;
   const [height, setHeight] = useState(0);
-  const setDraft = (text: string) => dispatch(draftChanged({ orderId, text }));
   const left = MAX_MESSAGE_LENGTH - draft.length;
   const sendable = messageBody.isValidSync(draft);
   const lines = draft ? 1 + Math.round(Math.max(0, height - touch.min) / LINE_HEIGHT) : 1;
+
+  function setDraft(text: string) {
+    setTyped(text);
+    dispatch(draftChanged({ orderId, text: maskPhones(text) }));
+  }
 
   async function send() {
     if (!sendable) return;

@@ -4,7 +4,14 @@ import { SECOND } from '../../../../domain/time';
 import { request, requestAll, serverNow, toFailure } from '../../api';
 import { selectMemberships, selectStoreId } from '../../session';
 import { startListening, stateRestored, type AppThunk } from '../../state';
-import { isBehind, missingFrom, orderEventReceived, ordersReceived, ordersSlice } from './reducer';
+import {
+  endOf,
+  isBehind,
+  missingFrom,
+  orderEventReceived,
+  ordersReceived,
+  ordersSlice,
+} from './reducer';
 import { selectOrdersState } from './selectors';
 import { listingFailed, listingWorked } from './stalled';
 
@@ -38,6 +45,24 @@ const listOpen =
     await Promise.allSettled(missing.map((id) => dispatch(fetchOrder(id))));
   };
 
+/** For each store, the time up to which its finished orders have all been listed. */
+const doneListedTo = new Map<string, number>();
+
+/** Newest first, back to the last listing: an order may come and go with all of its events lost. */
+async function latestDone(url: string, since: number): Promise<Order[]> {
+  const orders: Order[] = [];
+  let cursor: string | undefined;
+  do {
+    const params = { view: 'done', limit: cursor ? 5 * LATEST_DONE : LATEST_DONE, cursor };
+    const page = await request<Page<Order>>({ url, params });
+    orders.push(...page.data);
+    cursor = page.data.every((order) => endOf(order) >= since)
+      ? (page.next ?? undefined)
+      : undefined;
+  } while (cursor);
+  return orders;
+}
+
 const listDone =
   (storeId: string, all: boolean): AppThunk<Promise<void>> =>
   async (dispatch) => {
@@ -45,9 +70,10 @@ const listDone =
     const sentAt = Date.now();
     const orders = all
       ? await requestAll<Order>(url, { view: 'done' })
-      : (await request<Page<Order>>({ url, params: { view: 'done', limit: LATEST_DONE } })).data;
+      : await latestDone(url, doneListedTo.get(storeId) ?? 0);
     // Worked out after the reply, which has corrected our idea of the server's time.
     const askedAt = serverNow() - (Date.now() - sentAt) - COMMIT_LAG;
+    doneListedTo.set(storeId, askedAt);
     dispatch(doneListed({ storeId, orders, askedAt }));
   };
 
