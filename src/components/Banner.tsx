@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
   },
   strip: { paddingVertical: space.sm, paddingRight: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   dismiss: { alignSelf: 'flex-start', marginVertical: -space.md, marginRight: -space.sm },
 });

@@ -15,8 +15,8 @@ interface Props {
   onPress: () => void;
   tone?: Tone;
   variant?: Variant;
-  /** `main` is for the one main action of a screen or card. A `strip` button grows less with the text. */
-  size?: 'regular' | 'main' | 'strip';
+  /** `main` is for the one main action of a screen or card. */
+  size?: 'regular' | 'main';
   icon?: IconName;
   /** Shows that the press is being carried out, and takes no second one. */
   busy?: boolean;
@@ -47,7 +47,6 @@ export function Button(props: Props) {
   const { label, tone = 'primary', variant = 'filled', size, icon, busy, disabled } = props;
   const { ink, ...face } = useButtonColors(tone, variant);
   const main = size === 'main';
-  const preset = size === 'strip' ? 'strip' : 'strong';
   return (
     <Touchable
       label={props.accessibilityLabel ?? label}
@@ -70,7 +69,7 @@ export function Button(props: Props) {
         icon && <Icon name={icon} size={20} tint={ink} />
       )}
       <Text
-        preset={main && variant === 'filled' ? 'heading' : preset}
+        preset={main && variant === 'filled' ? 'heading' : 'strong'}
         align="center"
         style={[styles.label, { color: ink }]}
       >

@@ -46,12 +46,19 @@ export function ListRow(props: Props) {
     <>
       {icon && <Icon name={icon} color={color ?? 'quiet'} />}
       {props.leading}
-      <RowText title={title} subtitle={subtitle} color={color} />
       {value ? (
-        <Text color="quiet" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+        // With no room beside the title, the value drops below it.
+        <View style={styles.pair}>
+          <View style={styles.title}>
+            <RowText title={title} subtitle={subtitle} color={color} />
+          </View>
+          <Text color="quiet" style={styles.value}>
+            {value}
+          </Text>
+        </View>
+      ) : (
+        <RowText title={title} subtitle={subtitle} color={color} />
+      )}
       {props.trailing}
       {onPress && !action && <Icon name="chevron-right" color="quiet" />}
     </>
@@ -89,6 +96,14 @@ export const rowStyle = {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   main: { flex: 1 },
-  value: { maxWidth: '50%' },
+  pair: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  title: { flexGrow: 1, flexBasis: '60%' },
+  value: { flexShrink: 1 },
   action: { flexDirection: 'row', alignItems: 'center', maxWidth: '55%', paddingRight: space.sm },
 });

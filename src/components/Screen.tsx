@@ -4,9 +4,9 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { KeyboardAvoiding, KeyboardScroll, KeyboardSticky } from './platform/keyboard';
-import { Heading, Text } from './Text';
+import { Heading, Text, TextGrowth } from './Text';
 import { useTheme } from './theme/ThemeProvider';
-import { space, touch } from './theme/tokens';
+import { growth, space, touch } from './theme/tokens';
 
 const maxWidths = { form: 640, page: 880, full: undefined };
 
@@ -39,7 +39,7 @@ function Header({ title, subtitle, onBack, actions }: Props) {
             {title}
           </Heading>
           {subtitle ? (
-            <Text preset="caption" color="quiet" numberOfLines={2}>
+            <Text preset="caption" color="quiet" numberOfLines={1}>
               {subtitle}
             </Text>
           ) : null}
@@ -77,7 +77,7 @@ export function Screen(props: Props) {
       ]}
     >
       <Column gap="sm" style={[column, styles.footerContent]}>
-        {footer}
+        <TextGrowth value={growth.action}>{footer}</TextGrowth>
       </Column>
     </View>
   ) : null;
@@ -85,8 +85,10 @@ export function Screen(props: Props) {
   return (
     <View style={[styles.fill, page]}>
       <Column style={[column, styles.top]}>
-        {title !== undefined && <Header {...props} />}
-        {pinned}
+        <TextGrowth value={growth.pinned}>
+          {title !== undefined && <Header {...props} />}
+          {pinned}
+        </TextGrowth>
       </Column>
       {scroll ? (
         <>

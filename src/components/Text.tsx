@@ -1,7 +1,7 @@
-import { Children, type ReactNode } from 'react';
+import { Children, createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { useInk, type Ink } from './Fill';
-import { typeScale, type TextPreset, type Weight } from './theme/tokens';
+import { growth, typeScale, type TextPreset, type Weight } from './theme/tokens';
 import { typeface } from './theme/typeface';
 
 interface Props extends TextProps {
@@ -11,26 +11,31 @@ interface Props extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+/** How far the text inside grows with the text size setting: one of `growth`. */
+export const TextGrowth = createContext<number>(growth.full);
+
 /** A preset as a style, for inputs, which cannot use `Text`. */
-export function textStyle(preset: TextPreset, weight?: Weight): TextStyle {
+export function textStyle(preset: TextPreset, weight?: Weight, maxScale?: number): TextStyle {
   const step = typeScale[preset];
-  return typeface({ ...step, weight: weight ?? step.weight });
+  return typeface({ ...step, weight: weight ?? step.weight, maxScale });
 }
 
-// Inter's tabular digits come with a wide hyphen, which spoils words; so they go only with digits.
+// Inter's tabular digits come with a wide hyphen, so text with a hyphenated word goes without.
+const FIGURES = /^(?!.*[a-z]-[a-z]).*\d/is;
 const hasDigits = (children: ReactNode) =>
-  Children.toArray(children).some((part) => typeof part !== 'object' && /\d/.test(String(part)));
+  Children.toArray(children).some((part) => typeof part !== 'object' && FIGURES.test(String(part)));
 
 const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export function Text({ preset = 'body', color, weight, align, style, ...props }: Props) {
   const ink = useInk(color);
+  const maxScale = Math.min(useContext(TextGrowth), typeScale[preset].maxScale ?? growth.full);
   return (
     <NativeText
-      maxFontSizeMultiplier={typeScale[preset].maxScale ?? 2}
+      maxFontSizeMultiplier={maxScale}
       {...props}
       style={[
-        textStyle(preset, weight),
+        textStyle(preset, weight, maxScale),
         hasDigits(props.children) && tabular,
         { color: ink, textAlign: align },
         style,

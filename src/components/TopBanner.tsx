@@ -27,15 +27,15 @@ export function TopBanner({ title, message, tone, icon, soft, action }: Props) {
       <Row gap="md" style={styles.main}>
         <Icon name={icon} size={22} color={tone} />
         <View style={styles.words}>
-          <Text preset="strip" style={styles.shrink}>
+          <Text preset="strong" style={styles.shrink}>
             {title}
           </Text>
-          <Text preset="stripDetail" style={styles.shrink}>
+          <Text preset="caption" style={styles.shrink}>
             {message}
           </Text>
         </View>
       </Row>
-      {action && <Button {...action} size="strip" variant={soft ? 'outline' : 'filled'} />}
+      {action && <Button {...action} variant={soft ? 'outline' : 'filled'} />}
     </Row>
   );
   return soft ? (

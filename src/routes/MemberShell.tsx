@@ -1,3 +1,4 @@
+import { growth, TextGrowth } from '../components';
 import { AlertBanners, useAlerts } from '../modules/alerts';
 import { useChat } from '../modules/chat';
 import { LinkBanner, OfflineBanner, useConnection } from '../modules/connection';
@@ -33,7 +34,7 @@ export function Workers() {
 /** What shows above every screen: banners and the arrival strip. `screen` is the one in front. */
 export function Strips({ screen }: { screen: string | undefined }) {
   return (
-    <>
+    <TextGrowth value={growth.pinned}>
       {/* One banner at a time, the gravest, so that the screen below stays usable. */}
       <OfflineBanner
         otherwise={<AlertBanners onOrders={screen === 'Orders'} otherwise={<LinkBanner />} />}
@@ -41,6 +42,6 @@ export function Strips({ screen }: { screen: string | undefined }) {
       <SetupStrip screen={screen} />
       {screen && screen !== 'Orders' && <OrderStrips inset />}
       <OrderQuestions />
-    </>
+    </TextGrowth>
   );
 }

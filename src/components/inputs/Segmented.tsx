@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.xs,
     borderRadius: radius.md,
   },
 });

@@ -5,9 +5,9 @@ import { FillContext } from '../Fill';
 import { Column, Row } from '../Layout';
 import { KeyboardAvoiding } from '../platform/keyboard';
 import { Layer } from '../platform/Layer';
-import { Heading } from '../Text';
+import { Heading, TextGrowth } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';
-import { radius, space } from '../theme/tokens';
+import { growth, radius, space } from '../theme/tokens';
 import { useBreakpoint } from '../theme/useBreakpoint';
 import { useWindowInsets } from './windowInsets';
 
@@ -30,45 +30,53 @@ export function SheetFrame(props: SheetProps & { above?: ReactNode }) {
   return (
     <Layer label={title} onClose={onClose}>
       <FillContext value={null}>
-        <KeyboardAvoiding style={[styles.fill, { backgroundColor: colors.scrim }]}>
-          <View
-            style={[styles.stage, tablet && styles.centred, { paddingTop: insets.top + space.xl }]}
-          >
+        <TextGrowth value={growth.action}>
+          <KeyboardAvoiding style={[styles.fill, { backgroundColor: colors.scrim }]}>
             <View
               style={[
-                styles.sheet,
-                { backgroundColor: colors.card, paddingBottom: space.lg + insets.bottom },
-                tablet && styles.dialog,
-                !scroll && styles.tall,
+                styles.stage,
+                tablet && styles.centred,
+                { paddingTop: insets.top + space.xl },
               ]}
             >
-              <Row style={styles.header}>
-                <Heading preset="timer" style={styles.fill}>
-                  {title}
-                </Heading>
-                <IconButton icon="close" label="Close" onPress={onClose} />
-              </Row>
-              {scroll ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                <View style={[styles.fill, styles.content]}>{children}</View>
-              )}
-              {footer ? (
-                <Column gap="sm" style={styles.footer}>
-                  {footer}
-                </Column>
-              ) : null}
+              <View
+                style={[
+                  styles.sheet,
+                  { backgroundColor: colors.card, paddingBottom: space.lg + insets.bottom },
+                  tablet && styles.dialog,
+                  !scroll && styles.tall,
+                ]}
+              >
+                <Row style={styles.header}>
+                  <Heading preset="timer" style={styles.fill}>
+                    {title}
+                  </Heading>
+                  <IconButton icon="close" label="Close" onPress={onClose} />
+                </Row>
+                {scroll ? (
+                  <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}
+                  >
+                    <TextGrowth value={growth.full}>{children}</TextGrowth>
+                  </ScrollView>
+                ) : (
+                  <View style={[styles.fill, styles.content]}>
+                    <TextGrowth value={growth.full}>{children}</TextGrowth>
+                  </View>
+                )}
+                {footer ? (
+                  <Column gap="sm" style={styles.footer}>
+                    {footer}
+                  </Column>
+                ) : null}
+              </View>
+              {/* Last, so that focus starts in the sheet; Close does the same for a keyboard. */}
+              <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
             </View>
-            {/* Last, so that focus starts in the sheet; Close does the same for a keyboard. */}
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-          </View>
-        </KeyboardAvoiding>
-        {props.above}
+          </KeyboardAvoiding>
+          {props.above}
+        </TextGrowth>
       </FillContext>
     </Layer>
   );

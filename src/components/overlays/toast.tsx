@@ -5,9 +5,9 @@ import { Button } from '../Button';
 import { Fill } from '../Fill';
 import { Icon } from '../Icon';
 import { announce } from '../platform/system';
-import { Text } from '../Text';
+import { Text, TextGrowth } from '../Text';
 import type { Tone } from '../theme/palettes';
-import { radius, space, touch } from '../theme/tokens';
+import { growth, radius, space, touch } from '../theme/tokens';
 import { createSignal } from './createSignal';
 import { useWindowInsets } from './windowInsets';
 
@@ -43,21 +43,23 @@ export function ToastView() {
       {current && (
         // Good news stays ink: in green it would pass for the button below it.
         <Fill tone={tone === 'success' ? 'primary' : tone} style={styles.toast}>
-          <View style={styles.words}>
-            <Icon name={toneIcons[tone]} size={22} />
-            <Text preset="strong" style={styles.message}>
-              {current.message}
-            </Text>
-          </View>
-          {action && (
-            <Button
-              label={action.label}
-              onPress={() => {
-                hideToast();
-                action.onPress();
-              }}
-            />
-          )}
+          <TextGrowth value={growth.action}>
+            <View style={styles.words}>
+              <Icon name={toneIcons[tone]} size={22} />
+              <Text preset="strong" style={styles.message}>
+                {current.message}
+              </Text>
+            </View>
+            {action && (
+              <Button
+                label={action.label}
+                onPress={() => {
+                  hideToast();
+                  action.onPress();
+                }}
+              />
+            )}
+          </TextGrowth>
         </Fill>
       )}
     </View>

@@ -8,6 +8,12 @@ export const touch = { min: 48, main: 56 } as const;
 /** A side rail from `tablet`; the board from `desktop`. */
 export const breakpoints = { tablet: 768, desktop: 1024 } as const;
 
+/**
+ * How far text follows the text size setting. What stays in view while the rest scrolls is `pinned`:
+ * at twice its size it would leave a small phone no room for the rest.
+ */
+export const growth = { full: 2, action: 1.5, pinned: 1.3 } as const;
+
 export type Weight = 'regular' | 'medium' | 'semibold' | 'bold';
 
 export interface TypeStep {
@@ -20,10 +26,10 @@ export interface TypeStep {
 }
 
 const steps = {
-  figure: { size: 36, line: 44, weight: 'bold', tracking: -0.8 },
-  plate: { size: 32, line: 40, weight: 'bold', tracking: 2 },
+  figure: { size: 36, line: 44, weight: 'bold', tracking: -0.8, maxScale: 1.4 },
+  // A plate or an amount that breaks over two lines is misread.
+  plate: { size: 32, line: 40, weight: 'bold', tracking: 2, maxScale: 1.3 },
   code: { size: 28, line: 34, weight: 'bold', maxScale: 1.4 },
-  // A title stays in view while the rest scrolls, so at twice its size it would crowd it out.
   title: { size: 26, line: 32, weight: 'bold', tracking: -0.5, maxScale: 1.4 },
   timer: { size: 21, line: 26, weight: 'bold' },
   heading: { size: 18, line: 24, weight: 'bold', tracking: -0.2 },
@@ -32,9 +38,6 @@ const steps = {
   body: { size: 16, line: 22, weight: 'regular' },
   label: { size: 14, line: 20, weight: 'semibold' },
   caption: { size: 14, line: 20, weight: 'regular' },
-  // A strip stays above every screen, so it must leave room for them.
-  strip: { size: 16, line: 22, weight: 'semibold', maxScale: 1.3 },
-  stripDetail: { size: 14, line: 20, weight: 'medium', maxScale: 1.3 },
   // Five tabs share a phone's width.
   tab: { size: 12, line: 16, weight: 'semibold', maxScale: 1.3 },
 } satisfies Record<string, TypeStep>;

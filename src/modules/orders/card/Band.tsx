@@ -2,11 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Order } from '../../../../domain/order';
 import {
   Fill,
+  growth,
   Icon,
   radius,
   Row,
   space,
   Text,
+  TextGrowth,
   Touchable,
   useTheme,
   type Tone,
@@ -54,19 +56,21 @@ export function Band({ order, tone, onOpen }: Props) {
   );
   return (
     <Fill tone={tone} style={styles.band}>
-      {onOpen ? (
-        <Touchable
-          label={`Open order ${order.code}, ${order.customerName}`}
-          testID="open-order"
-          onPress={onOpen}
-          style={[styles.who, { outlineColor: tones[tone].onFill }]}
-        >
-          {who}
-        </Touchable>
-      ) : (
-        <View style={styles.who}>{who}</View>
-      )}
-      <Timer order={order} />
+      <TextGrowth value={growth.action}>
+        {onOpen ? (
+          <Touchable
+            label={`Open order ${order.code}, ${order.customerName}`}
+            testID="open-order"
+            onPress={onOpen}
+            style={[styles.who, { outlineColor: tones[tone].onFill }]}
+          >
+            {who}
+          </Touchable>
+        ) : (
+          <View style={styles.who}>{who}</View>
+        )}
+        <Timer order={order} />
+      </TextGrowth>
     </Fill>
   );
 }

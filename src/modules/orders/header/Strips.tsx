@@ -1,7 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import type { Order } from '../../../../domain/order';
 import { counted, dotted } from '../../../../domain/wording';
-import { Fill, Icon, radius, Row, space, Text, touch, Touchable } from '../../../components';
+import {
+  Fill,
+  Icon,
+  radius,
+  Row,
+  space,
+  Text,
+  touch,
+  Touchable,
+  useBreakpoint,
+} from '../../../components';
 import { openScreen, selectAccount, selectStoreId } from '../../session';
 import { useAppDispatch, useAppSelector, type RootState } from '../../state';
 import { statusOf } from '../card/status';
@@ -18,11 +28,20 @@ const KINDS = {
 } as const;
 
 function Timer({ order }: { order: Order }) {
-  return <Text preset="strip">{useLive((now, state) => statusOf(order, now, state).timer)}</Text>;
+  return <Text preset="strong">{useLive((now, state) => statusOf(order, now, state).timer)}</Text>;
 }
 
-function Strip(props: { kind: keyof typeof KINDS; order: Order; title: string; detail?: string }) {
-  const { kind, order, title } = props;
+interface StripProps {
+  kind: keyof typeof KINDS;
+  order: Order;
+  title: string;
+  detail?: string;
+  /** It shares a phone's width with another strip. */
+  half: boolean;
+}
+
+function Strip(props: StripProps) {
+  const { kind, order, title, half } = props;
   const { tone, icon, tab } = KINDS[kind];
   const dispatch = useAppDispatch();
   const otherStore = useAppSelector(
@@ -38,20 +57,38 @@ function Strip(props: { kind: keyof typeof KINDS; order: Order; title: string; d
   }
   return (
     <Touchable label={null} testID={`${kind}-strip`} onPress={show} style={styles.share}>
-      <Fill tone={tone} style={styles.strip}>
-        <Icon name={icon} size={22} />
-        <View style={styles.words}>
-          <Text preset="strip" style={styles.shrink}>
+      {half ? (
+        <Fill tone={tone} style={styles.half}>
+          <Text preset="strong" numberOfLines={1}>
             {title}
           </Text>
-          {detail !== '' && (
-            <Text preset="stripDetail" numberOfLines={1} style={styles.shrink}>
-              {detail}
+          <Row gap="xs">
+            <Icon name={icon} size={18} />
+            {detail ? (
+              <Text preset="strong" numberOfLines={1} style={styles.shrink}>
+                {detail}
+              </Text>
+            ) : (
+              <Timer order={order} />
+            )}
+          </Row>
+        </Fill>
+      ) : (
+        <Fill tone={tone} style={styles.strip}>
+          <Icon name={icon} size={22} />
+          <View style={styles.words}>
+            <Text preset="strong" style={styles.shrink}>
+              {title}
             </Text>
-          )}
-        </View>
-        <Timer order={order} />
-      </Fill>
+            {detail !== '' && (
+              <Text preset="caption" weight="medium" numberOfLines={1} style={styles.shrink}>
+                {detail}
+              </Text>
+            )}
+          </View>
+          <Timer order={order} />
+        </Fill>
+      )}
     </Touchable>
   );
 }
@@ -70,7 +107,7 @@ interface Props {
   inset?: boolean;
 }
 
-/** What needs someone and is not on the screen in front. At most two, so that the screen stays usable. */
+/** What needs someone and is not on the screen in front. One row of two at most. */
 export function OrderStrips({ activeShown, newShown, inset }: Props) {
   const viewing = useAppSelector((state) => selectCounter(state).viewing);
   const hidden = (storeShown?: string) => (order: Order) =>
@@ -81,36 +118,58 @@ export function OrderStrips({ activeShown, newShown, inset }: Props) {
     .filter(hidden(newShown))
     .filter((order) => !order.arrivedAt);
   const prompted = useLive(selectPrompted);
+  const { tablet } = useBreakpoint();
 
   const here = justArrived ?? arrived[0];
   const [unanswered] = waiting;
   const due = !unanswered && prompted && hidden(activeShown)(prompted) && prompted;
   if (!here && !unanswered && !due) return null;
+  const half = !tablet && Boolean(here && (unanswered || due));
+  const more = arrived.length - 1;
   return (
-    <Row wrap align="stretch" style={inset && styles.inset}>
+    <Row align="stretch" style={inset && styles.inset}>
       {here && (
         <Strip
           kind="arrival"
           order={here}
-          title={dotted(`${here.code} is here`, arrived.length > 1 && `${arrived.length - 1} more`)}
-          detail={dotted(here.car.plate.toUpperCase(), carName(here.car))}
+          half={half}
+          title={dotted(`${here.code} is here`, !half && more > 0 && `${more} more`)}
+          detail={dotted(
+            here.car.plate.toUpperCase(),
+            half ? more > 0 && `+${more}` : carName(here.car),
+          )}
         />
       )}
       {unanswered && (
         <Strip
           kind="new"
           order={unanswered}
-          title={`${counted(waiting.length, 'order')} to answer`}
+          half={half}
+          title={`${half ? waiting.length : counted(waiting.length, 'order')} to answer`}
         />
       )}
-      {due && <Strip kind="start" order={due} title={`Start preparing ${due.code}`} />}
+      {due && (
+        <Strip
+          kind="start"
+          order={due}
+          half={half}
+          title={`${half ? 'Start' : 'Start preparing'} ${due.code}`}
+        />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  share: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  share: { flex: 1 },
+  half: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xxs,
+    borderRadius: radius.lg,
+  },
   strip: {
     flexGrow: 1,
     flexDirection: 'row',

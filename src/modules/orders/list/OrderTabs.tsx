@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { lazy, Suspense, useMemo, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { EmptyState, Segmented } from '../../../components';
 import { useCurrentStore } from '../../session';
@@ -18,6 +18,14 @@ import {
 import { useLive } from '../data/useLive';
 
 import { OrderList } from './OrderList';
+
+// It needs the time zone data, which orders do not wait for.
+const ClosedUntil = lazy(() =>
+  import('./ClosedUntil').then(
+    (loaded) => ({ default: loaded.ClosedUntil }),
+    () => ({ default: () => null }),
+  ),
+);
 
 export const useOrdersTab = () => useAppSelector((state) => selectCounter(state).tab);
 
@@ -73,7 +81,11 @@ function Empty({ tab }: { tab: OrdersTab }) {
       {...words}
       message={autoAccept ? 'Auto-accept is on, so orders go straight to Active.' : words.message}
       action={active ? onward : undefined}
-    />
+    >
+      <Suspense>
+        <ClosedUntil />
+      </Suspense>
+    </EmptyState>
   );
 }
 
