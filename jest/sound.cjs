@@ -18,12 +18,12 @@ module.exports = class Sound {
     return this;
   }
 
-  play() {
-    this.playing = { file: this.file, loop: this.loop, stopped: false };
+  play(onEnd) {
+    this.playing = { file: this.file, loop: this.loop, stopped: false, released: false, onEnd };
     Sound.played.push(this.playing);
   }
 
-  stop() {
-    if (this.playing) this.playing.stopped = true;
+  release() {
+    if (this.playing) Object.assign(this.playing, { stopped: true, released: true });
   }
 };

@@ -62,6 +62,14 @@ describe('killed or in the background', () => {
       expect(app.tray.size).toBe(0);
     });
 
+    test('an arrival that the app has sounded already is shown without a sound', async () => {
+      await app.open();
+      await app.learn(arrived);
+      await app.setAppState('background');
+      await app.push('arrived', arrived);
+      expect([...app.tray.values()]).toMatchObject([{ android: { channelId: 'updates' } }]);
+    });
+
     test('an order that still waits when the app is left rings on as a notification', async () => {
       await app.open();
       await app.push('order_new', first);

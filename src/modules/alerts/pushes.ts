@@ -84,7 +84,9 @@ async function receiveInBackground(push: PushData) {
   const soundedAlready =
     soundsOnce(push) && cueKeyOf(push) in selectAlerts(store.getState()).announced;
   noteShown(push);
-  await show(soundedAlready ? { ...push, sound: undefined } : push);
+  // Notifee refuses data that holds an undefined.
+  const { sound: _, ...silent } = push;
+  await show(soundedAlready ? silent : push);
   await Promise.all([saveState(), keepsRinging(push.type) || resumeAlarm()]);
 }
 

@@ -57,7 +57,16 @@ export async function newPhone() {
     const firebase = require('@react-native-firebase/messaging');
     const notifee = require('@notifee/react-native').default;
     const tray = new Map();
-    notifee.displayNotification.mockImplementation(async (shown) => tray.set(shown.id, shown));
+    // Notifee's mock takes anything, so the checks of the real library are put back.
+    const validator = (name) => require(`@notifee/react-native/dist/validators/${name}`).default;
+    const [validNotification, validChannel] = [
+      'validateNotification',
+      'validateAndroidChannel',
+    ].map(validator);
+    notifee.createChannels.mockImplementation(async (channels) => channels.map(validChannel));
+    notifee.displayNotification.mockImplementation(async (shown) =>
+      tray.set(validNotification(shown).id, shown),
+    );
     notifee.getDisplayedNotifications.mockImplementation(async () => [...tray.values()]);
     notifee.cancelDisplayedNotifications.mockImplementation(async () => tray.clear());
     const { played } = require('react-native-sound');

@@ -1,21 +1,6 @@
 import { AppState, Platform } from 'react-native';
 import Sound from 'react-native-sound';
-import { SOUNDS, type SoundName } from '../../../../domain/device';
-
-const loaded = new Map<SoundName, Promise<Sound | null>>();
-
-function load(name: SoundName) {
-  const loading =
-    loaded.get(name) ??
-    new Promise<Sound | null>((resolve) => {
-      const sound: Sound = new Sound(`${name}.wav`, Sound.MAIN_BUNDLE, (error) => {
-        if (error) loaded.delete(name);
-        resolve(error ? null : sound);
-      });
-    });
-  loaded.set(name, loading);
-  return loading;
-}
+import { type SoundName } from '../../../../domain/device';
 
 /**
  * In the background, notifications do the ringing. Under Control Centre or a system question, iOS
@@ -23,23 +8,28 @@ function load(name: SoundName) {
  */
 export const mayPlay = () => ['active', 'inactive'].includes(AppState.currentState ?? '');
 
-/** Loads the sounds. `onLocked` is for browsers: a phone never holds sound back. */
+/** Has sounds heard with the mute switch on or the media volume down. `onLocked` is for browsers. */
 export function preparePlayer(_onLocked: (locked: boolean) => void): () => void {
-  // Heard with the mute switch on or the media volume down, and over the kitchen's music.
-  Sound.setCategory(Platform.OS === 'android' ? 'Alarm' : 'Playback', true);
-  SOUNDS.forEach(load);
+  const android = Platform.OS === 'android';
+  // To play over the kitchen's music, the library adds a Bluetooth option that iOS may refuse, and
+  // the whole call with it. This one then still holds.
+  if (!android) Sound.setCategory('Playback', false);
+  Sound.setCategory(android ? 'Alarm' : 'Playback', true);
   return () => {};
 }
 
-/** Plays a sound, and returns what stops it. */
+/**
+ * Plays a sound, and returns what stops it. No player is kept: on iOS the library starts its last
+ * one again after a phone call or when a speaker connects, and an alarm would then loop for ever.
+ */
 export function play(name: SoundName, { loop = false } = {}): () => void {
   let stopped = false;
-  const loading = load(name);
-  void loading.then((sound) => {
-    if (!stopped) sound?.setNumberOfLoops(loop ? -1 : 0).play();
+  const sound: Sound = new Sound(`${name}.wav`, Sound.MAIN_BUNDLE, (error) => {
+    if (error || stopped) sound.release();
+    else sound.setNumberOfLoops(loop ? -1 : 0).play(() => sound.release());
   });
   return () => {
     stopped = true;
-    void loading.then((sound) => sound?.stop());
+    sound.release();
   };
 }
