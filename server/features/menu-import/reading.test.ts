@@ -1,4 +1,5 @@
 import { zipSync } from 'fflate';
+import { writeXlsx } from 'hucre/xlsx';
 import iconv from 'iconv-lite';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startWorld } from '../../../standins/testing';
@@ -30,6 +31,17 @@ test.each([
     'a bare title and decimal commas',
     () => 'Menu\n\nNAME;PRICE (USD)\nJalapeño’s;4,50\n;\nCafé;2,00',
   ],
+  [
+    'a sep= line and decimal commas',
+    () => 'sep=;\r\nName;Price;Description\r\nJalapeño’s;4,50;Hot, crisp\r\nCafé;2,00;Black, hot',
+  ],
+  ['a sep= line and commas', () => `sep=,\n${CLEAN}`],
+  [
+    'commas in its titles and its prices',
+    () => 'Menu, spring\n1 Main St, Lyon\nName;Price\nJalapeño’s;€ 4,50\nCafé;2,00 €',
+  ],
+  ['a comma in its title and prices first', () => 'A, B\nPrice\tName\n4,50\tJalapeño’s\n2,0\tCafé'],
+  ['numbered items', () => 'Item #,Product,Price incl. VAT\n1,Jalapeño’s,4.50\n2,Café,2'],
   ['spaces before quoted cells', () => 'Price, Name\n4.50, "Jalapeño’s"\n2, Café\n'],
   ['translated column names', () => CLEAN.replace('Name,Price', 'Nombre,Precio [Centro]')],
   ['a repeated header and a total', () => `${CLEAN}Name,Price\nTotal,6.50\n`],
@@ -42,6 +54,8 @@ test.each([
 
 test.each([
   ['Tea,2,50,', 'cells', '4 cells for 3 columns'],
+  ['Tea,2,50', 'cells', '“2,50”'],
+  ['Tea,+0.50,', 'price', 'an extra'],
   ['Tea', 'cells', 'one cell for 3 columns'],
   ['Tea,2,"Hot\nPie,3,Sweet"', 'cells', 'quotation mark'],
   ['Tea,1.250,', 'price', 'thousands or decimals'],
@@ -62,6 +76,37 @@ test("an item's other sizes wait for the one in question", async () => {
     added: [],
     questions: [{ name: 'Tea', size: 'Large', row: 3, rows: [2, 3] }],
   });
+});
+
+test('a size that is priced as an extra is not sold for that alone', async () => {
+  expect(await store.preview('Name,Price,Large\nTea,3,+1.00\n')).toMatchObject({
+    added: [],
+    questions: [{ name: 'Tea', size: 'Large', suggestedCents: [] }],
+  });
+});
+
+test('a regular price beside a sale price is a question, and beside a size is a size', async () => {
+  const sale = await store.preview('Name,Regular price,Sale price\nTea,3,2\nPie,4,\n');
+  expect(sale).toMatchObject({ added: [{ name: 'Pie' }], questions: [{ kind: 'double' }] });
+  const { added } = await store.preview('Name,Regular price,Large price\nTea,3,4\n');
+  expect(added.map(lineOf)).toEqual(['Tea 300 Size(1-1): Regular +0, Large +100']);
+});
+
+test('the filled columns of a typed sheet that were not read are named', async () => {
+  const { notes } = await store.preview('Name,Small,Jumbo,Spare,\nTea,2,4,,vegan\n');
+  expect(notes).toEqual(['Not read: “Jumbo”, column 5']);
+});
+
+test('a cell merged down several rows holds for each', async () => {
+  const rows = [
+    ['Category', 'Item', 'Price'],
+    ['Hot', 'Tea', 2],
+    [null, 'Latte', 3],
+    [null, 'Bun', 1],
+  ];
+  const merges = [{ startRow: 1, endRow: 2, startCol: 0, endCol: 0 }];
+  const { added } = await store.preview(await writeXlsx({ sheets: [{ name: 'A', rows, merges }] }));
+  expect(added.map(({ category }) => category)).toEqual(['Hot', 'Hot', '']);
 });
 
 test('leaving out an item that is listed twice leaves out both rows', async () => {
@@ -90,11 +135,12 @@ test.each([
   ['nothing', () => Buffer.alloc(0), 400, 'empty'],
   ['only column names', () => 'Name,Price\n', 400, 'no items'],
   [
-    'a line that hides the separator',
-    () => 'sep=;\nName;Price;Size\nTea;2,50;\nPie;3,50;\n',
+    'a title that hides the separator',
+    () => 'Ours; new\nName;Price;Description\nTea;2;Hot, sweet\nPie;3;Cold, sour\n',
     400,
     'separates',
   ],
+  ['two lists', () => 'Food,Price,,Drink,Price\nPie,2,,Tea,2\n', 400, 'side by side'],
   ['a sales report', () => 'Item,Avg Price,Quantity\nTea,2.13,40\n', 400, 'sales report'],
   ['prices in another currency', () => 'Name,Price (EUR)\nTea,2\n', 400, 'EUR'],
   ['an open quotation mark', () => 'Name,Price\n\n"Tea,2\nPie,3\n', 400, 'Row 3'],

@@ -3,14 +3,14 @@ import { ID_HEADER } from '../exportCells';
 import { oneLine, wordOf } from '../text';
 
 const PRICE =
-  'price|prices|base price|default price|item price|menu price|unit price|sale price|selling price|retail price|precio|precio por defecto|preco|prix|preis|prezzo|prijs|pris|cena|harga|цена|価格|价格|가격';
+  'price|prices|base price|default price|item price|menu price|unit price|regular price|sale price|selling price|retail price|price each|price incl? vat|price incl? tax|prix ttc|prix de vente|verkaufspreis|pvp|precio de venta|precio|precio por defecto|preco|prix|preis|prezzo|prijs|pris|cena|harga|цена|価格|价格|가격';
 const AVAILABLE =
   'available for sale|enabled|available|sellable|active|disponible para la venta|disponivel para venda|disponible a la vente|zum verkauf verfugbar';
 const SIZES = 'small|medium|large|regular|extra large|kids|s|m|l|xl|half|full|\\d+ oz|\\d+ ml';
 
 /** Column names as `wordOf` gives them. Where a file has two for one field, the earlier wins. */
 const NAMES: Partial<Record<ColumnField, string>> = {
-  name: 'item name|name|menu item|item|items|product name|product|dish name|dish|food|drink|title|nombre|nombre del articulo|articulo|producto|nome|produto|nom|nom de l’article|article|produit|artikelname|artikel|gericht|naam|nazwa|nama|название|наименование|商品名|名称|이름',
+  name: 'item name|name|menu item|item|items|product name|product|dish name|dish|food|drink|title|nombre|nombre del articulo|articulo|producto|nome|produto|nom|nom de l’article|article|produit|artikelname|artikel|gericht|produkt|bezeichnung|designation|plat|plato|naam|nazwa|nama|название|наименование|商品名|名称|이름',
   price: PRICE,
   category:
     'reporting category|category|categories|category name|menu group|section|group|categoria|categorias|categorie|kategorie|kategoria|kategori|категория|カテゴリ|カテゴリー|类别',
@@ -60,7 +60,8 @@ export interface Meaning {
 export const headerWord = (header: string) =>
   wordOf(header.slice(0, 300))
     .replace(/'/g, '’')
-    .replace(/[_*:.#]/g, ' ')
+    // A # that follows stays, since "Item #" holds numbers and not names.
+    .replace(/^#|[_*:.]/g, ' ')
     .replace(/ +/g, ' ')
     .trim();
 

@@ -85,6 +85,19 @@ function columnsOf(header: string[], rows: Row[], choices: ImportChoices) {
   return { columns, used, meanings };
 }
 
+/** As on a printed menu: Item, Price, Item, Price. */
+function hasTwoLists(columns: FileColumn[]): boolean {
+  const words = columns.map(({ header }) => headerWord(header));
+  const comesTwice = ({ index }: FileColumn) =>
+    words.indexOf(words[index]!) !== words.lastIndexOf(words[index]!);
+  return (
+    columns.filter(isPrice).some(comesTwice) &&
+    columns.some(
+      ({ field, header }) => field === 'ignored' && meaningOf(header, new Set()).field === 'name',
+    )
+  );
+}
+
 function problemOf(columns: FileColumn[], meanings: Meaning[], currency: string): string | null {
   const foreign = meanings.find((m) => isPrice(m) && m.currency && m.currency !== currency);
   if (foreign) return `The prices are in ${foreign.currency}, and the store sells in ${currency}`;
@@ -92,8 +105,13 @@ function problemOf(columns: FileColumn[], meanings: Meaning[], currency: string)
     ...(columns.some(({ field }) => field === 'name') ? [] : ['Name']),
     ...(columns.some(isPrice) ? [] : ['Price']),
   ];
-  if (missing.length === 0) return null;
-  if (columns[0]?.samples.some((cell) => /^sep=|\p{L}[;|]\s?\p{L}/u.test(cell))) {
+  if (missing.length === 0) {
+    if (!meanings.some(({ rank }) => rank < 0) && hasTwoLists(columns)) {
+      return 'The sheet has lists side by side. Put them one below the other, and try again';
+    }
+    return null;
+  }
+  if (columns[0]?.samples.some((cell) => /\p{L}[;|]\s?\p{L}/u.test(cell))) {
     return 'The lines above the column names hide what separates the cells. Delete them, and try again';
   }
   const names = columns.flatMap(({ header }) => (header ? quoted(header) : []));
@@ -132,16 +150,23 @@ export function tableOf(sheets: Sheet[], choices: ImportChoices, currency: strin
 
   const above = sheet.rows.filter((row) => row.number < headerRow);
   const others = sheets.filter((other) => other !== sheet).map(({ name }) => quoted(name));
+  const source = sourceOf(words);
+  // A till's export has dozens that mean nothing here. In a typed sheet each was put for a reason.
+  const unread = columns
+    .filter(({ field }) => field === 'ignored' && source === 'a spreadsheet')
+    .filter(({ index }) => rows.some((row) => row.cells[index]?.trim()))
+    .map(({ header, index }) => (header ? quoted(header) : `column ${index + 1}`));
   const notes = [
     ...above.slice(0, HEADER_WITHIN).map((row) => {
       const text = quoted(filled(row).join(' '));
       return `Row ${row.number}, ${text}, is above the column names and was not read`;
     }),
+    ...(unread.length > 0 ? [shortened(`Not read: ${unread.join(', ')}`, 300)] : []),
     ...(others.length > 0 ? [`Only ${quoted(sheet.name)} was read, not ${others.join(', ')}`] : []),
   ];
   return {
     layout: {
-      source: sourceOf(words),
+      source,
       sheets: sheets.map(({ name }) => name).filter(Boolean),
       sheet: sheet.name,
       headerRow,

@@ -49,9 +49,16 @@ function cellsDoubt({ cells }: Row, table: Table, currency: string): Doubt | und
     const cause = cells.length > named ? '. A comma in a price or a name can cause this' : '';
     return { kind: 'cells', message: `It has ${count} for ${named} columns${cause}` };
   }
-  // Two stray quotation marks make one cell of the rows between them.
   const price = table.used.find(({ field }) => field === 'price');
   if (!price || table.layout.source !== 'a spreadsheet') return undefined;
+  // `Tea,2,50` fills Name, Price and Description exactly.
+  const split = cells.slice(price.index, price.index + 2).join();
+  const next = table.layout.columns[price.index + 1];
+  const holdsWords = !next?.header || next.field === 'description' || next.field === 'category';
+  if (holdsWords && /^\p{Sc}?\d+,\d{2,3}$/u.test(split) && !cells[price.index]!.includes(',')) {
+    return { kind: 'cells', message: `A comma may have cut its price, ${quoted(split)}, in two` };
+  }
+  // Two stray quotation marks make one cell of the rows between them.
   const isRow = (line: string) => {
     const parts = line.split(/[;\t]/.test(line) ? /[;\t]/ : ',');
     return parts.length >= named && readAmount(parts[price.index] ?? '', currency).cents;

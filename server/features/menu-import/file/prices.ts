@@ -22,6 +22,10 @@ export function twoPrices(suggestedCents: number[], currency: string, where: str
 /** A price, or why the owner must say. Zero is how tills write "type it in", unless `mayBeFree`. */
 export function priceIn(cell: string, currency: string, mayBeFree: boolean): number | Doubt {
   const { cents, problem, message } = readAmount(cell, currency);
+  if (cents !== undefined && !mayBeFree && cell.includes('+')) {
+    const message = `Its price is ${quoted(cell)}, which is an extra. What does it cost in all?`;
+    return { kind: 'price', message, suggestedCents: [] };
+  }
   if (cents || (cents === 0 && mayBeFree)) return cents;
   if (cents === 0) {
     return { kind: 'zero', message: 'Its price is zero. Is it free?', suggestedCents: [0] };

@@ -28,6 +28,12 @@ function collect(rows, number, cells, limits) {
   return null;
 }
 
+/**
+ * What hucre 1.0 miscounts as it looks for the separator, so it is not shown them: a doubled
+ * quotation mark, Excel's `sep=` line, and the decimal comma of a price that fills its cell.
+ */
+const MISCOUNTED = /""|^"?sep=.*|,(?=\d)(?<=[;\t|][\p{Sc} ]{0,3}\d{1,9},)|,(?=\d\d?[;\t|])/gimu;
+
 async function readCsv({ bytes, codePage, limits }) {
   const [{ chardet }, { default: iconv }, { detectDelimiter }, { parse }] = await Promise.all([
     import('jschardet'),
@@ -46,8 +52,7 @@ async function readCsv({ bytes, codePage, limits }) {
   let records = 0;
   try {
     parse(text, {
-      // hucre 1.0 takes a doubled quotation mark for the end of its cell.
-      delimiter: detectDelimiter(text.replaceAll('""', '')),
+      delimiter: detectDelimiter(text.replace(MISCOUNTED, '')),
       record_delimiter: ['\r\n', '\n', '\r'],
       ltrim: true,
       relax_quotes: true,
@@ -77,6 +82,15 @@ function textOf(value) {
   return String(value ?? '');
 }
 
+/** A cell merged down several rows, such as a category, is stored in the first and holds for all. */
+function unmerge({ rows, merges = [] }) {
+  for (const { startRow, endRow, startCol } of merges) {
+    for (const cells of rows.slice(startRow + 1, endRow + 1)) {
+      if (cells.some((cell) => cell != null)) cells[startCol] = rows[startRow][startCol];
+    }
+  }
+}
+
 async function readWorkbook({ bytes, limits }) {
   const [{ unzipSync }, { readXlsx }] = await Promise.all([import('fflate'), import('hucre/xlsx')]);
   // The reader stops each part at its declared size. One that declares none counts as the most
@@ -97,6 +111,7 @@ async function readWorkbook({ bytes, limits }) {
   return sheets
     .filter((sheet) => !sheet.hidden && !sheet.veryHidden)
     .map((sheet) => {
+      unmerge(sheet);
       const rows = [];
       sheet.rows.forEach((cells, index) => collect(rows, index + 1, cells.map(textOf), limits));
       return { name: sheet.name, ragged: false, rows };
