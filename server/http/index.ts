@@ -1,4 +1,5 @@
 export { actorOf, bearerOf, hashKey, type Member, type SignedIn } from './access';
+export { asJson } from './asJson';
 export { sendFailure } from './failure';
 export { readBody, refuseUnstorable } from './input';
 export { observeRequests } from './observe';

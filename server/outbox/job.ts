@@ -1,7 +1,7 @@
 import { sql, type Expression } from 'kysely';
 import { iso } from '../../domain/time';
 import type { Context } from '../context';
-import { afterCommit, type Db } from '../db';
+import { afterCommit, queueWrite, type Db } from '../db';
 
 export interface NewTask {
   kind: string;
@@ -29,7 +29,7 @@ export interface Job<Payload = unknown> {
   /** Gets due tasks, oldest first, and names those that failed. If it throws, all did. */
   run(ctx: Context, tasks: Task<Payload>[]): Promise<Failure[]>;
   batchSize?: number;
-  /** The least time between two batches, which lets a rush be sent together. */
+  /** The least time after a batch that was not full, which lets a rush be sent together. */
   gapMs?: number;
   /** How long a batch may take before another process takes it over. */
   leaseMs?: number;
@@ -89,6 +89,6 @@ export function wakeAfterCommit(ctx: Context, db: Db, tasks: NewTask[]): void {
 /** Saves tasks through `db`, which is the transaction of the change that causes them. */
 export async function enqueue(ctx: Context, db: Db, tasks: NewTask[]): Promise<void> {
   if (tasks.length === 0) return;
-  await insertTasks(sql`${JSON.stringify(tasksJson(tasks, ctx.now()))}::jsonb`).execute(db);
+  await queueWrite(db, insertTasks(sql`${JSON.stringify(tasksJson(tasks, ctx.now()))}::jsonb`));
   wakeAfterCommit(ctx, db, tasks);
 }

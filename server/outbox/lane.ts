@@ -28,7 +28,7 @@ export function createLane(ctx: Context, job: Job) {
         delivery.finally(() => running.delete(tasks)),
       );
       if (tasks.length === (job.batchSize ?? DEFAULT_BATCH_SIZE)) wanted = true;
-      if (job.gapMs) await sleep(job.gapMs);
+      else if (job.gapMs) await sleep(job.gapMs);
     }
   }
 

@@ -1,4 +1,5 @@
 import { Webhook } from 'standardwebhooks';
+import { request } from 'undici';
 import { HOUR, SECOND } from '../../domain/time';
 import { perServer, type Context } from '../context';
 import { RetryLater } from '../outbox';
@@ -12,7 +13,7 @@ export async function sendWebhook(ctx: Context, id: string, event: object): Prom
   const body = JSON.stringify(event);
   // The receiver checks this against the real time, whatever the business time is.
   const sentAt = new Date();
-  const reply = await fetch(ctx.settings.orderingWebhook.url, {
+  const reply = await request(ctx.settings.orderingWebhook.url, {
     method: 'POST',
     headers: {
       'content-type': 'application/json',
@@ -21,12 +22,11 @@ export async function sendWebhook(ctx: Context, id: string, event: object): Prom
       'webhook-signature': signerOf(ctx).sign(id, sentAt, body),
     },
     body,
-    redirect: 'manual',
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });
-  await reply.body?.cancel();
-  if (reply.ok) return;
-  const problem = `The ordering service answered ${reply.status}`;
-  const asked = Number(reply.headers.get('retry-after')) * SECOND;
+  await reply.body.dump();
+  if (reply.statusCode < 300) return;
+  const problem = `The ordering service answered ${reply.statusCode}`;
+  const asked = Number(reply.headers['retry-after']) * SECOND;
   throw asked > 0 ? new RetryLater(problem, Math.min(asked, HOUR)) : new Error(problem);
 }

@@ -11,7 +11,7 @@ export function apiOf(baseUrl: string, token = '') {
       },
       signal: AbortSignal.timeout(30_000),
     });
-    const reply = await response.json();
+    const reply = response.status === 204 ? null : await response.json();
     if (!response.ok) throw new Error((reply as { message: string }).message);
     return reply as T;
   };

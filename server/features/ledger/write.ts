@@ -3,7 +3,7 @@ import { orderEntries, payoutEntries, type PayoutPlace } from '../../../domain/l
 import type { OrderChange } from '../../../domain/orderChange';
 import { mondayOf, type Payout } from '../../../domain/payout';
 import { wallClock } from '../../../domain/storeTime';
-import type { Db } from '../../db';
+import { queueWrite, type Db } from '../../db';
 
 /**
  * Enters what a change does to the store's money, in the order's transaction.
@@ -20,7 +20,7 @@ export async function recordOrderChange(tx: Db, { before, order }: OrderChange, 
   const at = endedAt && !before?.endedAt ? endedAt : updatedAt;
   const day = wallClock(timezone, Date.parse(at)).date;
   const monday = mondayOf(day);
-  await sql`
+  const write = sql`
     with known as (select open_from from books where store_id = ${storeId} for share),
     opened as (
       insert into books (store_id, open_from, unpaid_from)
@@ -31,7 +31,8 @@ export async function recordOrderChange(tx: Db, { before, order }: OrderChange, 
     select ${storeId}, kind, debit, credit, cents, ${at}, ${day},
       greatest(${monday}::date, (table known), (table opened)), ${id}, ${version}
     from jsonb_to_recordset(${JSON.stringify(entries)}::jsonb)
-      as entry (kind text, debit text, credit text, cents bigint)`.execute(tx);
+      as entry (kind text, debit text, credit text, cents bigint)`;
+  await queueWrite(tx, write);
 }
 
 /** Enters a payout's move towards the bank or back, in the transaction that changes its state. */

@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { perServer, type Context } from '../../context';
+import { asJson } from '../../http';
 
 const CACHED_BYTES = 16 * 1024 * 1024;
 
@@ -16,7 +17,5 @@ const repliesOf = perServer(
 export function cachedJson<T>(ctx: Context, reply: FastifyReply, key: string, build: () => T): T {
   let bytes = repliesOf(ctx).get(key);
   if (!bytes) repliesOf(ctx).set(key, (bytes = Buffer.from(JSON.stringify(build()))));
-  reply.type('application/json; charset=utf-8');
-  // Typed as what the bytes hold, since the published API describes a reply by its type.
-  return bytes as T;
+  return asJson<T>(reply, bytes);
 }

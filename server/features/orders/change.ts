@@ -13,7 +13,7 @@ import type { Schedule } from '../../../domain/store';
 import { businessDay } from '../../../domain/storeTime';
 import { iso } from '../../../domain/time';
 import type { Context } from '../../context';
-import { afterCommit, transact, type Db } from '../../db';
+import { afterCommit, queueWrite, transact, type Db } from '../../db';
 import { metricsOf } from '../../metrics';
 import { insertTasks, tasksJson, wakeAfterCommit } from '../../outbox';
 import { announcements, recordConsequences } from './consequences';
@@ -58,13 +58,14 @@ async function save(
   );
   const member = actor.type === 'member' ? actor : null;
   const tasks = announcements(change);
-  await sql`
+  const write = sql`
     with changed as (update orders set ${sql.join(assignments)} where id = ${order.id}),
     recorded as (
       insert into order_history (order_id, version, type, actor_type, actor_id, actor_name, detail, at)
       values (${order.id}, ${order.version}, ${type}, ${actor.type}, ${member?.id ?? null},
         ${member?.name ?? null}, ${detail}, ${order.updatedAt}))
-    ${insertTasks(sql`${JSON.stringify(tasksJson(tasks, ctx.now()))}::jsonb`)}`.execute(tx);
+    ${insertTasks(sql`${JSON.stringify(tasksJson(tasks, ctx.now()))}::jsonb`)}`;
+  await queueWrite(tx, write);
   wakeAfterCommit(ctx, tx, tasks);
   afterCommit(tx, () => metricsOf(ctx).orderChanges.inc({ type }));
 }

@@ -4,8 +4,8 @@ import { nextDueAt } from '../../../domain/orderTimers';
 import { Refusal } from '../../../domain/refusal';
 import type { Store } from '../../../domain/store';
 import { iso } from '../../../domain/time';
-import type { Context } from '../../context';
-import type { Db, OrderSecrets } from '../../db';
+import { perServer, type Context } from '../../context';
+import { together, type Db, type OrderSecrets } from '../../db';
 import { metricsOf } from '../../metrics';
 import { insertTasks, tasksJson, wakeAfterCommit } from '../../outbox';
 import { editStore } from '../stores';
@@ -34,6 +34,10 @@ function rowOf({ order, secrets, store }: Placing) {
   return row;
 }
 
+// A group gives up rather than wait for one order's lock, or deadlock with another group that
+// repeats its keys. Its orders then go in one by one.
+const impatient = sql`where (select set_config('lock_timeout', '100ms', true)) is not null`;
+
 /** Orders and their announcements in one statement. Gives the ids of those that went in. */
 async function insertAll(ctx: Context, db: Db, placings: Placing[]): Promise<Set<string>> {
   const now = ctx.now();
@@ -47,7 +51,8 @@ async function insertAll(ctx: Context, db: Db, placings: Placing[]): Promise<Set
   const { rows } = await sql<{ id: string }>`
     with entry as (
       select * from jsonb_to_recordset(${JSON.stringify(json)}::jsonb)
-        as entry (id uuid, "storeVersion" integer, row jsonb, tasks jsonb)),
+        as entry (id uuid, "storeVersion" integer, row jsonb, tasks jsonb)
+      ${placings.length > 1 ? impatient : sql``}),
     placed as (
       insert into orders (${columnList})
       select ${newRowList} from entry, jsonb_populate_record(null::orders, entry.row) as new
@@ -60,6 +65,10 @@ async function insertAll(ctx: Context, db: Db, placings: Placing[]): Promise<Set
   for (const { id, tasks } of entries) if (placed.has(id)) wakeAfterCommit(ctx, db, tasks);
   return placed;
 }
+
+const insertWithOthers = perServer((ctx) =>
+  together((placings: Placing[]) => insertAll(ctx, ctx.db, placings)),
+);
 
 /** A store with a cap takes its orders in turn, so that the count is exact. */
 function insertUnderCap(ctx: Context, placing: Placing, cap: number) {
@@ -78,9 +87,8 @@ function insertUnderCap(ctx: Context, placing: Placing, cap: number) {
 /** False if the store has changed since, or the order's key or code is taken. */
 export async function insertOrder(ctx: Context, placing: Placing): Promise<boolean> {
   const cap = placing.store.maxOpenOrders;
-  const placed = await (cap
-    ? insertUnderCap(ctx, placing, cap)
-    : insertAll(ctx, ctx.db, [placing]));
-  metricsOf(ctx).orderChanges.inc({ type: 'place' }, placed.size);
-  return placed.has(placing.order.id);
+  const ids = await (cap ? insertUnderCap(ctx, placing, cap) : insertWithOthers(ctx)(placing));
+  const placed = ids.has(placing.order.id);
+  if (placed) metricsOf(ctx).orderChanges.inc({ type: 'place' });
+  return placed;
 }

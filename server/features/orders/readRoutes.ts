@@ -2,24 +2,30 @@ import { sql } from 'kysely';
 import { string } from 'yup';
 import type { Order } from '../../../domain/order';
 import type { HistoryEntry } from '../../../domain/orderChange';
+import type { Page } from '../../../domain/page';
 import { id, paging, shape } from '../../../domain/schemas/fields';
 import { businessDay } from '../../../domain/storeTime';
 import type { Context } from '../../context';
-import { PAGE_SIZE, pageOf, route } from '../../http';
+import { asJson, PAGE_SIZE, route } from '../../http';
 import { readStore } from '../stores';
-import { orderSql, readOrder } from './read';
+import { ordersPage } from './list';
+import { readOrder } from './read';
 
 /** Oldest first: ids rise with time. */
-const openOrders = (cursor?: string) => sql`
-  ended_at is null ${cursor ? sql`and id > ${cursor}` : sql``} order by id`;
+const openOrders = (storeId: string, cursor?: string) => ({
+  where: sql`store_id = ${storeId} and ended_at is null ${cursor ? sql`and id > ${cursor}` : sql``}`,
+  orderBy: sql`id`,
+});
 
 /** Those that ended on this business day, newest first. */
 async function doneOrders(ctx: Context, storeId: string, cursor?: string) {
   const today = businessDay(await readStore(ctx.db, storeId), ctx.now());
   const after = sql`and (ended_at, id) < (select ended_at, id from orders where id = ${cursor})`;
-  return sql`
-    business_day = ${today} and ended_at is not null ${cursor ? after : sql``}
-    order by ended_at desc, id desc`;
+  return {
+    where: sql`store_id = ${storeId} and business_day = ${today} and ended_at is not null
+      ${cursor ? after : sql``}`,
+    orderBy: sql`ended_at desc, id desc`,
+  };
 }
 
 export const readRoutes = [
@@ -29,12 +35,10 @@ export const readRoutes = [
     summary: "Open orders, oldest first, or today's finished ones, newest first",
     access: 'orders.handle',
     query: shape({ ...paging, cursor: id(), view: string().oneOf(['open', 'done']) }),
-    async handle({ ctx, params: { storeId }, query: { view, cursor, limit = PAGE_SIZE } }) {
-      const which = view === 'done' ? await doneOrders(ctx, storeId, cursor) : openOrders(cursor);
-      const { rows } = await sql<Order>`
-        select ${orderSql} from orders
-        where store_id = ${storeId} and ${which} limit ${limit + 1}`.execute(ctx.db);
-      return pageOf(rows, limit, (order) => order.id);
+    async handle({ ctx, params: { storeId }, query: { view, cursor, limit = PAGE_SIZE }, reply }) {
+      const which =
+        view === 'done' ? await doneOrders(ctx, storeId, cursor) : openOrders(storeId, cursor);
+      return asJson<Page<Order>>(reply, await ordersPage(ctx, which, limit));
     },
   }),
   route({

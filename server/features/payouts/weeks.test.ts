@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { sum } from '../../../domain/pricing';
 import { addDays, iso } from '../../../domain/time';
@@ -184,6 +185,8 @@ describe('the weekly run', () => {
         { before: { ...order, stage: 'ready' }, order },
         'America/Chicago',
       );
+      // The entry is queued, and reaches the database with the next statement.
+      await sql`select`.execute(tx);
       await shop.endWeek();
       expect(await nets(shop)).toEqual([]);
     });

@@ -10,6 +10,7 @@ const NEWS_KEPT_MS = 3 * DAY;
 // The id and the body are saved with the task, so that every retry is the same event.
 const webhookJob = defineJob<{ id: string; event: object }>({
   kind: 'webhook',
+  gapMs: 50,
   // Dropping one that captures, releases or refunds would lose someone's money.
   giveUpAfterMs: Infinity,
   run: eachTask((ctx, { id, event }, { createdAt }) =>
