@@ -27,6 +27,10 @@ export function decimalsOf(currency: string): number {
 export const formatMoney = (cents: number, currency: string) =>
   formatOf(currency).format(cents / 10 ** decimalsOf(currency));
 
+/** With a true minus sign, which is not missed as a hyphen is. */
+export const signedMoney = (cents: number, currency: string) =>
+  (cents < 0 ? '−' : '') + formatMoney(Math.abs(cents), currency);
+
 /** For inputs and spreadsheets: `17.25`, `450`. */
 export const plainAmount = (cents: number, currency: string) =>
   (cents / 10 ** decimalsOf(currency)).toFixed(decimalsOf(currency));

@@ -7,3 +7,20 @@ export const dotted = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');
 
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+// Days are the store's own, so they are written as they are and never moved to the device's zone.
+export const formatDay = (day: string, parts: Intl.DateTimeFormatOptions) =>
+  new Date(day).toLocaleDateString(undefined, { ...parts, timeZone: 'UTC' });
+
+export const shortDay = (day: string) =>
+  formatDay(day, { weekday: 'short', month: 'short', day: 'numeric' });
+
+/** The year is named only when it is not `thisYear`. */
+export function formatPeriod(
+  period: { periodStart: string; periodEnd: string },
+  thisYear?: string,
+) {
+  const parts = { month: 'short', day: 'numeric' } as const;
+  const year = thisYear && period.periodEnd.startsWith(thisYear) ? undefined : 'numeric';
+  return `${formatDay(period.periodStart, parts)} – ${formatDay(period.periodEnd, { ...parts, year })}`;
+}

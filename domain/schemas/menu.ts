@@ -103,7 +103,6 @@ export const bulkEditSchema = itemListSchema.shape({
   category: categorySchema,
 });
 
-export type MenuInput = InferType<typeof menuSchema>;
 export type ItemInput = InferType<typeof itemSchema>;
 export type OptionInput = InferType<typeof option>;
 export type BulkEdit = InferType<typeof bulkEditSchema>;

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import Sound from 'react-native-sound';
 import { launch, open, pass, press, signOut } from './testing/phone';
 import { stackScreens, tabs } from './screens';
@@ -92,7 +93,7 @@ test('with neither push nor live link, a car is heard and shown over another scr
   heard();
   server.orders.cook = arrive(server.orders.cook);
   await pass(10_000);
-  expect(screen.getByText('COOK is here · 1 more')).toBeOnTheScreen();
+  expect(screen.getByTestId('arrival-strip')).toHaveTextContent(/COOK is here.*8COOK4/);
   expect(heard()).toEqual(['arrival.wav']);
 });
 
@@ -110,3 +111,17 @@ test('while sign-in is down, the app says that orders are not updating, and then
   await press('Retry');
   expect(screen.queryByText('Orders are not updating')).toBeNull();
 });
+
+if (Platform.OS === 'android') {
+  test('the back button closes the search before it leaves Orders, and with it the alarm', async () => {
+    await launch();
+    const exit = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+    const back = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await press('Search orders');
+    await back();
+    expect(screen.getByRole('button', { name: 'Search orders' })).toBeOnTheScreen();
+    expect(exit).not.toHaveBeenCalled();
+    await back();
+    expect(exit).toHaveBeenCalledTimes(1);
+  });
+}

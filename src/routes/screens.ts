@@ -46,8 +46,6 @@ export const stackScreens = [
   stackScreen('MenuImport', 'menus/import', 'menus.edit', async () => (await import('../screens/MenuImportScreen')).MenuImportScreen),
   stackScreen('MenuCopy', 'menus/copy', 'menus.edit', async () => (await import('../screens/MenuCopyScreen')).MenuCopyScreen),
 
-  // Import and insights
-
   // Looking back
   stackScreen('Insights', 'insights', 'insights.view', async () => (await import('../screens/InsightsScreen')).InsightsScreen),
   stackScreen('PastOrders', 'past-orders', 'orders.handle', async () => (await import('../screens/PastOrdersScreen')).PastOrdersScreen),

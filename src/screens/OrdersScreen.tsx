@@ -10,6 +10,7 @@ import {
   SearchBox,
   space,
   Text,
+  useBackButton,
   useBreakpoint,
 } from '../components';
 import { SoundButton, SoundSettings, useKeepAwake } from '../modules/alerts';
@@ -59,6 +60,9 @@ export function OrdersScreen() {
       if (!panel) setQuery(null);
       else if (panel.view === 'detail') setPanel(null);
     }, [panel]),
+  );
+  useBackButton(query !== null || beside !== null, () =>
+    beside ? setPanel(null) : setQuery(null),
   );
   useAutoAccept();
   useKeepAwake();

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { counted } from '../../domain/wording';
 import { Button, EmptyState, Screen, Text } from '../components';
 import { sendToOrders } from '../modules/chat';
-import { AffectedOrder, useRunningOut } from '../modules/orderDetail';
+import { AffectedOrder, useAffectedOrders } from '../modules/orderDetail';
 import { useAppDispatch } from '../modules/state';
 
 export function RunningOutScreen({
@@ -11,14 +11,14 @@ export function RunningOutScreen({
 }: StaticScreenProps<ReactNavigation.RootParamList['RunningOut']>) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { ids, orders, name = 'an item' } = useRunningOut(route.params ?? {});
+  const { ids, orders, name = 'an item' } = useAffectedOrders(route.params ?? {});
   const [told, setTold] = useState<string[]>([]);
   const untold = orders.map(({ id }) => id).filter((id) => !told.includes(id));
   const message = `Sorry, we have run out of ${name}. Would you like a substitute or a refund?`;
 
-  function messageAll() {
+  async function messageAll() {
     setTold([...told, ...untold]);
-    void dispatch(sendToOrders(untold, message));
+    if (!(await dispatch(sendToOrders(untold, message)))) setTold(told);
   }
 
   return (

@@ -6,6 +6,7 @@ import type { Option } from './Chip';
 import { RadioRow } from './ChoiceRow';
 import type { FieldLook } from './FieldFrame';
 import { PickerBox } from './PickerBox';
+import { searchOver } from './searchOver';
 import { SearchBox } from './TextBox';
 
 export interface SelectProps<Value> extends FieldLook {
@@ -17,20 +18,10 @@ export interface SelectProps<Value> extends FieldLook {
 
 const SEARCH_FROM = 9;
 
-const folded = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 function SearchableOptions<Value>({ options, value, onChange }: SelectProps<Value>) {
   const [query, setQuery] = useState('');
-  const words = folded(query).split(/\s+/);
-  const found = options
-    .filter(({ label, detail = '' }) => {
-      const text = folded(`${label} ${detail}`);
-      return words.every((word) => text.includes(word));
-    })
+  const matching = searchOver([...options], ({ label, detail = '' }) => `${label} ${detail}`);
+  const found = matching(query)
     // The present choice leads, so that it is seen without scrolling.
     .sort((a, b) => Number(b.value === value) - Number(a.value === value));
   return (

@@ -17,6 +17,11 @@ export function applyAppearance(appearance: 'system' | 'light' | 'dark'): void {
   document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
 }
 
+/** A browser's back button belongs to its history. */
+export function takeBackButton(_onPress: () => void): () => void {
+  return () => {};
+}
+
 /** Has the browser ask before the tab is closed or reloaded, until the result is called. */
 export function warnBeforeClosing(): () => void {
   const ask = (event: Event) => event.preventDefault();

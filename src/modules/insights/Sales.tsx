@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 import type { Insights } from '../../../domain/insights';
-import { formatMoney } from '../../../domain/money';
+import { formatMoney, signedMoney } from '../../../domain/money';
 import { BREAKDOWN } from '../../../domain/payout';
 import { counted, dotted } from '../../../domain/wording';
 import { Column, Divider, Icon, Row, Text } from '../../components';
-import { signedMoney } from '../payouts';
 import { ColumnChart } from './ColumnChart';
 import { Line, Note, Panel } from './Panel';
 import { amountTop } from './scale';

@@ -8,6 +8,5 @@ export { MenuList } from './menus/MenuList';
 export { MenuPreview } from './menus/MenuPreview';
 export { GroupEditor } from './options/GroupEditor';
 export { OptionList } from './options/OptionList';
-export { searchOver } from './search';
 export { WithCatalog } from './WithCatalog';
 export { categoryText, deltaText, optionsText } from './wording';

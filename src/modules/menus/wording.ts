@@ -1,6 +1,6 @@
 import type { Catalog, ItemOption, MenuWindow } from '../../../domain/menu';
 import { type Span } from '../../../domain/menuWeek';
-import { formatMoney } from '../../../domain/money';
+import { signedMoney } from '../../../domain/money';
 import { timeOf } from '../../../domain/time';
 import { weekdays } from '../../components';
 
@@ -32,7 +32,7 @@ export function choiceText({ min, max }: { min: number; max: number }): string {
 
 /** Empty for an option that costs nothing. */
 export const deltaText = (cents: number, currency: string) =>
-  cents === 0 ? '' : `${cents > 0 ? '+' : '−'}${formatMoney(Math.abs(cents), currency)}`;
+  cents === 0 ? '' : `${cents > 0 ? '+' : ''}${signedMoney(cents, currency)}`;
 
 export const optionsText = (
   options: { name: ItemOption['name']; priceDeltaCents: number | null }[],

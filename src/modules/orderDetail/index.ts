@@ -1,4 +1,4 @@
 export { AffectedOrder } from './fixing/AffectedOrder';
-export { useRunningOut } from './fixing/useRunningOut';
+export { useAffectedOrders } from './fixing/useAffectedOrders';
 export { DetailActions, OrderDetail } from './OrderDetail';
 export { OrderPanel, type PanelState } from './OrderPanel';

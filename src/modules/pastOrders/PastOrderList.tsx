@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 import type { Order } from '../../../domain/order';
+import { formatDay } from '../../../domain/wording';
 import {
   Button,
   Column,
@@ -12,7 +13,6 @@ import {
 } from '../../components';
 import { useOnline } from '../api';
 import { ordersReceived } from '../orders';
-import { formatDay } from '../payouts';
 import { useAppDispatch } from '../state';
 import { PastOrderRow } from './PastOrderRow';
 import { usePastOrders, type Search } from './usePastOrders';

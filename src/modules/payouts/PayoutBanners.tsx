@@ -1,9 +1,9 @@
 import { payoutHold, type BankAccount } from '../../../domain/bank';
 import { describeFailure, isOurFailure, type Payout, type WeekSoFar } from '../../../domain/payout';
 import { addDays } from '../../../domain/time';
+import { formatPeriod } from '../../../domain/wording';
 import { Banner } from '../../components';
 import { IdentityBanner } from '../bank';
-import { formatPeriod } from './wording';
 
 interface Props {
   account: BankAccount | null;

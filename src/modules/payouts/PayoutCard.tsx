@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../domain/money';
 import type { Payout } from '../../../domain/payout';
+import { formatPeriod } from '../../../domain/wording';
 import { Card, Row, space, Text, Touchable } from '../../components';
 import { PayoutStatus } from './PayoutStatus';
-import { formatPeriod, grossLessFees } from './wording';
+import { grossLessFees } from './wording';
 
 interface Props {
   payout: Payout;

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { signedMoney } from '../../../domain/money';
 import { BREAKDOWN, ROW_TYPES, type PayoutDetail, type StatementRow } from '../../../domain/payout';
-import { dotted } from '../../../domain/wording';
+import { dotted, shortDay } from '../../../domain/wording';
 import { Card, ErrorState, Heading, ListRow, LoadingState, space, Text } from '../../components';
 import { toFailure, useOnline } from '../api';
 import { usePayoutOrdersInfiniteQuery } from './payoutsApi';
-import { shortDay, signedMoney } from './wording';
 
 interface Props {
   payout: PayoutDetail;

@@ -1,6 +1,7 @@
-import { formatMoney } from '../../../domain/money';
+import { formatMoney, signedMoney } from '../../../domain/money';
 import { BREAKDOWN, statementName, type PayoutDetail } from '../../../domain/payout';
 import { wallClock } from '../../../domain/storeTime';
+import { shortDay } from '../../../domain/wording';
 import { Button, Card, Column, Divider, Row, Text } from '../../components';
 import { request, useOnline } from '../api';
 import { useBusy } from '../feedback';
@@ -8,7 +9,6 @@ import { shareTextFile } from '../files';
 import { useCurrentStore } from '../session';
 import { payoutPath } from './payoutsApi';
 import { PayoutStatus } from './PayoutStatus';
-import { shortDay, signedMoney } from './wording';
 
 /** Without it Excel reads the file as Latin-1. */
 const BYTE_ORDER_MARK = '\ufeff';

@@ -1,7 +1,8 @@
-import { formatMoney } from '../../../domain/money';
+import { formatMoney, signedMoney } from '../../../domain/money';
 import type { WeekSoFar } from '../../../domain/payout';
+import { formatDay } from '../../../domain/wording';
 import { BarChart, Card, Column, Text } from '../../components';
-import { formatDay, grossLessFees, signedMoney } from './wording';
+import { grossLessFees } from './wording';
 
 export function WeekCard({ week }: { week: WeekSoFar }) {
   const { currency, netCents, carriedCents, feeCents } = week;

@@ -5,4 +5,3 @@ export { usePayoutQuery } from './payoutsApi';
 export { PayoutSummary } from './PayoutSummary';
 export { usePayouts } from './usePayouts';
 export { WeekCard } from './WeekCard';
-export { formatDay, formatPeriod, shortDay, signedMoney } from './wording';

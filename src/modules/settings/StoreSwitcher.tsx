@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Order } from '../../../domain/order';
 import type { StoreState } from '../../../domain/store';
 import {
   Badge,
@@ -16,7 +15,7 @@ import {
   Touchable,
   useTheme,
 } from '../../components';
-import { selectAllOpenOrders } from '../orders';
+import { selectWaitingOrders } from '../orders';
 import { selectAccount, selectMemberships, storeSwitched, useCurrentStore } from '../session';
 import { useAppDispatch, useAppSelector } from '../state';
 
@@ -28,8 +27,6 @@ const STATES: Record<StoreState, string> = {
   closed: 'Closed for good',
 };
 
-const isNew = (order: Order) => order.stage === 'pending';
-
 function Switcher() {
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -37,8 +34,8 @@ function Switcher() {
   const current = useCurrentStore();
   const { memberships, stores } = useAppSelector(selectAccount);
   const [open, setOpen] = useState(false);
-  const orders = useAppSelector(selectAllOpenOrders);
-  const elsewhere = orders.filter((order) => isNew(order) && order.storeId !== current.id).length;
+  const orders = useAppSelector(selectWaitingOrders);
+  const elsewhere = orders.filter((order) => order.storeId !== current.id).length;
 
   return (
     <>
@@ -73,9 +70,7 @@ function Switcher() {
           {memberships.map(({ storeId, role }) => {
             const store = stores[storeId];
             if (!store) return null;
-            const count = orders.filter(
-              (order) => isNew(order) && order.storeId === storeId,
-            ).length;
+            const count = orders.filter((order) => order.storeId === storeId).length;
             const waiting = count > 0 ? `${count} new` : undefined;
             return (
               <RadioRow

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Button, CheckboxRow, Column, SearchBox, Text } from '../../../components';
-import { searchOver } from '../../menus';
+import { Button, CheckboxRow, Column, SearchBox, searchOver, Text } from '../../../components';
 
 interface Props<Value> {
   title: string;

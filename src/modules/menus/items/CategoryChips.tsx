@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Catalog } from '../../../../domain/menu';
-import { Chip, Row } from '../../../components';
-import { byCategory, searchOver } from '../search';
+import { Chip, Row, searchOver } from '../../../components';
+import { byCategory } from '../search';
 
 const OFFERED = 8;
 

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { CheckboxRow, SearchBox, Sheet, Text } from '../../../components';
-import { searchOver } from '../search';
+import { CheckboxRow, SearchBox, searchOver, Sheet, Text } from '../../../components';
 
 export interface Choice {
   id: string;

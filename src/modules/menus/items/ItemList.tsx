@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import type { Catalog, Item } from '../../../../domain/menu';
 import { counted } from '../../../../domain/wording';
-import { Button, Column, EmptyState, Row, SearchBox } from '../../../components';
+import { Button, Column, EmptyState, Row, SearchBox, useBackButton } from '../../../components';
 import { useAvailability } from '../../catalog';
 import { useCurrentStore, useMay } from '../../session';
 import { endsOf, listContent, ListHeading, type Ends } from '../ListCell';
@@ -42,6 +42,7 @@ export function ItemList({ catalog, filterId = ALL_ITEMS.id, onFilter }: Props) 
   const [query, setQuery] = useState('');
   const [shownId, setShownId] = useState('');
   const { selecting, start, stop, has, hasAll, toggle } = useSelection();
+  useBackButton(selecting, stop);
 
   const items = useMemo(() => [...catalog.items.values()], [catalog]);
   const withPhotos = useMemo(() => items.some((item) => item.photoUrl), [items]);

@@ -5,8 +5,9 @@ import {
   type OptionGroup,
 } from '../../../../domain/menu';
 import { counted } from '../../../../domain/wording';
+import { searchOver } from '../../../components';
 import { endsOf, type Ends } from '../ListCell';
-import { groupBy, searchOver } from '../search';
+import { groupBy } from '../search';
 
 /** One switch: an option of a group, a plain option of one item, or all plain options of a name. */
 export interface OptionLine {

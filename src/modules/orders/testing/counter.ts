@@ -45,7 +45,15 @@ export function openCounter() {
   provideCredentials({ idToken: async () => 'token', onRefused() {} });
 
   const ids = ['store', 'other'];
-  const settings = { state: 'live', timezone: 'UTC', kitchenSlots: 50, prepBufferMin: 2 };
+  const settings = {
+    state: 'live',
+    timezone: 'UTC',
+    kitchenSlots: 50,
+    prepBufferMin: 2,
+    hours: [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, open: '00:00', close: '00:00' })),
+    specialHours: [],
+    lastOrdersMin: 0,
+  };
   store.dispatch(signedOut());
   store.dispatch(
     sessionReceived({

@@ -1,5 +1,6 @@
 import type { Shift, SpecialHours } from '../../../../domain/store';
 import { addDays } from '../../../../domain/time';
+import { formatDay } from '../../../../domain/wording';
 import { describeShifts } from './shifts';
 
 /** Neighbouring dates with the same hours, such as a week's holiday. */
@@ -43,12 +44,11 @@ export function changeRuns(
 
 export function describeDates({ from, to }: SpecialRun, today: string): string {
   const show = (date: string) =>
-    new Date(date).toLocaleDateString(undefined, {
+    formatDay(date, {
       weekday: 'short',
       day: 'numeric',
       month: 'short',
       year: date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric',
-      timeZone: 'UTC',
     });
   return from === to ? show(from) : `${show(from)} – ${show(to)}`;
 }

@@ -4,7 +4,7 @@ import { linesNeeding, selectOpenOrders } from '../../orders';
 import { useAppSelector } from '../../state';
 
 /** The open orders that have an item or option, and its name. */
-export function useRunningOut({ itemId, optionId }: { itemId?: string; optionId?: string }) {
+export function useAffectedOrders({ itemId, optionId }: { itemId?: string; optionId?: string }) {
   const open = useAppSelector(selectOpenOrders);
   const { catalog } = useCatalog();
   const options = [...(catalog?.items.values() ?? [])].flatMap((item) => item.options);
