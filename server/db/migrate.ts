@@ -17,6 +17,11 @@ export async function migrate(db: Db): Promise<string[]> {
     provider: { getMigrations: async () => Object.fromEntries(all) },
   });
   const { error, results = [] } = await migrator.migrateToLatest();
+  // Kysely calls this corruption, which would alarm an operator who has only gone back a version.
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    const advice = 'Run that version, or restore a backup from before the upgrade.';
+    throw new Error(`A newer version has migrated this database. ${advice}`, { cause: error });
+  }
   if (error) throw error;
   return results.map((result) => result.migrationName);
 }

@@ -37,6 +37,8 @@ export function connectPostgres(connectionString: string, connections = 10): Db 
     connectionTimeoutMillis: 5000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,
+    // Or a query to a host that has vanished, as in a failover, would wait the system's two hours.
+    keepAliveInitialDelayMillis: 10_000,
     pipeline: true,
     onConnect: (client) => client.query(PLANNING),
     // A process that hangs must not keep an order locked.
@@ -60,7 +62,7 @@ export function connectPostgres(connectionString: string, connections = 10): Db 
 export function isUnreachable(error: unknown): boolean {
   const { code = '', message = '' } = error as { code?: string; message?: string };
   return (
-    /^(08|57P0|53300|ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
+    /^(08|57P0|53300|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)/.test(code) ||
     /connection (terminated|error)|when trying to connect/i.test(message)
   );
 }
