@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
-import { netColumn, openShop } from '../server/features/payouts/testing/money';
+import { netColumn, openShop, OTHER_ACCOUNT } from '../server/features/payouts/testing/money';
 import { continueAs, expect, section, signIn, test } from './fixtures';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -126,4 +126,28 @@ test('the identity check is offered until it is passed', async ({ page, world, s
   await button(page, 'Bank account').click();
   await expect(page.getByText('Passed')).toBeVisible();
   await expect(page.getByText('Your identity is being checked')).toHaveCount(0);
+});
+
+test("the simulator's bank fails a payout, and holds and passes the identity check", async ({
+  page,
+  world,
+}) => {
+  const shop = await openShop(world);
+  await shop.saveBank({ ...OTHER_ACCOUNT, holder: 'Rosa <b>Díaz</b>' });
+  await shop.sell();
+  await page.goto(world.standInsUrl);
+  const account = page.locator('form', { hasText: 'Rosa <b>Díaz</b>' });
+  const paysOut = async () => (await shop.atBank()).accounts[0].payouts_enabled;
+  await expect(button(account, 'Fail the last payout')).toBeDisabled();
+
+  await button(page, 'A week').click();
+  await expect(account).toContainText('Last payout $9.00, paid');
+  await button(account, 'Fail the last payout').click();
+  await expect.poll(shop.latest).toMatchObject({ state: 'failed' });
+  await expect(account).toContainText('$9.00, failed');
+
+  await button(account, 'Hold the identity check').click();
+  await expect.poll(paysOut).toBe(false);
+  await button(account, 'Pass the identity check').click();
+  await expect.poll(paysOut).toBe(true);
 });

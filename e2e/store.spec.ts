@@ -70,7 +70,7 @@ test("an owner edits the store's details, with no location and no street map", a
 }) => {
   await signIn(page, shop.owner.email);
   await section(page, 'Settings').click();
-  await button(page, 'Store details').click();
+  await button(page, 'Store setup').click();
   await button(page, 'No map pin').click();
 
   await button(page, 'Use my location').click();

@@ -30,7 +30,7 @@ interface Props {
 function Header({ title, subtitle, onBack, actions }: Props) {
   return (
     <Row wrap justify="flex-end" style={styles.header}>
-      <Row gap="xs" style={styles.titles}>
+      <Row gap="xs" style={[styles.titles, Boolean(onBack ?? subtitle) && styles.wrapping]}>
         {onBack && (
           <IconButton icon="arrow-left" label="Back" onPress={onBack} style={styles.back} />
         )}
@@ -39,7 +39,7 @@ function Header({ title, subtitle, onBack, actions }: Props) {
             {title}
           </Heading>
           {subtitle ? (
-            <Text preset="caption" color="quiet" numberOfLines={1}>
+            <Text preset="caption" color="quiet" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}
@@ -136,6 +136,8 @@ const styles = StyleSheet.create({
   top: { paddingVertical: space.md },
   header: { minHeight: touch.min },
   titles: { flexGrow: 1, flexShrink: 1 },
+  // Long words take a second line before they push the actions down.
+  wrapping: { flexBasis: 120 },
   back: { marginLeft: -space.md },
   content: { flexGrow: 1, gap: space.md },
   footer: { borderTopWidth: 1 },

@@ -172,7 +172,7 @@ export function OrdersScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  search: { width: 240 },
+  search: { flexGrow: 4, flexBasis: 130, maxWidth: 240 },
   searching: { minHeight: 54 },
   pill: { borderRadius: radius.pill },
   keys: { paddingVertical: space.xs },

@@ -56,7 +56,7 @@ export function PayoutsScreen() {
                   <ListRow
                     icon="chart-bar"
                     title="Insights"
-                    subtitle="Sales by hour, top items and waiting times"
+                    subtitle="Sales, top items and waits"
                     onPress={() => navigation.navigate('Insights')}
                   />
                 </ListCard>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../Text';
+import { Text, TextGrowth } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';
-import { radius, space } from '../theme/tokens';
+import { growth, radius, space } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 
 interface Props<Value> {
@@ -38,9 +38,11 @@ export function Segmented<Value extends string | number>(props: Props<Value>) {
             onPress={() => props.onChange(value)}
             style={[styles.segment, selected && { backgroundColor: thumb }]}
           >
-            <Text preset="strong" align="center" color={selected ? 'text' : 'quiet'}>
-              {text}
-            </Text>
+            <TextGrowth value={growth.pinned}>
+              <Text preset="strong" align="center" color={selected ? 'text' : 'quiet'}>
+                {text}
+              </Text>
+            </TextGrowth>
           </Touchable>
         );
       })}

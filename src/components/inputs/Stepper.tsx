@@ -60,7 +60,7 @@ export function StepperRow({ hint, bare, ...props }: Props & { hint?: string; ba
 }
 
 const styles = StyleSheet.create({
-  value: { minWidth: space.xxl },
+  value: { minWidth: space.xxl, paddingHorizontal: space.xs },
   wide: { minWidth: 60 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

@@ -4,7 +4,7 @@ import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Text, textStyle } from '../Text';
 import { useTheme } from '../theme/ThemeProvider';
-import { radius, space, touch } from '../theme/tokens';
+import { growth, radius, space, touch } from '../theme/tokens';
 import { FieldFrame, useBoxStyle, type FieldLook } from './FieldFrame';
 
 export type TextBoxHandle = ComponentRef<typeof TextInput>;
@@ -39,7 +39,7 @@ export function TextBox(props: TextBoxProps) {
           {...described}
           editable={!disabled}
           placeholderTextColor={colors.quiet}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={growth.full}
           {...input}
           onFocus={(event) => {
             setFocused(true);
@@ -89,11 +89,11 @@ export function SearchBox({ label, placeholder = label, style, ...input }: Searc
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={growth.pinned}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         {...input}
-        style={[textStyle('body'), styles.input, { color: colors.text }]}
+        style={[textStyle('body', 'regular', growth.pinned), styles.input, { color: colors.text }]}
       />
       {input.value !== '' && (
         <IconButton icon="close" label="Clear search" onPress={() => input.onChangeText('')} />

@@ -28,7 +28,7 @@ export interface TypeStep {
 const steps = {
   figure: { size: 36, line: 44, weight: 'bold', tracking: -0.8, maxScale: 1.4 },
   // A plate or an amount that breaks over two lines is misread.
-  plate: { size: 32, line: 40, weight: 'bold', tracking: 2, maxScale: 1.3 },
+  plate: { size: 32, line: 40, weight: 'bold', tracking: 2, maxScale: 1.2 },
   code: { size: 28, line: 34, weight: 'bold', maxScale: 1.4 },
   title: { size: 26, line: 32, weight: 'bold', tracking: -0.5, maxScale: 1.4 },
   timer: { size: 21, line: 26, weight: 'bold' },

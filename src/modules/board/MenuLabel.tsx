@@ -3,8 +3,10 @@ import { useCurrentMenuLabel } from '../catalog';
 
 export function MenuLabel() {
   return (
-    <Text preset="caption" color="quiet" numberOfLines={1}>
+    <Text preset="caption" color="quiet" numberOfLines={1} style={shrink}>
       {useCurrentMenuLabel()}
     </Text>
   );
 }
+
+const shrink = { flexShrink: 1 };

@@ -42,7 +42,7 @@ export function Items({ order }: { order: Order }) {
       <Divider />
       <Column gap="xs">
         {[...billOf(order), ...fee].map(({ label, cents, sum }) => (
-          <Row key={label} testID={`bill-${label}`} justify="space-between">
+          <Row key={label} testID={`bill-${label}`} wrap justify="space-between">
             <Text preset={sum ? 'heading' : 'body'} color={sum ? 'text' : 'quiet'}>
               {label}
             </Text>

@@ -85,4 +85,4 @@ export function MoreActions({ order }: { order: Order }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 150 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '48%' } });

@@ -16,7 +16,7 @@ export function PastOrderRow({ order, onPress }: { order: Order; onPress: () => 
     <Card flush>
       <Touchable label={null} onPress={onPress} style={styles.row}>
         <Column gap="xxs" grow>
-          <Row align="baseline">
+          <Row wrap align="baseline">
             <Text preset="heading">{order.code}</Text>
             <Text numberOfLines={1} style={styles.name}>
               {order.customerName}
@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     outlineOffset: -3,
   },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
   badges: { marginTop: space.xs },
 });

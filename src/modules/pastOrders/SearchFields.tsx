@@ -36,5 +36,5 @@ export function SearchFields(props: { search: Search; onChange: (search: Search)
 const styles = StyleSheet.create({
   words: { flexGrow: 3, flexShrink: 1, flexBasis: 280 },
   day: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
-  date: { flexGrow: 1, flexBasis: 170 },
+  date: { flexGrow: 1, minWidth: 170 },
 });

@@ -23,7 +23,7 @@ export function StoreSettings() {
         {!closed && (
           <ListRow
             icon="storefront-outline"
-            title="Store details"
+            title="Store setup"
             subtitle={
               state === 'draft' ? 'Finish setting up and go live' : 'Address, photo, hours and tax'
             }

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Chip, Column, Row, Text } from '../../../components';
+import { Chip, Column, growth, Row, Text, TextGrowth } from '../../../components';
 
 const QUICK_REPLIES = ['Running 5 min late', 'Where are you?', 'Item unavailable — substitute?'];
 
@@ -19,11 +19,13 @@ export function QuickReplies({ onSend }: { onSend: (text: string) => void }) {
       <Text preset="label" color="quiet">
         Tap to send
       </Text>
-      <Row wrap>
-        {QUICK_REPLIES.map((text) => (
-          <Chip key={text} label={text} onPress={() => send(text)} />
-        ))}
-      </Row>
+      <TextGrowth value={growth.action}>
+        <Row wrap>
+          {QUICK_REPLIES.map((text) => (
+            <Chip key={text} label={text} onPress={() => send(text)} />
+          ))}
+        </Row>
+      </TextGrowth>
     </Column>
   );
 }

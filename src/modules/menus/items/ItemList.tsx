@@ -3,7 +3,16 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import type { Catalog, Item } from '../../../../domain/menu';
 import { counted } from '../../../../domain/wording';
-import { Button, Column, EmptyState, Row, SearchBox, useBackButton } from '../../../components';
+import {
+  Button,
+  Column,
+  EmptyState,
+  growth,
+  Row,
+  SearchBox,
+  TextGrowth,
+  useBackButton,
+} from '../../../components';
 import { useAvailability } from '../../catalog';
 import { useCurrentStore, useMay } from '../../session';
 import { endsOf, listContent, ListHeading, type Ends } from '../ListCell';
@@ -162,7 +171,9 @@ export function ItemList({ catalog, filterId = ALL_ITEMS.id, onFilter }: Props) 
           )
         }
       />
-      {selecting && <BulkBar catalog={catalog} items={selected} onDone={stop} />}
+      <TextGrowth value={growth.pinned}>
+        {selecting && <BulkBar catalog={catalog} items={selected} onDone={stop} />}
+      </TextGrowth>
       {shown && (
         <ItemSheet
           catalog={catalog}

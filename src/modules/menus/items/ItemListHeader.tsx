@@ -33,7 +33,7 @@ export function ItemListHeader({ filters, filterId, onFilter, summary, actions }
           ))}
         </Row>
       </ScrollView>
-      <Row wrap gap="xs" style={styles.summary}>
+      <Row wrap gap="xs" justify="flex-end" style={styles.summary}>
         <Text color="quiet" aria-live="polite" style={styles.count}>
           {summary}
         </Text>

@@ -125,7 +125,7 @@ export function ItemOrder({ catalog, onClose }: { catalog: Catalog; onClose: () 
         ListEmptyComponent={<EmptyState icon="food-outline" title="No items yet" />}
         renderItem={({ item: { key: _, section, first, last, ...place } }) => (
           <ListCell first={first} last={last}>
-            <Row gap="none">
+            <Row wrap gap="none" justify="flex-end">
               {section ? (
                 <Touchable
                   label={place.name}
@@ -143,7 +143,9 @@ export function ItemOrder({ catalog, onClose }: { catalog: Catalog; onClose: () 
                   <Text style={styles.name}>{place.name}</Text>
                 </View>
               )}
-              <Arrows {...place} />
+              <Row gap="none">
+                <Arrows {...place} />
+              </Row>
             </Row>
           </ListCell>
         )}
@@ -154,7 +156,8 @@ export function ItemOrder({ catalog, onClose }: { catalog: Catalog; onClose: () 
 
 const styles = StyleSheet.create({
   words: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     padding: space.md,

@@ -124,4 +124,4 @@ export function MenuEditor(props: { catalog: Catalog; menuId?: string; onClose: 
   );
 }
 
-const half = { flexGrow: 1, flexBasis: 130 };
+const half = { flexGrow: 1, minWidth: '45%' } as const;

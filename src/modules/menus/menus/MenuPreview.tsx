@@ -149,6 +149,6 @@ export function MenuPreview({ catalog, onClose }: { catalog: Catalog; onClose: (
 
 const styles = StyleSheet.create({
   top: { paddingBottom: space.md },
-  date: { flexGrow: 3, flexBasis: 160 },
-  time: { flexGrow: 2, flexBasis: 130 },
+  date: { flexGrow: 3 },
+  time: { flexGrow: 2 },
 });

@@ -23,11 +23,11 @@ export function Line({ line, children }: { line: OrderLine; children?: ReactNode
         {line.qty}
       </Text>
       <Column gap="none" grow>
-        <Row align="flex-start">
+        <Row wrap align="flex-start" justify="flex-end">
           <Text preset="item" style={styles.name}>
             {line.name}
           </Text>
-          {children}
+          {children && <Row align="flex-start">{children}</Row>}
         </Row>
         {line.optionNames.length > 0 && <Text color="quiet">{dotted(...line.optionNames)}</Text>}
         {line.note ? <Note>{line.note}</Note> : null}
@@ -48,7 +48,8 @@ export function Lines({ lines }: { lines: OrderLine[] }) {
 
 const styles = StyleSheet.create({
   qty: { minWidth: 18 },
-  name: { flex: 1 },
+  // The price drops below the name rather than leave it less than this.
+  name: { flexGrow: 1, flexBasis: '62%' },
   note: {
     marginTop: space.xs,
     paddingHorizontal: 10,

@@ -27,8 +27,8 @@ const KINDS = {
   start: { tone: 'warning', icon: 'fire', tab: 'active' },
 } as const;
 
-function Timer({ order }: { order: Order }) {
-  return <Text preset="strong">{useLive((now, state) => statusOf(order, now, state).timer)}</Text>;
+function Timer({ order, preset }: { order: Order; preset: 'strong' | 'label' }) {
+  return <Text preset={preset}>{useLive((now, state) => statusOf(order, now, state).timer)}</Text>;
 }
 
 interface StripProps {
@@ -63,13 +63,13 @@ function Strip(props: StripProps) {
             {title}
           </Text>
           <Row gap="xs">
-            <Icon name={icon} size={18} />
+            <Icon name={icon} size={16} />
             {detail ? (
-              <Text preset="strong" numberOfLines={1} style={styles.shrink}>
+              <Text preset="label" numberOfLines={1} style={styles.shrink}>
                 {detail}
               </Text>
             ) : (
-              <Timer order={order} />
+              <Timer order={order} preset="label" />
             )}
           </Row>
         </Fill>
@@ -86,7 +86,7 @@ function Strip(props: StripProps) {
               </Text>
             )}
           </View>
-          <Timer order={order} />
+          <Timer order={order} preset="strong" />
         </Fill>
       )}
     </Touchable>
