@@ -39,7 +39,7 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['web/**/*.js', 'standins/**/*.js'],
+    files: ['web/**/*.js', 'standins/**/*.js', 'bench/app/probe.js'],
     languageOptions: { globals: { ...globals.browser, ...globals.serviceworker } },
   },
   {

@@ -8,9 +8,17 @@ export const dotted = (...parts: (string | null | undefined | false)[]) =>
 
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
+// Making a format costs far more than using it.
+const formats = new Map<string, Intl.DateTimeFormat>();
+
 // Days are the store's own, so they are written as they are and never moved to the device's zone.
-export const formatDay = (day: string, parts: Intl.DateTimeFormatOptions) =>
-  new Date(day).toLocaleDateString(undefined, { ...parts, timeZone: 'UTC' });
+export function formatDay(day: string, parts: Intl.DateTimeFormatOptions) {
+  const key = JSON.stringify(parts);
+  const format =
+    formats.get(key) ?? new Intl.DateTimeFormat(undefined, { ...parts, timeZone: 'UTC' });
+  formats.set(key, format);
+  return format.format(new Date(day));
+}
 
 export const shortDay = (day: string) =>
   formatDay(day, { weekday: 'short', month: 'short', day: 'numeric' });

@@ -1,4 +1,5 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { sharedStyle } from './theme/sharedStyle';
 import { space } from './theme/tokens';
 
 interface Props extends ViewProps {
@@ -9,18 +10,26 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const fill = { flex: 1, minWidth: 0 };
-
-export function Column({ gap = 'md', align, justify, grow, style, ...props }: Props) {
-  const layout = {
+const layout = sharedStyle(
+  (gap: NonNullable<Props['gap']>, align: Props['align'], justify: Props['justify']) => ({
     gap: gap === 'none' ? 0 : space[gap],
     alignItems: align,
     justifyContent: justify,
-  };
-  return <View {...props} style={[layout, grow && fill, style]} />;
+  }),
+);
+
+export function Column({ gap = 'md', align, justify, grow, style, ...props }: Props) {
+  return <View {...props} style={[layout(gap, align, justify), grow && styles.fill, style]} />;
 }
 
 export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }) {
-  const layout = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' } as const;
-  return <Column gap="sm" align="center" {...props} style={[layout, style]} />;
+  return (
+    <Column gap="sm" align="center" {...props} style={[styles.row, wrap && styles.wrap, style]} />
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,6 +1,7 @@
 import { Children, createContext, useContext, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useInk, type Ink } from './Fill';
+import { sharedStyle } from './theme/sharedStyle';
 import { growth, typeScale, type TextPreset, type Weight } from './theme/tokens';
 import { typeface } from './theme/typeface';
 
@@ -15,17 +16,18 @@ interface Props extends TextProps {
 export const TextGrowth = createContext<number>(growth.full);
 
 /** A preset as a style, for inputs, which cannot use `Text`. */
-export function textStyle(preset: TextPreset, weight?: Weight, maxScale?: number): TextStyle {
+export const textStyle = sharedStyle((preset: TextPreset, weight?: Weight, maxScale?: number) => {
   const step = typeScale[preset];
   return typeface({ ...step, weight: weight ?? step.weight, maxScale });
-}
+});
 
 // Inter's tabular digits come with a wide hyphen, so text with a hyphenated word goes without.
 const FIGURES = /^(?!.*[a-z]-[a-z]).*\d/is;
 const hasDigits = (children: ReactNode) =>
   Children.toArray(children).some((part) => typeof part !== 'object' && FIGURES.test(String(part)));
 
-const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
+const { tabular } = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
+const inkStyle = sharedStyle((color: string, textAlign: Props['align']) => ({ color, textAlign }));
 
 export function Text({ preset = 'body', color, weight, align, style, ...props }: Props) {
   const ink = useInk(color);
@@ -37,7 +39,7 @@ export function Text({ preset = 'body', color, weight, align, style, ...props }:
       style={[
         textStyle(preset, weight, maxScale),
         hasDigits(props.children) && tabular,
-        { color: ink, textAlign: align },
+        inkStyle(ink, align),
         style,
       ]}
     />

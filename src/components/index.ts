@@ -29,6 +29,7 @@ export { SearchBox, TextBox, type TextBoxHandle } from './inputs/TextBox';
 export { DateInput, TimeInput } from './inputs/WhenInput';
 export { Column, Row } from './Layout';
 export { ListRow } from './ListRow';
+export { onDemand } from './onDemand';
 export { confirm } from './overlays/confirm';
 export { clearOverlays } from './overlays/Overlays';
 export { Sheet } from './overlays/Sheet';

@@ -5,6 +5,7 @@ import { EdgesTaken, LoadingState, useBreakpoint } from '../components';
 import { CrashBoundary } from '../modules/crash';
 import { openScreen, selectAccount, selectRole, selectStoreId, useRole } from '../modules/session';
 import { useAppDispatch, useAppSelector } from '../modules/state';
+import { Coverable, presentation } from './covering';
 import { openTo } from './entry';
 import type { RootParams, TabParams } from './params';
 import { stackScreens, tabs } from './screens';
@@ -18,9 +19,11 @@ const Stack = createNativeStackNavigator<RootParams>();
 function Frame({ children }: { children: ReactNode }) {
   const dispatch = useAppDispatch();
   return (
-    <CrashBoundary onRecover={() => dispatch(openScreen({ path: '/' }))}>
-      <Suspense fallback={<LoadingState />}>{children}</Suspense>
-    </CrashBoundary>
+    <Coverable>
+      <CrashBoundary onRecover={() => dispatch(openScreen({ path: '/' }))}>
+        <Suspense fallback={<LoadingState />}>{children}</Suspense>
+      </CrashBoundary>
+    </Coverable>
   );
 }
 
@@ -56,7 +59,7 @@ export function Navigator() {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, presentation }}
       screenLayout={({ children }) => <Frame>{children}</Frame>}
     >
       {/* Switching stores closes every screen of the last one. */}

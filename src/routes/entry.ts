@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { lazy, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { may, type Permission, type Role } from '../../domain/roles';
-import type { IconName } from '../components';
+import { onDemand, type IconName } from '../components';
 import type { StackParams, TabParams } from './params';
 
 /** A permission in the current store, or one of the two rules that need no store. */
@@ -17,8 +17,8 @@ function entry<Name, Params extends Record<string, unknown> | undefined>(
   access: Access,
   load: Loader<Params>,
 ) {
-  const component = lazy(async () => ({ default: (await load()) as ComponentType }));
-  return { name, path, access, component, load: load as () => Promise<unknown> };
+  const component = onDemand(load as () => Promise<ComponentType>);
+  return { name, path, access, component };
 }
 
 export const stackScreen = <Name extends keyof StackParams>(

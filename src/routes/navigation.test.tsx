@@ -17,13 +17,12 @@ jest.mock('./MemberShell', () => ({
 }));
 jest.mock('./screens', () => {
   const { Text } = require('react-native');
-  const named = (entry) => ({
-    ...entry,
-    load: async () => {},
-    component: function Named({ route }) {
+  function named(entry) {
+    function Named({ route }) {
       return <Text>{`at ${entry.name} ${route.params?.orderId ?? ''}`}</Text>;
-    },
-  });
+    }
+    return { ...entry, component: Object.assign(Named, { preload: async () => {} }) };
+  }
   const { tabs, stackScreens } = jest.requireActual('./screens');
   return { tabs: tabs.map(named), stackScreens: stackScreens.map(named) };
 });

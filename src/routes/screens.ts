@@ -17,6 +17,9 @@ export const tabs = [
   tab('Settings', 'settings', 'store.edit', 'cog', async () => (await import('../screens/SettingsScreen')).SettingsScreen),
 ];
 
+// Orders is part of the first download, so it is ready before anything is drawn.
+void tabs[0]?.component.preload();
+
 // prettier-ignore
 export const stackScreens = [
   // Getting a store

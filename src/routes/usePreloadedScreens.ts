@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import type { Role } from '../../domain/roles';
 import { useOnline } from '../modules/api';
+import { OrderPanel } from '../modules/board';
 import { openTo } from './entry';
 import { stackScreens, tabs } from './screens';
 
@@ -11,11 +12,12 @@ export function usePreloadedScreens(role: Role | null) {
   const online = useOnline();
   useEffect(() => {
     if (!online) return;
+    const screens = [...stackScreens, ...tabs].filter(openTo(role));
     let wanted = true;
     const timer = setTimeout(async () => {
-      for (const { load } of [...stackScreens, ...tabs].filter(openTo(role))) {
+      for (const { preload } of [...screens.map(({ component }) => component), OrderPanel]) {
         // One that fails says so when it is opened. The rest wait for a better connection.
-        if (wanted) await load().catch(() => (wanted = false));
+        if (wanted) await preload().catch(() => (wanted = false));
       }
     }, AFTER_FIRST_SCREEN_MS);
     return () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { Catalog } from '../../domain/menu';
 import { Button, Column, IconButton, Row, Screen, Segmented, useBreakpoint } from '../components';
 import { useCurrentMenuLabel } from '../modules/catalog';
@@ -23,6 +23,8 @@ function Menus({ catalog }: { catalog: Catalog }) {
   const [chosen, setChosen] = useState<Pane>('menus');
   const [filterId, setFilterId] = useState<string>();
   const pane = desktop && chosen === 'menus' ? 'items' : chosen;
+  // A tap is answered first, and the list that it brings is drawn after.
+  const listed = useDeferredValue(pane);
 
   function showItems(menuId?: string) {
     setFilterId(menuId);
@@ -64,11 +66,11 @@ function Menus({ catalog }: { catalog: Catalog }) {
             value={pane}
             onChange={setChosen}
           />
-          {pane === 'menus' && menus}
-          {pane === 'items' && (
+          {listed === 'menus' && menus}
+          {listed === 'items' && (
             <ItemList catalog={catalog} filterId={filterId} onFilter={setFilterId} />
           )}
-          {pane === 'options' && <OptionList catalog={catalog} />}
+          {listed === 'options' && <OptionList catalog={catalog} />}
         </Column>
       </Row>
     </Screen>

@@ -44,17 +44,18 @@ export function OrdersScreen() {
   const dispatch = useAppDispatch();
   const store = useCurrentStore();
   const { tablet, desktop } = useBreakpoint();
-  const board = useAppSelector((state) => selectCounter(state).board) && desktop;
+  const boardChosen = useAppSelector((state) => selectCounter(state).board);
   const owner = useMay('store.edit');
   const tab = useOrdersTab();
   /** Null while a narrow screen shows the tabs in place of the search box. */
   const [query, setQuery] = useState<string | null>(null);
   const [panel, setPanel] = useState<PanelState | null>(null);
-  const host = useCardHost(board ? setPanel : undefined);
   // A tap is answered first, and the cards that it brings are drawn after.
+  const board = useDeferredValue(boardChosen) && desktop;
   const wanted = useDeferredValue(query?.trim());
   const listed = useDeferredValue(tab);
   const beside = useDeferredValue(board ? panel : null);
+  const host = useCardHost(board ? setPanel : undefined);
   const keys = useOrderKeys(
     useCallback(() => {
       if (!panel) setQuery(null);
@@ -87,8 +88,8 @@ export function OrdersScreen() {
         <LateBanner compact send={sendToOrders} />
         <SearchBox {...search} style={styles.search} />
         <Button
-          label={board ? 'Tabs' : 'Board'}
-          icon={board ? 'view-agenda-outline' : 'view-week'}
+          label={boardChosen ? 'Tabs' : 'Board'}
+          icon={boardChosen ? 'view-agenda-outline' : 'view-week'}
           variant="outline"
           style={styles.pill}
           onPress={() => dispatch(boardToggled())}

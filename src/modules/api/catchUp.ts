@@ -11,9 +11,23 @@ AppState.addEventListener('change', (state) =>
 
 const isChange = isAnyOf(foregroundChanged, onlineChanged);
 
+/** Where one request keeps failing and the others pass, each catching up would set off the next. */
+const BETWEEN_RECONNECTS_MS = 1000;
+
 /** Calls back whenever something may have been missed: the app resumes, or our server is back. */
-export const onResumeOrReconnect = (catchUp: () => void): (() => void) =>
-  startListening({
+export function onResumeOrReconnect(catchUp: () => void): () => void {
+  let reconnectedAt = -Infinity;
+  const stop = startListening({
     predicate: (action) => isChange(action) && action.payload,
-    effect: () => catchUp(),
+    async effect(action, { cancelActiveListeners, delay }) {
+      cancelActiveListeners();
+      if (onlineChanged.match(action)) {
+        const since = Math.abs(Date.now() - reconnectedAt);
+        if (since < BETWEEN_RECONNECTS_MS) await delay(BETWEEN_RECONNECTS_MS - since);
+        reconnectedAt = Date.now();
+      }
+      catchUp();
+    },
   });
+  return () => stop({ cancelActive: true });
+}

@@ -1,9 +1,9 @@
-import { lazy, Suspense, type ComponentProps } from 'react';
+import { Suspense, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LoadingState } from '../../components';
+import { LoadingState, onDemand } from '../../components';
 import { CrashBoundary } from '../crash';
 
-const OrderPanel = lazy(async () => ({ default: (await import('../orderDetail')).OrderPanel }));
+export const OrderPanel = onDemand(async () => (await import('../orderDetail')).OrderPanel);
 
 /** Loaded when first opened. If that fails, the board carries on. */
 export function SidePanel(props: ComponentProps<typeof OrderPanel>) {

@@ -1,5 +1,5 @@
 export { Board } from './Board';
-export { SidePanel } from './SidePanel';
+export { OrderPanel, SidePanel } from './SidePanel';
 export { Totals } from './Totals';
 export { useCardHost } from './useCardHost';
 export { WideHeader } from './WideHeader';

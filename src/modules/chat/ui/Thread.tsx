@@ -1,18 +1,17 @@
-import { lazy, Suspense, useEffect } from 'react';
-import { Loaded, LoadingState } from '../../../components';
+import { Suspense, useEffect } from 'react';
+import { Loaded, LoadingState, onDemand } from '../../../components';
 import { useOnline } from '../../api';
 import { useOrder } from '../../orders';
 
 // The composer brings the validation library, which the first screen does without.
-const load = () => import('./Conversation');
-const Conversation = lazy(async () => ({ default: (await load()).Conversation }));
+const Conversation = onDemand(async () => (await import('./Conversation')).Conversation);
 
 const PRELOAD_AFTER_MS = 500;
 
 /** Fetches the thread's code ahead, since a browser that has gone offline no longer can. */
 export function usePreloadedThread() {
   useEffect(() => {
-    const timer = setTimeout(() => load().catch(() => {}), PRELOAD_AFTER_MS);
+    const timer = setTimeout(() => Conversation.preload().catch(() => {}), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 }

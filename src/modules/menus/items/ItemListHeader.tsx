@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, Chip, Column, Row, space, Text, useBreakpoint } from '../../../components';
 import type { ItemFilter } from './itemFilters';
@@ -13,6 +14,13 @@ interface Props {
 /** Past this, further categories are found by searching. */
 const MOST_FILTERS = 40;
 
+const FilterChip = memo(function FilterChip(
+  props: Pick<ItemFilter, 'id' | 'label'> & Pick<Props, 'onFilter'> & { selected: boolean },
+) {
+  const { id, onFilter, ...chip } = props;
+  return <Chip role="radio" {...chip} onPress={() => onFilter(id)} />;
+});
+
 export function ItemListHeader({ filters, filterId, onFilter, summary, actions }: Props) {
   return (
     <Column gap="xs">
@@ -23,13 +31,7 @@ export function ItemListHeader({ filters, filterId, onFilter, summary, actions }
       >
         <Row role="radiogroup" aria-label="Show">
           {filters.slice(0, MOST_FILTERS).map(({ id, label }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={label}
-              selected={id === filterId}
-              onPress={() => onFilter(id)}
-            />
+            <FilterChip key={id} {...{ id, label, onFilter }} selected={id === filterId} />
           ))}
         </Row>
       </ScrollView>
