@@ -30,7 +30,7 @@ function partsPerMillion(percent: string): number {
 }
 
 /** `cents × parts / of`, rounded half up. The one place where money is rounded. */
-export function share(cents: number, parts: number, of: number): number {
+function share(cents: number, parts: number, of: number): number {
   const divisor = BigInt(of);
   return Number((BigInt(cents) * BigInt(parts) * 2n + divisor) / (divisor * 2n));
 }
