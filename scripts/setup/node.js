@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import { installFromCondaForge, prependToPath, stop } from './shell.js';
 
 // Left alone, V8 sizes its heap by the machine, and a busy server settles above 300 MB.
-export const SERVER_FLAGS = ['--max-semi-space-size=16', '--heap-growing-percent=50'];
+export const SERVER_FLAGS = ['--max-semi-space-size=8', '--heap-growing-percent=30'];
 
 function isRecentEnough(version) {
   const [major, minor] = version.split('.').map(Number);

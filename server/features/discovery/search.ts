@@ -17,9 +17,6 @@ export interface Search {
   after?: After;
 }
 
-const FIRST_RING_KM = 4;
-const RING_GROWTH = 4;
-
 // Written out, because a partial index is not used for a parameter.
 const listed = sql<boolean>`state in ('live', 'paused')`;
 
@@ -33,8 +30,8 @@ function wording({ q, tag }: Search) {
       select from unnest((select regexp_split_to_array(folded(${q}), '\\s+'))) as word
       where strpos(search_text, word) = 0)`;
   const hasTag = sql`search_keys @> (select tag_keys(array[${tag}]))`;
-  const tests = [listed, ...(q ? [hasWords] : []), ...(tag ? [hasTag] : [])];
-  return sql<boolean>`${sql.join(tests, sql` and `)}`;
+  const tests = [sql`true`, ...(q ? [hasWords] : []), ...(tag ? [hasTag] : [])];
+  return sql.join(tests, sql` and `);
 }
 
 /**
@@ -44,40 +41,52 @@ function wording({ q, tag }: Search) {
 async function fewMatches(db: Db, search: Search): Promise<string[] | undefined> {
   if (!search.q && !search.tag) return undefined;
   const { rows } = await sql<{ id: string }>`
-    with matches as materialized (select id from stores where ${wording(search)})
+    with matches as materialized (select id from stores where ${listed} and ${wording(search)})
     select id from matches limit ${sql.lit(FEW + 1)}`.execute(db);
   return rows.length > FEW ? undefined : rows.map(({ id }) => id);
 }
 
 type Narrowed = Search & { ids: string[] | undefined };
 
+// What many stores match is tested along the way. `coalesce` keeps the planner from fetching them all.
 const matching = (db: Db, search: Narrowed) =>
   db
     .selectFrom('stores')
     .select(['id', 'name', 'address', 'lat', 'lng', 'photoUrl', 'tags', 'state', 'country'])
     .select(['currency', 'timezone', 'hours', 'specialHours', 'lastOrdersMin', 'phone'])
-    .where(search.ids ? sql<boolean>`${listed} and id = any(${search.ids})` : wording(search));
+    .where(listed)
+    .where(
+      search.ids
+        ? sql<boolean>`id = any(${search.ids})`
+        : sql<boolean>`coalesce(${wording(search)}, false)`,
+    );
 
-/** Looks in ever wider circles until one holds enough, so that far stores are never measured. */
+/**
+ * The index finds the stores that are nearest on a flat map. The truly nearest can be no farther
+ * than the farthest of those, so only that circle is measured.
+ */
 async function nearest(db: Db, search: Narrowed, near: Point, count: number) {
-  const { after, radiusKm = FARTHEST_KM } = search;
-  const widest = Math.min(radiusKm, FARTHEST_KM);
+  const { after, ids, radiusKm = FARTHEST_KM } = search;
   const km = kmFrom(near);
-  for (let ring = Math.max(FIRST_RING_KM, (after?.km ?? 0) * 1.5); ; ring *= RING_GROWTH) {
-    const within = search.ids ? widest : Math.min(ring, widest);
-    const rows = await matching(db, search)
-      .select(km.as('km'))
-      .where(search.ids ? sql<boolean>`lat is not null` : roughlyWithin(near, within))
-      .where(km, '<=', within)
+  const within = (limitKm: number) =>
+    matching(db, search)
+      .where(ids ? sql<boolean>`lat is not null` : roughlyWithin(near, limitKm))
+      .where(km, '<=', limitKm)
       .$if(Boolean(after), (query) =>
         query.where(sql<boolean>`(${km}, id) > (${after?.km}, ${after?.id})`),
       )
-      .orderBy('km')
-      .orderBy('id')
-      .limit(count)
+      .limit(count);
+
+  let reach = Math.min(radiusKm, FARTHEST_KM);
+  if (!ids) {
+    const flat = await within(reach)
+      .clearSelect()
+      .select(km.as('km'))
+      .orderBy(sql`point(lng, lat) <-> point(${near.lng}, ${near.lat})`)
       .execute();
-    if (rows.length === count || within === widest) return rows;
+    if (flat.length === count) reach = Math.max(...flat.map((store) => store.km));
   }
+  return within(reach).select(km.as('km')).orderBy('km').orderBy('id').execute();
 }
 
 function byName(db: Db, search: Narrowed, count: number) {

@@ -23,12 +23,11 @@ function listRoute<Name extends string, Row extends { id: string }>(
       if (cursor && !UUID_PATTERN.test(cursor.slice(-36))) {
         throw badInput({ cursor: 'Send back the `next` of the page before' });
       }
-      const rows = [...rowsOf(await currentCatalog(ctx, caller.storeId))];
-      return pageOf(
-        rows.filter((row) => cursorOf(row) > cursor),
-        limit,
-        cursorOf,
-      );
+      const rows = [];
+      for (const row of rowsOf(await currentCatalog(ctx, caller.storeId))) {
+        if (cursorOf(row) > cursor && rows.push(row) > limit) break;
+      }
+      return pageOf(rows, limit, cursorOf);
     },
   });
 }
