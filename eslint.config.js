@@ -39,8 +39,8 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['web/**/*.js', 'standins/**/*.js', 'bench/app/probe.js'],
-    languageOptions: { globals: { ...globals.browser, ...globals.serviceworker } },
+    files: ['bench/app/probe.js'],
+    languageOptions: { globals: globals.browser },
   },
   {
     files: ['jest/**'],

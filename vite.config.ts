@@ -27,7 +27,7 @@ export default defineConfig(({ mode, command }) => ({
   plugins: [
     react(),
     iconsInUse(resolve(root, 'src')),
-    serviceWorker(resolve(root, 'web/worker/index.js'), mode === 'demo' ? standInAliases() : []),
+    serviceWorker(resolve(root, 'web/worker/index.ts'), mode === 'demo' ? standInAliases() : []),
   ],
   define: { __DEV__: JSON.stringify(command === 'serve'), global: 'globalThis' },
   resolve: {

@@ -8,7 +8,7 @@ import { compressFolder } from './compress.js';
 
 const run = (...args) => promisify(execFile)(process.execPath, args, { maxBuffer: Infinity });
 
-const SHEET_WORKER = 'server/features/menu-import/file/sheetWorker.js';
+const SHEET_WORKER = 'server/features/menu-import/file/sheetWorker.ts';
 
 /** npm packages stay outside the bundle, and `await import()` stays lazy. */
 async function bundle(outdir, entries) {

@@ -45,6 +45,7 @@ export function listChecks(reports) {
       commands: [
         ['tsc', '--project', 'tsconfig.json'],
         ['tsc', '--project', 'tsconfig.server.json'],
+        ['tsc', '--project', 'web/worker'],
       ],
     },
     { name: 'lint', commands: [['eslint', '--max-warnings=0', '.']] },

@@ -57,5 +57,3 @@ export function createRoad(api: Api) {
 
   return { orderIds, driving, place, drive, arrive, rush, close: () => closing.abort() };
 }
-
-export type Road = ReturnType<typeof createRoad>;

@@ -2,7 +2,8 @@ import { expectedAt } from '../../../domain/arrival';
 import type { Car, Order } from '../../../domain/order';
 import { sum } from '../../../domain/pricing';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time';
-import { capitalised, counted } from '../../../domain/wording';
+import { capitalised, counted, formatDay } from '../../../domain/wording';
+import { dayAndTime } from './dayAndTime';
 
 const ETA_AGE_SHOWN_AFTER = 5 * MINUTE;
 
@@ -59,21 +60,10 @@ export function endReason(order: Order): string | null {
   return order.declineReason;
 }
 
-const formats = new Map<string, { date: Intl.DateTimeFormat; time: Intl.DateTimeFormat }>();
-
-// Intl, so that orders do not wait for the time zone data. British English writes `HH:mm`.
-function formatsOf(timeZone: string) {
-  const made = formats.get(timeZone) ?? {
-    date: new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric', timeZone }),
-    time: new Intl.DateTimeFormat('en-GB', { hour: '2-digit', minute: '2-digit', timeZone }),
-  };
-  formats.set(timeZone, made);
-  return made;
-}
-
 /** `HH:mm` on the store's clock, with the date if it is more than half a day from `now`. */
 export function storeTime(timeZone: string, instant: string, now = 0): string {
   const at = Date.parse(instant);
-  const { date, time } = formatsOf(timeZone);
-  return Math.abs(at - now) < DAY / 2 ? time.format(at) : `${date.format(at)}, ${time.format(at)}`;
+  const [day = '', time = ''] = dayAndTime(timeZone, at).split(' ');
+  if (Math.abs(at - now) < DAY / 2) return time;
+  return `${formatDay(day, { month: 'short', day: 'numeric' })}, ${time}`;
 }

@@ -1,8 +1,10 @@
+import { extname } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { FILE_LIMITS } from '../../../../domain/menuImport';
 import { Refusal } from '../../../../domain/refusal';
 import { MINUTE, SECOND } from '../../../../domain/time';
 import { perServer, type Context } from '../../../context';
+import type { Outcome, SheetFile } from './sheetWorker';
 
 export interface Row {
   number: number;
@@ -15,9 +17,6 @@ export interface Sheet {
   ragged: boolean;
   rows: Row[];
 }
-
-type Outcome =
-  { sheets: (Omit<Sheet, 'rows'> & { rows: string[] })[] } | { message: string; status: number };
 
 export const HEADER_WITHIN = 30;
 
@@ -58,9 +57,9 @@ const MAX_WAITING = 40;
 
 const readersOf = perServer(async () => {
   const { Piscina } = await import('piscina');
-  return new Piscina<object, Outcome>({
-    // The build puts it beside the bundle too.
-    filename: new URL('./sheetWorker.js', import.meta.url).href,
+  return new Piscina<SheetFile, Outcome>({
+    // Beside this file, as source and in the bundle alike.
+    filename: new URL(`sheetWorker${extname(import.meta.url)}`, import.meta.url).href,
     execArgv: [],
     minThreads: 0,
     maxThreads: 2,

@@ -1,5 +1,11 @@
-/* global APP_FILES, APP_VERSION */
 // Keeps the app's files, so that it starts without a connection. Orders are the app's own to keep.
+
+export {};
+
+declare const self: ServiceWorkerGlobalScope;
+// Written in by the build.
+declare const APP_FILES: string[];
+declare const APP_VERSION: string;
 
 const PAGE = '/index.html';
 const PAGE_TIMEOUT_MS = 4000;
@@ -21,15 +27,15 @@ self.addEventListener('activate', (event) => {
 });
 
 /** The server's page if it comes in time, so that a new version shows at once. */
-async function page(request) {
+async function page(request: Request) {
   const fresh = fetch(request);
-  const late = new Promise((resolve) => setTimeout(resolve, PAGE_TIMEOUT_MS));
+  const late = new Promise<undefined>((resolve) => setTimeout(resolve, PAGE_TIMEOUT_MS));
   const reply = await Promise.race([fresh.catch(() => null), late]);
   if (reply && reply.status < 500) return reply;
   return (await caches.match(PAGE, { cacheName: APP_VERSION, ignoreVary: true })) ?? fresh;
 }
 
-const file = async (request) =>
+const file = async (request: Request) =>
   (await caches.match(request, { ignoreVary: true })) ?? fetch(request);
 
 self.addEventListener('fetch', (event) => {

@@ -1,18 +1,34 @@
-// Runs in a worker thread, which no compiler stands before: so JavaScript, and packages only.
+// Runs in a worker thread. In tests Node only strips its types, so it imports packages alone.
+import type { Sheet } from 'hucre';
+
+export interface SheetFile {
+  bytes: Uint8Array;
+  codePage: string;
+  limits: Record<
+    'rows' | 'headerRows' | 'columns' | 'cellLength' | 'sheets' | 'unpackedBytes',
+    number
+  >;
+}
+
+export type Outcome =
+  | { sheets: { name: string; ragged: boolean; rows: string[] }[] }
+  | { message: string; status: number };
 
 /** Its message is for the owner. */
 class Unreadable extends Error {
-  constructor(message, status = 400) {
+  readonly status: number;
+
+  constructor(message: string, status = 400) {
     super(message);
     this.status = status;
   }
 }
 
 const SAVE_AGAIN = 'Save it as CSV or XLSX, without a password, and try again';
-const count = (number) => number.toLocaleString('en');
+const count = (number: number) => number.toLocaleString('en');
 
 /** Keeps the rows that hold anything, each as JSON so that the server can take them a few at a time. */
-function collect(rows, number, cells, limits) {
+function collect(rows: string[], number: number, cells: string[], limits: SheetFile['limits']) {
   if (!cells.some((cell) => cell.trim())) return null;
   // The column names and a title come on top of the stated limit.
   if (rows.length >= limits.rows + limits.headerRows) {
@@ -34,7 +50,7 @@ function collect(rows, number, cells, limits) {
  */
 const MISCOUNTED = /""|^"?sep=.*|,(?=\d)(?<=[;\t|][\p{Sc} ]{0,3}\d{1,9},)|,(?=\d\d?[;\t|])/gimu;
 
-async function readCsv({ bytes, codePage, limits }) {
+async function readCsv({ bytes, codePage, limits }: SheetFile) {
   const [{ chardet }, { default: iconv }, { detectDelimiter }, { parse }] = await Promise.all([
     import('jschardet'),
     import('iconv-lite'),
@@ -48,7 +64,7 @@ async function readCsv({ bytes, codePage, limits }) {
   });
   if (!encoding) throw new Unreadable(`This is not a CSV or XLSX file. ${SAVE_AGAIN}`);
   const text = iconv.decode(Buffer.from(bytes), encoding);
-  const rows = [];
+  const rows: string[] = [];
   let records = 0;
   try {
     parse(text, {
@@ -69,13 +85,13 @@ async function readCsv({ bytes, codePage, limits }) {
     });
   } catch (error) {
     if (error instanceof Unreadable) throw error;
-    const row = records + 1 + (error.empty_lines ?? 0);
+    const row = records + 1 + ((error as { empty_lines?: number }).empty_lines ?? 0);
     throw new Unreadable(`Row ${row} has a quotation mark (") that is not closed. Take it out`);
   }
   return [{ name: '', ragged: true, rows }];
 }
 
-function textOf(value) {
+function textOf(value: unknown) {
   if (value instanceof Date) return value.toISOString().slice(0, 10);
   // A sum such as 1.1 + 2.2 is stored as 3.3000000000000003.
   if (typeof value === 'number') return String(Number(value.toPrecision(15)));
@@ -83,20 +99,25 @@ function textOf(value) {
 }
 
 /** A cell merged down several rows, such as a category, is stored in the first and holds for all. */
-function unmerge({ rows, merges = [] }) {
+function unmerge({ rows, merges = [] }: Sheet) {
   for (const { startRow, endRow, startCol } of merges) {
     for (const cells of rows.slice(startRow + 1, endRow + 1)) {
-      if (cells.some((cell) => cell != null)) cells[startCol] = rows[startRow][startCol];
+      if (cells.some((cell) => cell != null)) cells[startCol] = rows[startRow]?.[startCol] ?? null;
     }
   }
 }
 
-async function readWorkbook({ bytes, limits }) {
+async function readWorkbook({ bytes, limits }: SheetFile) {
   const [{ unzipSync }, { readXlsx }] = await Promise.all([import('fflate'), import('hucre/xlsx')]);
   // The reader stops each part at its declared size. One that declares none counts as the most
   // that it could unpack to.
   let unpacked = 0;
-  unzipSync(bytes, { filter: (part) => void (unpacked += part.originalSize || part.size * 1032) });
+  unzipSync(bytes, {
+    filter(part) {
+      unpacked += part.originalSize || part.size * 1032;
+      return false;
+    },
+  });
   if (unpacked > limits.unpackedBytes) {
     const limit = `${limits.unpackedBytes / 1024 / 1024} MB`;
     throw new Unreadable(`The workbook unpacks to more than ${limit}. Save its menu as CSV`, 413);
@@ -112,13 +133,13 @@ async function readWorkbook({ bytes, limits }) {
     .filter((sheet) => !sheet.hidden && !sheet.veryHidden)
     .map((sheet) => {
       unmerge(sheet);
-      const rows = [];
+      const rows: string[] = [];
       sheet.rows.forEach((cells, index) => collect(rows, index + 1, cells.map(textOf), limits));
       return { name: sheet.name, ragged: false, rows };
     });
 }
 
-export default async function readSheets(file) {
+export default async function readSheets(file: SheetFile): Promise<Outcome> {
   const zipped = Buffer.from(file.bytes.subarray(0, 4)).toString('latin1') === 'PK\x03\x04';
   try {
     return { sheets: await (zipped ? readWorkbook : readCsv)(file) };

@@ -1,16 +1,18 @@
 import { initializeApp } from 'firebase/app';
 import { getMessaging, onBackgroundMessage } from 'firebase/messaging/sw';
-import { keepsRinging, pathOf } from '../../domain/push';
+import { keepsRinging, pathOf, type PushData } from '../../domain/push';
+
+declare const self: ServiceWorkerGlobalScope;
 
 const pages = () => self.clients.matchAll({ type: 'window', includeUncontrolled: true });
 
 /** Browsers withdraw push from a site that shows nothing, so even "handled" is shown, silently. */
-async function show(push) {
+async function show(push: PushData) {
   for (const page of await pages()) page.postMessage({ kind: 'push', push });
   const [shown] = await self.registration.getNotifications({ tag: push.tag });
   // FCM may repeat a push, and deliver "new" after "handled".
   if (Number(shown?.data.version) >= Number(push.version)) return;
-  await self.registration.showNotification(push.title, {
+  const options = {
     body: push.body,
     tag: push.tag,
     data: push,
@@ -18,10 +20,11 @@ async function show(push) {
     silent: !push.sound,
     renotify: Boolean(push.sound),
     requireInteraction: keepsRinging(push.type),
-  });
+  };
+  await self.registration.showNotification(push.title, options);
 }
 
-async function open(push) {
+async function open(push: PushData) {
   const [running] = await pages();
   const page = running ?? (await self.clients.openWindow(pathOf(push)));
   // The page switches to the order's store, which its address does not name.
@@ -40,7 +43,7 @@ if ('PushManager' in self) {
   let showing = Promise.resolve();
   // In turn, since each looks at what the last one showed.
   onBackgroundMessage(getMessaging(initializeApp(settings)), ({ data }) => {
-    if (data?.tag) showing = showing.catch(() => {}).then(() => show(data));
+    if (data?.tag) showing = showing.catch(() => {}).then(() => show(data as PushData));
     return showing;
   });
 }
