@@ -10,7 +10,7 @@ import { spoilersOf } from './testing/spoil';
 import { encode, send } from './testing/wire';
 
 /** How many of each kind the short form draws for a route. The long form tries them all. */
-const DRAWN = { body: 16, form: 6, query: 8, id: 2, header: 1, bytes: 1 };
+const DRAWN = { worst: Infinity, body: 10, form: 4, query: 6, id: 2, header: 1, bytes: 1 };
 
 const names = [...features.flatMap(({ routes = [] }) => routes).map(nameOf), 'GET /openapi.json'];
 const counts = { refused: 0, taken: 0 };

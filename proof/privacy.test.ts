@@ -32,16 +32,17 @@ let world;
 let scene;
 let takeChanges;
 beforeAll(async () => {
-  // The server's calls to its providers and the test's calls to the server both pass through here.
   const realFetch = fetch;
   vi.stubGlobal('fetch', async (url, options) => {
-    const [channel] = Object.entries(SENT_TO).find(([, path]) => String(url).includes(path)) ?? [];
-    seen[channel]?.push(String(options.body));
     const reply = await realFetch(url, options);
     if (String(url).startsWith(world.url)) seen.reply.push(await reply.clone().text());
     return reply;
   });
-  world = await startWorld({ settings: { logLevel: 'trace' } });
+  function overhear({ url, body }) {
+    const [channel] = Object.entries(SENT_TO).find(([, path]) => url.includes(path)) ?? [];
+    seen[channel]?.push(Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body));
+  }
+  world = await startWorld({ settings: { logLevel: 'trace' }, overhear });
   takeChanges = await startJournal(world.db);
   scene = await setScene(world);
 });
@@ -145,6 +146,13 @@ test(
     }
     await world.advance(0);
 
+    // Each of these has been through the mask, so the right traffic was overheard.
+    for (const channel of ['reply', 'push', 'chat', 'webhook']) {
+      expect(
+        seen[channel].some((text) => text.includes('[number hidden]')),
+        channel,
+      ).toBe(true);
+    }
     seen.chat.push(...scene.tablet.texts());
     seen.mail = (await world.standIns.get('/mail')).data.map((mail) => JSON.stringify(mail));
     seen.log = world.logs;

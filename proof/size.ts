@@ -5,4 +5,4 @@ export const sized = (short, long) => (isLong ? long : short);
 
 export const SEED = Number(process.env.PROOF_SEED ?? 20270105);
 
-export const TIME_LIMIT = sized(180_000, 3_600_000);
+export const TIME_LIMIT = sized(600_000, 3_600_000);

@@ -11,7 +11,7 @@ export const RELEASES = join(import.meta.dirname, '../releases');
 
 export const releaseNames = () => readdirSync(RELEASES);
 
-export const readFixture = (release, file) =>
+const readFixture = (release, file) =>
   gunzipSync(readFileSync(join(RELEASES, release, `${file}.gz`))).toString();
 
 export const migrationHashes = () =>

@@ -36,6 +36,8 @@ export async function setScene(world, { order: orderFields = {}, store = {} } = 
       ];
       return shop.advance(await shop.placeOrder({ lines, ...orderFields }), ...actions);
     },
+    /** Replacing a bank account needs a recent sign-in, however long the proof has been running. */
+    ownerAgain: () => world.signIn(owner.email),
     stranger: () => world.signIn(newEmail()),
     invite: () => owner.post(`${path}/invites`, { email: newEmail('staff') }),
     device: () => owner.put('/v1/devices', { token: randomUUID(), platform: 'android' }),

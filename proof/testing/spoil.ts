@@ -1,8 +1,13 @@
-// Ways to spoil one part of a valid call. Each gives {what, call, mustRefuse}.
+// Ways to spoil one part of a valid call. Each is {kind, what, change, mustRefuse}.
 
 const nested = (depth, open, close) => `${open.repeat(depth)}1${close.repeat(depth)}`;
 const UNKNOWN_ID = '0190b9c2-7c3e-7000-8000-00000000dead';
 const UNSTORABLE = ['a\0b', '\ud83d', 'a\udc00b'];
+
+const NO_PRIMITIVE = '{"toString":1,"length":1}';
+
+/** What is likeliest to get past a field of each type. Even the short form gives it to every field. */
+const WORST = { string: ['"a\\u0000b"', '"\\ud83d"'], number: ['2147483648', '1e999'] };
 
 const TEXTS = [
   ...['', ' ', '\r\nx: y', '__proto__', 'constructor', "'; select 1 --", '%_\\', '${path}', '{a,"'],
@@ -14,7 +19,7 @@ const TEXTS = [
 /** As JSON text, since some of these are no JavaScript value. */
 const VALUES = [
   ...['null', 'true', '0', '-0', '-1', '1.5', '2147483648', '9007199254740993', '1e308', '1e999'],
-  ...['1e-320', '[]', '[null]', '[[]]', '{}', '{"__proto__":{"a":1}}', '{"toString":1,"length":1}'],
+  ...['1e-320', '[]', '[null]', '[[]]', '{}', '{"__proto__":{"a":1}}', NO_PRIMITIVE],
   ...[nested(20_000, '[', ']'), nested(20_000, '{"a":', '}'), `[${'0,'.repeat(20_000)}0]`],
   ...[...TEXTS, ...UNSTORABLE].map((text) => JSON.stringify(text)),
 ];
@@ -54,7 +59,7 @@ function ofBody(route, body) {
       const value = JSON.parse(json);
       const isWrongType = value !== null && typeOf(value) !== rule.type;
       return {
-        kind: 'body',
+        kind: WORST[rule.type]?.includes(json) || json === NO_PRIMITIVE ? 'worst' : 'body',
         what: `${path.join('.') || 'body'} = ${json.slice(0, 40)}`,
         mustRefuse: Boolean(rule.type) && (isWrongType || UNSTORABLE.includes(value)),
         change: (call) => ({
@@ -75,7 +80,7 @@ const ESCAPED = ['%00', '%ED%A0%BD', '%', '%zz', '%2F', ...TEXTS.map(encodeURICo
 const ofForm = (form) =>
   Object.keys(form).flatMap((name) =>
     [...TEXTS, ...UNSTORABLE].map((text) => ({
-      kind: 'form',
+      kind: text.includes('\0') ? 'worst' : 'form',
       what: `${name} = ${JSON.stringify(text).slice(0, 40)}`,
       change: (call) => ({ form: { ...call.form, [name]: text } }),
     })),
@@ -104,7 +109,7 @@ const CURSORS = [
 const ofQuery = (route, query) =>
   Object.keys({ ...route.query?.fields, ...query }).flatMap((name) =>
     [...ESCAPED, ...CURSORS, `1&${name}=2`].map((text) => ({
-      kind: 'query',
+      kind: text === '%00' ? 'worst' : 'query',
       what: `?${name}=${text.slice(0, 40)}`,
       change: ({ query: { [name]: _, ...rest } = {} }) => ({
         query: rest,

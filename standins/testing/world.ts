@@ -45,9 +45,12 @@ export function callersOf(url, standInsUrl) {
   return callers;
 }
 
-/** The real server on a database of its own, with the stand-ins on the next port. `restore` fills it first. */
+/**
+ * The real server on a database of its own, with the stand-ins on the next port. `restore` fills
+ * the database first, and `overhear` is shown every request to the stand-ins.
+ */
 export async function startWorld(options = {}) {
-  const { webDir = null, pglite = false, settings: changed = {}, restore } = options;
+  const { webDir = null, pglite = false, settings: changed = {}, restore, overhear } = options;
   const dataDir = mkdtempSync(join(tmpdir(), 'drive-thru-'));
   const database = pglite ? null : await createTestDatabase();
   await restore?.({ databaseUrl: database?.url, dataDir });
@@ -67,6 +70,7 @@ export async function startWorld(options = {}) {
   const server = await buildLocalServer({ db, settings, dataDir, logTo: { write } });
   const { moveClock } = server;
   const standIns = await buildStandIns({ url: standInsUrl, settings, dataDir, moveClock });
+  if (overhear) standIns.addHook('preHandler', async (request) => overhear(request));
   await standIns.listen({ host: '127.0.0.1', port: port + 1 });
   await server.app.listen({ host: '127.0.0.1', port });
 

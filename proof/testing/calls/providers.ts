@@ -18,8 +18,9 @@ const fromTwilio = ({ world }, fields = {}) => ({
 
 export const providerCalls = {
   /** A payout has failed at the bank, and this is the first that the server hears of it. */
-  async 'POST /v1/webhooks/stripe'({ world, shop }) {
-    await shop.saveBank({ ...bankDetailsIn(), bankName: fresh('Bank') });
+  async 'POST /v1/webhooks/stripe'({ world, shop, ownerAgain }) {
+    const details = { ...bankDetailsIn(), bankName: fresh('Bank') };
+    await (await ownerAgain()).put(`${shop.path}/bank-account`, details);
     await shop.sell();
     await shop.endWeek(12 * 60);
     await world.standIns.post('/bank/mode', { sendsWebhooks: false });

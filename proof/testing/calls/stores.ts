@@ -81,7 +81,8 @@ export const storeCalls = {
     params: { file: (await photo()).split('/').at(-1) },
   }),
 
-  [`PUT ${STORE}/bank-account`]: () => ({
+  [`PUT ${STORE}/bank-account`]: async ({ ownerAgain }) => ({
+    token: (await ownerAgain()).token,
     body: { ...bankDetailsIn(), bankName: fresh('Prairie Bank') },
   }),
   [`POST ${STORE}/identity-check`]: () => ({ body: { returnTo: 'browser' } }),
