@@ -108,6 +108,7 @@ test('with notifications denied a banner stays, and a tap is asked for before an
   const sounds = await listenTo(page);
   await signIn(page, shop.owner.email);
   await expect(page.getByText('Tap to enable sound')).toBeVisible();
+  await expect(page.getByText('Notifications are off')).toBeHidden();
   await shop.placeOrder();
   await expect(acceptButton(page)).toBeVisible();
   expect(await sounds.played()).toEqual([]);

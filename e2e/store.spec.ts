@@ -35,6 +35,9 @@ test('acceptance check 1: Go live waits for an item in an active menu and a bank
   const search = '/v1/ordering/stores?q=first+light&tag=coffee&lat=41.88&lng=-87.62&radiusKm=1';
   expect((await world.ordering.get(search)).data).toEqual([]);
 
+  await button(page, 'Or import your whole menu').click();
+  await expect(button(page, 'Choose a file')).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, 'Add your first item').click();
   await field(page, 'Name').fill('Latte');
   await field(page, 'Price').fill('4.50');
@@ -175,4 +178,12 @@ test('an owner sets split and overnight hours, a holiday, tax and the time zone'
     tax: { percent: '8.875', included: false },
     timezone: 'America/Denver',
   });
+});
+
+test('outside its hours, Orders says when the store opens', async ({ page, world }) => {
+  const weekday = (new Date(world.now()).getUTCDay() + 3) % 7;
+  const hours = [{ weekday, open: '07:00', close: '15:00' }];
+  const { owner } = await world.openStore({ hours });
+  await signIn(page, owner.email);
+  await expect(page.getByText(/^Closed until .*07:00$/)).toBeVisible();
 });

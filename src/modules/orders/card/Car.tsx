@@ -96,7 +96,7 @@ export function CarLine({ order }: { order: Order }) {
         {carName(car)}
         {car.plate ? ' · ' : null}
         <PlateSigns plate={car.plate} rivals={rivals} preset="label" />
-        {eta && ` · ${eta.replace(/ /g, '\u00a0')}`}
+        {eta && ` · ${eta}`}
       </Text>
     </Row>
   );
