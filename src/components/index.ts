@@ -1,3 +1,4 @@
+export { AfterPaint } from './AfterPaint';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { BarChart } from './BarChart';

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, type ReactNode } from 'react';
+import { memo, Suspense, type ReactNode } from 'react';
 import { EdgesTaken, LoadingState, useBreakpoint } from '../components';
 import { CrashBoundary } from '../modules/crash';
 import { openScreen, selectAccount, selectRole, selectStoreId, useRole } from '../modules/session';
@@ -47,7 +47,7 @@ function Tabs() {
   );
 }
 
-export function Navigator() {
+export const Navigator = memo(function Navigator() {
   const role = useAppSelector(selectRole);
   const storeId = useAppSelector(selectStoreId);
   const hasNotice = useAppSelector((state) => selectAccount(state).notices.length > 0);
@@ -71,4 +71,4 @@ export function Navigator() {
       </Stack.Group>
     </Stack.Navigator>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Period } from '../../domain/insights';
-import { Banner, IconButton, Loaded, Screen, Segmented } from '../components';
+import { AfterPaint, Banner, IconButton, Loaded, Screen, Segmented } from '../components';
 import { useOnline } from '../modules/api';
 import { describeDays, PERIOD_OPTIONS, Report, useInsights } from '../modules/insights';
 
@@ -37,7 +37,11 @@ export function InsightsScreen() {
         />
       )}
       <Loaded data={insights} error={error} offline={!online} onRetry={refetch}>
-        {(shown) => <Report insights={shown} />}
+        {(shown) => (
+          <AfterPaint>
+            <Report insights={shown} />
+          </AfterPaint>
+        )}
       </Loaded>
     </Screen>
   );

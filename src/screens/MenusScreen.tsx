@@ -24,7 +24,7 @@ function Menus({ catalog }: { catalog: Catalog }) {
   const [filterId, setFilterId] = useState<string>();
   const pane = desktop && chosen === 'menus' ? 'items' : chosen;
   // A tap is answered first, and the list that it brings is drawn after.
-  const listed = useDeferredValue(pane);
+  const listed = useDeferredValue<Pane | null>(pane, null);
 
   function showItems(menuId?: string) {
     setFilterId(menuId);
@@ -58,7 +58,7 @@ function Menus({ catalog }: { catalog: Catalog }) {
       actions={mayEdit && actions}
     >
       <Row grow gap="xl" align="stretch">
-        {desktop && <Column grow>{menus}</Column>}
+        {desktop && <Column grow>{listed && menus}</Column>}
         <Column grow>
           <Segmented
             label="Part of the menus"

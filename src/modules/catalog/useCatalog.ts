@@ -12,6 +12,8 @@ import { useCatalogQuery } from './catalogApi';
 export function useCatalog() {
   const { currentData, error, refetch } = useCatalogQuery(useCurrentStore().id, {
     refetchOnMountOrArgChange: true,
+    // Or the lists would also be drawn again as each fetch begins and ends.
+    selectFromResult: (result) => ({ currentData: result.currentData, error: result.error }),
   });
   const catalog = useMemo(() => currentData && catalogOf(currentData), [currentData]);
   return { catalog, error: error && toFailure(error).message, refetch };
@@ -39,7 +41,9 @@ export function useAvailability(menus: Menu[]) {
 export function useCurrentMenuLabel(): string | undefined {
   const store = useCurrentStore();
   const now = useMinute();
-  const menus = useCatalogQuery(store.id).currentData?.menus ?? [];
+  const { menus = [] } = useCatalogQuery(store.id, {
+    selectFromResult: ({ currentData }) => ({ menus: currentData?.menus }),
+  });
   if (menus.length === 0) return undefined;
   const { open, runningMenuIds } = availabilityAt({ ...store, state: 'live' }, menus, now);
   if (!open) return 'Closed now';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Order } from '../../../domain/order';
-import { Row } from '../../components';
+import { AfterPaint, Row } from '../../components';
 import { CallButton } from '../call';
 import { ChatButton } from '../chat';
 import { NextActions, Settling, useTone } from '../orders';
@@ -21,8 +21,10 @@ export function OrderDetail({ order, onChat }: { order: Order; onChat: () => voi
         </View>
       </Row>
       <Items order={order} />
-      <MoreActions order={order} />
-      <History order={order} />
+      <AfterPaint>
+        <MoreActions order={order} />
+        <History order={order} />
+      </AfterPaint>
     </>
   );
 }
