@@ -9,6 +9,5 @@ export {
   type Failure,
   type Job,
   type NewTask,
-  type Task,
 } from './job';
 export { createWorkers, type Sweep } from './workers';

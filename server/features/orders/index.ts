@@ -7,7 +7,7 @@ import { orderTimers } from './timers';
 
 export { changeOrder } from './change';
 export { placeOrder, quote } from './place';
-export { orderColumns, orderSql, readOrder } from './read';
+export { orderSql, readOrder } from './read';
 
 export const orders: Feature = {
   routes: [...readRoutes, ...actionRoutes, ...lineRoutes, watchRoute],
