@@ -19,15 +19,20 @@ const fromTwilio = ({ world }, fields = {}) => ({
 export const providerCalls = {
   /** A payout has failed at the bank, and this is the first that the server hears of it. */
   async 'POST /v1/webhooks/stripe'({ world, shop, ownerAgain }) {
+    // They stay off, or the bank would send the event by itself while a proof is counting changes.
+    await world.standIns.post('/bank/mode', { sendsWebhooks: false });
     const details = { ...bankDetailsIn(), bankName: fresh('Bank') };
     await (await ownerAgain()).put(`${shop.path}/bank-account`, details);
     await shop.sell();
     await shop.endWeek(12 * 60);
-    await world.standIns.post('/bank/mode', { sendsWebhooks: false });
-    await world.standIns.post('/bank/fail', { payoutId: (await shop.latest()).id });
-    await world.standIns.post('/bank/mode', { sendsWebhooks: true });
-    const { events } = await shop.atBank();
-    const { id, type, account, data } = events.findLast((event) => event.type === 'payout.failed');
+    const { id: payoutId } = await shop.latest();
+    const eventOf = async (type) =>
+      (await shop.atBank()).events.findLast(
+        (event) => event.type === type && event.data.object.metadata.payoutId === payoutId,
+      );
+    await world.standIns.post(`/bank/events/${(await eventOf('payout.paid')).id}/send`);
+    await world.standIns.post('/bank/fail', { payoutId });
+    const { id, type, account, data } = await eventOf('payout.failed');
     return {
       body: {
         id,
