@@ -19,7 +19,11 @@ async function axeFaults(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   const ink = colorScheme === 'dark' ? 'rgb(243, 244, 246)' : 'rgb(20, 22, 26)';
   await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('color', ink);
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  // Sending axe to the page takes longer than running it, so that is done once.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const axe = new AxeBuilder({ page, axeSource })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] });
   // The theme changes nothing but colours.
   if (colorScheme === 'dark') axe.withRules('color-contrast');
   return (await axe.analyze()).violations

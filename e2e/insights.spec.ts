@@ -59,7 +59,7 @@ test('Insights opens from Payouts, and says so when it cannot load', async ({ pa
   const figures = /\/v1\/.*\/insights\?/;
   await page.route(figures, (route) => route.abort());
   await section(page, 'Payouts').click();
-  await button(page, /^Insights Sales by hour/).click();
+  await button(page, /^Insights Sales, top items/).click();
   await expect(page.getByRole('heading', { name: /No connection|didn't load/ })).toBeVisible();
   await page.unroute(figures);
   await page.getByRole('tab', { name: '30 days' }).click();

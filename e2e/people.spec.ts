@@ -175,7 +175,9 @@ test('an owner finishes the orders, closes the store, and then deletes the accou
   await expect(page.getByText('Finish or cancel the open orders first')).toBeVisible();
   await shop.advance(order, 'decline');
   await close();
-  await expect(page.getByText('This store is closed for good').first()).toBeVisible();
+  await expect(
+    page.getByRole('status').filter({ hasText: 'This store is closed for good' }),
+  ).toBeVisible();
 
   const cognito = page.waitForResponse((reply) =>
     reply.request().headers()['x-amz-target']?.endsWith('DeleteUser'),
