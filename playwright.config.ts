@@ -1,4 +1,5 @@
 import { execSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 const chromium =
@@ -10,7 +11,8 @@ const chromium =
 // The tests serve dist/web-demo, which `vite build --mode demo` makes.
 export default defineConfig({
   testDir: 'e2e',
-  workers: 1,
+  // Each worker has a server, a database and a browser, which keep about a core and a half busy.
+  workers: Math.min(3, Math.max(2, availableParallelism() - 1)),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
