@@ -53,8 +53,13 @@ function Preview({ result, currency }: { result: ImportResult; currency: string 
   );
 }
 
+interface Props {
+  catalog: Catalog;
+  onClose: () => void;
+}
+
 /** The first press shows what would happen, and the second does it. */
-export function CopyForm({ catalog, onClose }: { catalog: Catalog; onClose: () => void }) {
+function Form({ catalog, onClose }: Props) {
   const store = useCurrentStore();
   const others = useOtherStores();
   const online = useOnline();
@@ -91,17 +96,6 @@ export function CopyForm({ catalog, onClose }: { catalog: Catalog; onClose: () =
   const target = targetOf(form.values.toStoreId);
   const preview = previewOf(form.values);
 
-  if (others.length === 0 || catalog.menus.length === 0) {
-    return (
-      <Screen title="Copy a menu" onBack={onClose}>
-        <EmptyState
-          icon="content-copy"
-          title="Nothing to copy yet"
-          message="It takes a menu here, and another store that you own."
-        />
-      </Screen>
-    );
-  }
   const footer = (
     <>
       {form.status && <Banner soft tone="danger" title={form.status} />}
@@ -145,6 +139,20 @@ export function CopyForm({ catalog, onClose }: { catalog: Catalog; onClose: () =
         </Card>
       </FormikProvider>
       {preview && <Preview result={preview} currency={target.currency} />}
+    </Screen>
+  );
+}
+
+/** The form starts only once it has a menu and a store to start with, which may load late. */
+export function CopyForm(props: Props) {
+  if (useOtherStores().length > 0 && props.catalog.menus.length > 0) return <Form {...props} />;
+  return (
+    <Screen title="Copy a menu" onBack={props.onClose}>
+      <EmptyState
+        icon="content-copy"
+        title="Nothing to copy yet"
+        message="It takes a menu here, and another store that you own."
+      />
     </Screen>
   );
 }
