@@ -33,7 +33,7 @@ import {
   useOrdersTab,
   WhenListed,
 } from '../modules/orders';
-import { useCurrentStore, useMay } from '../modules/session';
+import { selectMemberships, useCurrentStore, useMay } from '../modules/session';
 import { AccountButton, StoreSwitcher } from '../modules/settings';
 import { useAppDispatch, useAppSelector } from '../modules/state';
 
@@ -46,6 +46,8 @@ export function OrdersScreen() {
   const { tablet, desktop } = useBreakpoint();
   const boardChosen = useAppSelector((state) => selectCounter(state).board);
   const owner = useMay('store.edit');
+  // With several stores, the switcher names this one.
+  const oneStore = useAppSelector(selectMemberships).length === 1;
   const tab = useOrdersTab();
   /** Null while a narrow screen shows the tabs in place of the search box. */
   const [query, setQuery] = useState<string | null>(null);
@@ -84,7 +86,7 @@ export function OrdersScreen() {
 
   const wideTop = (
     <>
-      <WideHeader title={board ? store.name : 'Orders'}>
+      <WideHeader title={board && oneStore ? store.name : 'Orders'}>
         <LateBanner compact send={sendToOrders} />
         <SearchBox {...search} style={styles.search} />
         <Button

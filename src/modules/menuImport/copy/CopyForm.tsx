@@ -48,7 +48,9 @@ function Preview({ result, currency }: { result: ImportResult; currency: string 
             </ListCard>
           </Section>
         ))}
-      <Text color="quiet">{`${counted(result.skipped.length, 'item')} already the same there.`}</Text>
+      {result.skipped.length > 0 && (
+        <Text color="quiet">{`${counted(result.skipped.length, 'item')} already the same there.`}</Text>
+      )}
     </>
   );
 }
