@@ -84,7 +84,7 @@ test("after a sign-out the next person sees nothing of the last one's store, in 
   await signIn(page, shop.owner.email);
   const otherTab = await context.newPage();
   await otherTab.goto('/');
-  await expect(otherTab.getByText('Zebediah')).toBeVisible();
+  await expect(otherTab.getByRole('article').getByText('Zebediah')).toBeVisible();
 
   await page.bringToFront();
   await signOut(page);

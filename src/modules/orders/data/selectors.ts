@@ -60,14 +60,18 @@ export const selectActiveOrders = createSelector(
   stable,
 );
 
-/** What ended on the current store's business day, newest first. */
-export const selectDoneOrders = createSelector(
+const selectEndedToday = createSelector(
   [selectOrdersState, selectStoreId],
   ({ orders, earlier, today }, storeId) =>
-    [...Object.values(orders), ...Object.values(earlier)]
-      .filter((order) => order.storeId === storeId && endedToday(order, today[order.storeId]))
-      .sort((a, b) => endOf(b) - endOf(a)),
+    [...Object.values(orders), ...Object.values(earlier)].filter(
+      (order) => order.storeId === storeId && endedToday(order, today[order.storeId]),
+    ),
   stable,
+);
+
+/** What ended on the current store's business day, newest first. Open orders' changes sort nothing. */
+export const selectDoneOrders = createSelector([selectEndedToday], (orders) =>
+  [...orders].sort((a, b) => endOf(b) - endOf(a)),
 );
 
 /** False until the current store's orders have been listed once, in this run or an earlier one. */
