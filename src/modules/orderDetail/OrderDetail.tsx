@@ -20,8 +20,8 @@ export function OrderDetail({ order, onChat }: { order: Order; onChat: () => voi
           <CallButton order={order} />
         </View>
       </Row>
-      <Items order={order} />
       <AfterPaint>
+        <Items order={order} />
         <MoreActions order={order} />
         <History order={order} />
       </AfterPaint>

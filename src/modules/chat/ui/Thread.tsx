@@ -1,5 +1,5 @@
 import { Suspense, useEffect } from 'react';
-import { Loaded, LoadingState, onDemand } from '../../../components';
+import { AfterPaint, Loaded, LoadingState, onDemand } from '../../../components';
 import { useOnline } from '../../api';
 import { useOrder } from '../../orders';
 
@@ -24,7 +24,9 @@ export function Thread({ orderId }: { orderId: string }) {
     <Loaded data={order} error={failure?.message} offline={!online} onRetry={refetch}>
       {(loaded) => (
         <Suspense fallback={<LoadingState />}>
-          <Conversation key={orderId} order={loaded} />
+          <AfterPaint>
+            <Conversation key={orderId} order={loaded} />
+          </AfterPaint>
         </Suspense>
       )}
     </Loaded>
