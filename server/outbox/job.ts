@@ -67,13 +67,15 @@ export function eachTask<Payload>(
   };
 }
 
-export const tasksJson = (tasks: NewTask[], now: number) =>
-  tasks.map(({ kind, payload, dueAt = now }) => ({
+export function tasksJson(tasks: NewTask[], now: number) {
+  const createdAt = iso(now);
+  return tasks.map(({ kind, payload, dueAt }) => ({
     kind,
     payload,
-    created_at: iso(now),
-    due_at: iso(dueAt),
+    created_at: createdAt,
+    due_at: dueAt === undefined ? createdAt : iso(dueAt),
   }));
+}
 
 /** The insert for `tasksJson`, as a fragment, so that an order and its tasks take one statement. */
 export const insertTasks = (json: Expression<unknown>) => sql`

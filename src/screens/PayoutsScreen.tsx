@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { describeAccount } from '../../domain/bank';
 import { describeFee } from '../../domain/payout';
 import {
@@ -25,6 +26,10 @@ export function PayoutsScreen() {
   const { desktop } = useBreakpoint();
   const { data, error, retry, earlier } = usePayouts(store.id);
   const openBank = () => navigation.navigate('BankAccount');
+  const openPayout = useCallback(
+    (payoutId: string) => navigation.navigate('PayoutDetail', { payoutId }),
+    [navigation],
+  );
   const Sides = desktop ? Row : Column;
 
   return (
@@ -70,7 +75,7 @@ export function PayoutsScreen() {
                     key={payout.id}
                     payout={payout}
                     thisYear={week.periodEnd.slice(0, 4)}
-                    onPress={() => navigation.navigate('PayoutDetail', { payoutId: payout.id })}
+                    onOpen={openPayout}
                   />
                 ))}
                 {earlier && (

@@ -12,7 +12,7 @@ import { recipientsOf } from './recipients';
 export const fanOutJob = defineJob<Push>({
   kind: 'push',
   batchSize: 1000,
-  gapMs: 25,
+  gapMs: 50,
   async run(ctx, tasks) {
     const devicesFor = await recipientsOf(
       ctx.db,

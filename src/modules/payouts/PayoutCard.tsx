@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../../domain/money';
 import type { Payout } from '../../../domain/payout';
@@ -9,12 +10,12 @@ import { grossLessFees } from './wording';
 interface Props {
   payout: Payout;
   thisYear: string;
-  onPress: () => void;
+  onOpen: (payoutId: string) => void;
 }
 
-export function PayoutCard({ payout, thisYear, onPress }: Props) {
+export const PayoutCard = memo(function PayoutCard({ payout, thisYear, onOpen }: Props) {
   return (
-    <Touchable label={null} onPress={onPress}>
+    <Touchable label={null} onPress={() => onOpen(payout.id)}>
       <Card style={styles.card}>
         <Row wrap justify="space-between">
           <Text preset="strong">{formatPeriod(payout, thisYear)}</Text>
@@ -29,7 +30,7 @@ export function PayoutCard({ payout, thisYear, onPress }: Props) {
       </Card>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: space.sm },
