@@ -43,8 +43,10 @@ export function createLane(ctx: Context, job: Job) {
       });
   }
 
+  const isBusy = () => claiming !== null || running.size > 0;
+
   async function idle() {
-    while (claiming || running.size > 0) await Promise.all([claiming, ...running.values()]);
+    while (isBusy()) await Promise.all([claiming, ...running.values()]);
   }
 
   function stop() {
@@ -52,5 +54,5 @@ export function createLane(ctx: Context, job: Job) {
     return idle();
   }
 
-  return { wake, idle, stop };
+  return { wake, isBusy, idle, stop };
 }

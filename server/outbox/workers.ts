@@ -69,8 +69,10 @@ export function createWorkers(ctx: Context, jobs: Job[], sweeps: Sweep[]) {
     /** Resolves once all that is due by now has been tried. */
     async runAllDue() {
       for (const sweep of scheduled) await sweep.run();
-      do await Promise.all([...lanes.values()].map((lane) => lane.idle()));
-      while (await wakeDueLanes());
+      const all = [...lanes.values()];
+      // One job's task can start another's, which is then leased and so no longer looks due.
+      do await Promise.all(all.map((lane) => lane.idle()));
+      while ((await wakeDueLanes()) || all.some((lane) => lane.isBusy()));
     },
   };
 }
